@@ -1,0 +1,7 @@
+import type { RouteTable } from './routeTable';
+
+export type LibraryParamList = {
+  Library: undefined;
+};
+
+export const libraryRoutes: RouteTable<LibraryParamList> = {};

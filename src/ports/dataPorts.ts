@@ -1,0 +1,1 @@
+export type DataPorts = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ExportPorts = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LibraryPorts = Record<never, never>;

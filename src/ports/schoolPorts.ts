@@ -1,0 +1,1 @@
+export type SchoolPorts = Record<never, never>;

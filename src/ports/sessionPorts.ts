@@ -1,0 +1,5 @@
+import type { CryptoPort } from './crypto';
+
+export interface SessionPorts {
+  crypto: CryptoPort;
+}

@@ -1,0 +1,1 @@
+export type SitePorts = Record<never, never>;
