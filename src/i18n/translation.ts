@@ -1,3 +1,5 @@
+import 'i18next';
+
 import type { en } from './en';
 
 type Resources = typeof en;
