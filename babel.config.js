@@ -1,4 +1,8 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  return {
+    presets: ['babel-preset-expo'],
+    // Rewrites imports from Paper's index, so that unused components stay out of the bundle.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
 };

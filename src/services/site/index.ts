@@ -1,0 +1,5 @@
+import type { SitePorts } from '../../ports/sitePorts';
+
+export function createSitePorts(): SitePorts {
+  return {};
+}
