@@ -1,0 +1,4 @@
+export * from './attendance';
+export * from './periods';
+export * from './state';
+export * from './totals';

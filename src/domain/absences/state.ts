@@ -1,0 +1,101 @@
+import { groupBy } from '../groupBy';
+import type { Absence, LocalDate } from '../records';
+import { doPeriodsOverlap, getPeriodsKey, normalizePeriods, type AbsencePeriods } from './periods';
+
+export type AbsenceKind = 'absent' | 'late' | 'schoolEvent';
+
+/** What one or more overlapping records say about a student. */
+export interface AbsenceState {
+  kind: AbsenceKind;
+  excused: boolean;
+  lateMinutes: number;
+  reason: string;
+  records: readonly Absence[];
+}
+
+/** One row of the absence list: the records with equal student, date and periods. */
+export interface AbsenceEntry extends AbsenceState {
+  id: string;
+  studentId: string;
+  date: LocalDate;
+  periods: Absence['periods'];
+}
+
+/**
+ * Settles records that were entered concurrently for the same period:
+ * a school event, "excused" and the longest lateness win.
+ */
+export function settleRecords(records: readonly Absence[]): AbsenceState {
+  const lateMinutes = Math.max(0, ...records.map((record) => record.lateMinutes));
+  const reasons = new Set(records.map((record) => record.reason).filter(Boolean));
+  const state = {
+    excused: records.some((record) => record.excused),
+    reason: [...reasons].join('; '),
+    records,
+  };
+  if (records.some((record) => record.schoolEvent)) {
+    return { ...state, kind: 'schoolEvent', lateMinutes: 0 };
+  }
+  return { ...state, kind: lateMinutes > 0 ? 'late' : 'absent', lateMinutes };
+}
+
+export function findOverlappingAbsences(
+  absences: readonly Absence[],
+  studentId: string,
+  date: LocalDate,
+  periods: AbsencePeriods,
+): Absence[] {
+  return absences.filter(
+    (absence) =>
+      absence.date === date &&
+      absence.studentId === studentId &&
+      doPeriodsOverlap(absence.periods, periods),
+  );
+}
+
+/** Returns the state of a student in `periods` of `date`, or undefined if they are present. */
+export function getAbsenceState(
+  absences: readonly Absence[],
+  studentId: string,
+  date: LocalDate,
+  periods: AbsencePeriods,
+): AbsenceState | undefined {
+  const records = findOverlappingAbsences(absences, studentId, date, periods);
+  return records.length > 0 ? settleRecords(records) : undefined;
+}
+
+/** Returns the state in `periods` of `date` by student id. Present students have no key. */
+export function getAbsenceStates(
+  absences: readonly Absence[],
+  date: LocalDate,
+  periods: AbsencePeriods,
+): Map<string, AbsenceState> {
+  const matches = absences.filter(
+    (absence) => absence.date === date && doPeriodsOverlap(absence.periods, periods),
+  );
+  const recordsByStudentId = groupBy(matches, (absence) => absence.studentId);
+  return new Map([...recordsByStudentId].map(([id, records]) => [id, settleRecords(records)]));
+}
+
+/** Merges duplicate records into entries, sorted by date and first period. */
+export function listAbsenceEntries(absences: readonly Absence[]): AbsenceEntry[] {
+  const duplicates = groupBy(
+    absences,
+    ({ studentId, date, periods }) => `${studentId}/${date}/${getPeriodsKey(periods)}`,
+  );
+  return [...duplicates.values()]
+    .map((records) => {
+      const { id, studentId, date, periods } = records[0];
+      return { ...settleRecords(records), id, studentId, date, periods: normalizePeriods(periods) };
+    })
+    .sort(compareEntries);
+}
+
+function compareEntries(left: AbsenceEntry, right: AbsenceEntry): number {
+  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
+  return getFirstPeriod(left) - getFirstPeriod(right);
+}
+
+function getFirstPeriod({ periods }: AbsenceEntry): number {
+  return periods === 'day' ? 0 : Math.min(...periods);
+}

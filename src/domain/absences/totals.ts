@@ -1,0 +1,92 @@
+import { groupBy } from '../groupBy';
+import type { Absence, DateRange, LocalDate } from '../records';
+import { coversPeriod, doPeriodsOverlap, sortPeriods } from './periods';
+import { settleRecords } from './state';
+
+/** What the counting needs to know about one date of a class. */
+export interface TeachingDay {
+  /** The periods with a lesson, including cancelled ones. */
+  periods: readonly number[];
+  cancelledPeriods: readonly number[];
+  isHoliday: boolean;
+}
+
+export type GetTeachingDay = (date: LocalDate) => TeachingDay;
+
+export interface AbsenceTotals {
+  /** Whole-day absences on dates without lessons. Other whole days count as their lessons. */
+  excusedDays: number;
+  unexcusedDays: number;
+  excusedLessons: number;
+  unexcusedLessons: number;
+  lateCount: number;
+  lateMinutes: number;
+}
+
+function createEmptyTotals(): AbsenceTotals {
+  return {
+    excusedDays: 0,
+    unexcusedDays: 0,
+    excusedLessons: 0,
+    unexcusedLessons: 0,
+    lateCount: 0,
+    lateMinutes: 0,
+  };
+}
+
+/** Totals the `absences` of one or more students of a class, within `range` if it is given. */
+export function countAbsences(
+  absences: readonly Absence[],
+  getTeachingDay: GetTeachingDay,
+  range?: DateRange,
+): AbsenceTotals {
+  const totals = createEmptyTotals();
+  const inRange = absences.filter(({ date }) => !range || (range.from <= date && date <= range.to));
+  for (const records of groupBy(inRange, ({ studentId, date }) => studentId + date).values()) {
+    const day = getTeachingDay(records[0].date);
+    const effectiveRecords = records.filter((record) => isCounted(record, day));
+    addMissedTime(totals, effectiveRecords, day);
+    addLateness(totals, effectiveRecords);
+  }
+  return totals;
+}
+
+/** False for an entry that covers only cancelled lessons, or a holiday without lessons. */
+export function isCounted({ periods }: Pick<Absence, 'periods'>, day: TeachingDay): boolean {
+  if (day.periods.length === 0) return !day.isHoliday;
+  const coveredPeriods = periods === 'day' ? day.periods : periods;
+  return coveredPeriods.some((period) => !day.cancelledPeriods.includes(period));
+}
+
+function addMissedTime(totals: AbsenceTotals, records: Absence[], day: TeachingDay): void {
+  const wholeDayRecords = records.filter((record) => record.periods === 'day');
+  if (day.periods.length === 0 && wholeDayRecords.length > 0) {
+    const { kind, excused } = settleRecords(wholeDayRecords);
+    if (kind === 'absent') totals[excused ? 'excusedDays' : 'unexcusedDays'] += 1;
+    return;
+  }
+  const periods = records.flatMap((record) =>
+    record.periods === 'day' ? day.periods : record.periods,
+  );
+  for (const period of sortPeriods(periods)) {
+    if (day.cancelledPeriods.includes(period)) continue;
+    const { kind, excused } = settleRecords(
+      records.filter((record) => coversPeriod(record.periods, period)),
+    );
+    if (kind === 'absent') totals[excused ? 'excusedLessons' : 'unexcusedLessons'] += 1;
+  }
+}
+
+/** A lateness counts once, however many periods it covers. Of overlapping ones the longest counts. */
+function addLateness(totals: AbsenceTotals, records: Absence[]): void {
+  const winners = records.filter((record) => record.schoolEvent);
+  const candidates = records
+    .filter((record) => record.lateMinutes > 0)
+    .sort((left, right) => right.lateMinutes - left.lateMinutes || (left.id < right.id ? -1 : 1));
+  for (const candidate of candidates) {
+    if (winners.some((winner) => doPeriodsOverlap(winner.periods, candidate.periods))) continue;
+    winners.push(candidate);
+    totals.lateCount += 1;
+    totals.lateMinutes += candidate.lateMinutes;
+  }
+}
