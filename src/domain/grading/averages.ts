@@ -1,0 +1,63 @@
+import { computeWeightedTotals } from '../grades';
+import type { GradeGroup, SchoolClass } from '../records';
+import { roundFraction, toFixedPoint, type Fraction } from './decimals';
+import type { GradeEntry } from './entries';
+import { ASSESSMENT_TYPES } from './scales';
+
+export type AverageMethod = 'weighted' | 'groups';
+
+export interface GroupAverage extends GradeGroup {
+  entries: GradeEntry[];
+  weightedSum: number;
+  weightSum: number;
+  /** Rounded for display. The overall average uses the unrounded mean. */
+  value: number | null;
+}
+
+/** An average with the sums behind it. The weighted method has one group, of all types. */
+export interface Average {
+  method: AverageMethod;
+  value: number | null;
+  groups: GroupAverage[];
+}
+
+type AverageSettings = Pick<SchoolClass, 'gradeGroups'>;
+
+const ALL_TYPES_GROUP: GradeGroup = { types: [...ASSESSMENT_TYPES], share: 100 };
+
+export function getAverageMethod({ gradeGroups }: AverageSettings): AverageMethod {
+  return gradeGroups?.length ? 'groups' : 'weighted';
+}
+
+/** Σ(mean × share) / Σ(share) over the groups that have a mean, so an empty group has no effect. */
+function combineMeans(groups: readonly { mean: Fraction | null; share: number }[]): number | null {
+  let numerator = 0n;
+  let denominator = 1n;
+  let shareSum = 0n;
+  for (const { mean, share } of groups) {
+    if (!mean) continue;
+    numerator = numerator * mean.denominator + mean.numerator * toFixedPoint(share) * denominator;
+    denominator *= mean.denominator;
+    shareSum += toFixedPoint(share);
+  }
+  return shareSum === 0n ? null : roundFraction({ numerator, denominator: denominator * shareSum });
+}
+
+/** Averages `entries` by the method of the class. Only the final result is rounded. */
+export function computeAverage(entries: readonly GradeEntry[], settings: AverageSettings): Average {
+  const definitions = settings.gradeGroups?.length ? settings.gradeGroups : [ALL_TYPES_GROUP];
+  const groups = definitions.map(({ types, share }) => {
+    const groupEntries = entries.filter((entry) => types.includes(entry.assessment.type));
+    return { types, share, entries: groupEntries, ...computeWeightedTotals(groupEntries) };
+  });
+  return {
+    method: getAverageMethod(settings),
+    value: combineMeans(groups),
+    groups: groups.map(({ mean, weightedSum, weightSum, ...group }) => ({
+      ...group,
+      weightedSum: roundFraction(weightedSum, 9),
+      weightSum: roundFraction(weightSum, 9),
+      value: mean && roundFraction(mean),
+    })),
+  };
+}

@@ -1,0 +1,72 @@
+import type { WeightedValue } from '../grades';
+import type { Assessment, ClassRecords, DateRange, Grade, GradeScale } from '../records';
+import { convertPointsToGrade, getGradingKey } from './gradingKeys';
+import { wasEnteredOnScale } from './scales';
+
+/** A grade joined with its assessment. Every figure is computed from entries. */
+export interface GradeEntry extends WeightedValue {
+  grade: Grade;
+  assessment: Assessment;
+}
+
+/**
+ * Returns the value that counts, or null for a grade from another scale. Points are graded on
+ * every read, so a changed key also regrades points that another device has not uploaded yet.
+ */
+export function resolveGradeValue(
+  grade: Grade,
+  assessment: Assessment,
+  scale: GradeScale,
+): number | null {
+  if (typeof grade.points === 'number' && assessment.maxPoints) {
+    return convertPointsToGrade(
+      grade.points,
+      assessment.maxPoints,
+      getGradingKey(assessment, scale),
+    );
+  }
+  return wasEnteredOnScale(grade, scale) ? grade.value : null;
+}
+
+/** Sorts by date, then by creation time. The order is the same on every device. */
+export function sortAssessments(assessments: readonly Assessment[]): Assessment[] {
+  const getSortKey = ({ date, createdAt, id }: Assessment): string => date + createdAt + id;
+  return [...assessments].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+}
+
+function groupBy<T>(items: readonly T[], getKey: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) group.push(item);
+    else groups.set(getKey(item), [item]);
+  }
+  return groups;
+}
+
+/** Lists the grades that count, oldest assessment first, optionally only those within `range`. */
+export function listGradeEntries(
+  { schoolClass, assessments, grades }: ClassRecords<'assessments' | 'grades'>,
+  range?: DateRange,
+): GradeEntry[] {
+  const gradesByAssessment = groupBy(grades, (grade) => grade.assessmentId);
+  const entries: GradeEntry[] = [];
+  for (const assessment of sortAssessments(assessments)) {
+    if (range && (assessment.date < range.from || assessment.date > range.to)) continue;
+    for (const grade of gradesByAssessment.get(assessment.id) ?? []) {
+      const value = resolveGradeValue(grade, assessment, schoolClass.gradeScale);
+      if (value !== null) entries.push({ grade, assessment, value, weight: assessment.weight });
+    }
+  }
+  return entries;
+}
+
+export function groupEntriesByStudent(entries: readonly GradeEntry[]): Map<string, GradeEntry[]> {
+  return groupBy(entries, (entry) => entry.grade.studentId);
+}
+
+export function groupEntriesByAssessment(
+  entries: readonly GradeEntry[],
+): Map<string, GradeEntry[]> {
+  return groupBy(entries, (entry) => entry.assessment.id);
+}
