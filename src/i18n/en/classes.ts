@@ -1,1 +1,6 @@
-export const classes = {} as const;
+export const classes = {
+  save: {
+    undo: 'Undo',
+    failed: 'This change was not saved. Check that the device has free storage, then try again.',
+  },
+} as const;

@@ -1,0 +1,12 @@
+/** German dictionary order, with digits compared as numbers: "Çelik" < "Otto", "7b" < "10a". */
+export const compareText: (a: string, b: string) => number = new Intl.Collator('de', {
+  numeric: true,
+}).compare;
+
+/** Trims `text`, collapses its white space and composes its accents (NFC). */
+export function normalizeSpacing(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\s\u200B]+/g, ' ')
+    .trim();
+}

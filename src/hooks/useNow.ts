@@ -1,0 +1,36 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+
+import { usePorts } from './usePorts';
+
+const MINUTE_MS = 60_000;
+
+/** A primitive derived from the clock, refreshed each minute and on return to the foreground. */
+export function useClockValue<T extends string | number>(deriveValue: (now: Date) => T): T {
+  const { clock, lifecycle } = usePorts();
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const startMinuteTimer = (): (() => void) =>
+        clock.startTimer(
+          () => {
+            cancelTimer = startMinuteTimer();
+            notify();
+          },
+          MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS),
+        );
+      let cancelTimer = startMinuteTimer();
+      const unsubscribe = lifecycle.subscribe(notify);
+      return () => {
+        cancelTimer();
+        unsubscribe();
+      };
+    },
+    [clock, lifecycle],
+  );
+  return useSyncExternalStore(subscribe, () => deriveValue(clock.getNow()));
+}
+
+/** The current time, truncated to the minute. */
+export function useNow(): Date {
+  const minuteIndex = useClockValue((now) => Math.floor(now.getTime() / MINUTE_MS));
+  return useMemo(() => new Date(minuteIndex * MINUTE_MS), [minuteIndex]);
+}

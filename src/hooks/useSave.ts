@@ -1,0 +1,50 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RecordChange } from '../domain/records/changes';
+import type { EditContext } from '../domain/records/ids';
+import { createEditContext, saveChanges } from '../store/records/thunks';
+import { useFeedback } from './useFeedback';
+import { useAppDispatch } from './useStore';
+
+type Changes = readonly RecordChange[];
+
+export interface SaveOptions {
+  /** Shown after the save, with an Undo action. */
+  undoMessage?: string;
+}
+
+/** Resolves with whether the changes were stored. A failure has already been shown to the user. */
+export type Save = (
+  buildChanges: (context: EditContext) => Changes | Promise<Changes>,
+  options?: SaveOptions,
+) => Promise<boolean>;
+
+export function useSave(): Save {
+  const dispatch = useAppDispatch();
+  const { showMessage, showError } = useFeedback();
+  const { t } = useTranslation('classes');
+
+  return useCallback<Save>(
+    async function save(buildChanges, { undoMessage } = {}): Promise<boolean> {
+      try {
+        const changes = buildChanges(dispatch(createEditContext()));
+        // Synchronous changes are queued in this tick, ahead of a lock that may follow.
+        const undoChanges = await dispatch(
+          saveChanges('then' in changes ? await changes : changes),
+        );
+        if (undoMessage) {
+          showMessage(undoMessage, {
+            label: t('save.undo'),
+            onPress: () => void save(() => undoChanges),
+          });
+        }
+        return true;
+      } catch {
+        showError(t('save.failed'));
+        return false;
+      }
+    },
+    [dispatch, showError, showMessage, t],
+  );
+}

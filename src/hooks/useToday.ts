@@ -1,0 +1,7 @@
+import { toLocalDate } from '../domain/dates';
+import type { LocalDate } from '../domain/records';
+import { useClockValue } from './useNow';
+
+export function useToday(): LocalDate {
+  return useClockValue(toLocalDate);
+}
