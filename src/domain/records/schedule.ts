@@ -8,6 +8,11 @@ import {
   timeSchema,
 } from './fields';
 
+export const MAX_TOPIC_LENGTH = 120;
+
+export const weekPatternSchema = z.enum(['all', 'odd', 'even']);
+export type WeekPattern = z.infer<typeof weekPatternSchema>;
+
 export const slotSchema = z.object({
   classId: idSchema,
   weekday: z.int().min(1).max(5),
@@ -15,7 +20,7 @@ export const slotSchema = z.object({
   startTime: timeSchema,
   endTime: timeSchema,
   room: z.string(),
-  weekPattern: z.enum(['all', 'odd', 'even']),
+  weekPattern: weekPatternSchema,
   /** Overrides the subject of the class. */
   subject: z.string().nullish(),
   /** First date of validity, inclusive. Unset means the start of the class's school year. */
@@ -24,28 +29,52 @@ export const slotSchema = z.object({
   validUntil: localDateSchema.nullish(),
 });
 
+export const lessonStatusSchema = z.enum(['planned', 'held', 'cancelled']);
+export type LessonStatus = z.infer<typeof lessonStatusSchema>;
+
 export const lessonSchema = z.object({
   classId: idSchema,
+  /** Null for an extra lesson outside the timetable. */
   slotId: idSchema.nullable(),
   date: localDateSchema,
-  topic: z.string().max(120),
+  topic: z.string().max(MAX_TOPIC_LENGTH),
   content: z.string(),
   homework: z.string(),
   note: z.string(),
-  status: z.enum(['planned', 'held', 'cancelled']),
+  status: lessonStatusSchema,
   materialIds: z.array(idSchema),
-  /** The period of a lesson without a slot. */
+  /** Unset means the period of the slot. A stored period outlasts the deletion of the slot. */
   period: periodSchema.nullish(),
+  /** The room of an extra lesson. */
+  room: z.string().nullish(),
+  /** The date that the plan was written for, if a change of the timetable moved it here. */
+  movedFrom: localDateSchema.nullish(),
 });
+
+const holidaySchema = z.object({ name: z.string(), from: localDateSchema, to: localDateSchema });
+export type Holiday = z.infer<typeof holidaySchema>;
+
+const weekCycleSchema = z.object({
+  /** First date of validity, inclusive. Null means the start of the school year. */
+  validFrom: localDateSchema.nullable(),
+  /** A date in an A week, from which A (odd) and B (even) alternate. Null means ISO weeks. */
+  anchorDate: localDateSchema.nullable(),
+  /** Whether the alternation pauses in weeks that are holidays from Monday to Friday. */
+  skipsHolidays: z.boolean(),
+});
+export type WeekCycle = z.infer<typeof weekCycleSchema>;
 
 export const schoolYearSchema = z.object({
   name: schoolYearNameSchema,
   startDate: localDateSchema,
   secondTermStartDate: localDateSchema,
   endDate: localDateSchema,
-  holidays: z.array(z.object({ name: z.string(), from: localDateSchema, to: localDateSchema })),
+  holidays: z.array(holidaySchema),
+  /** In ascending order of `validFrom`. Dates before the first entry use ISO weeks. */
+  weekCycles: z.array(weekCycleSchema).nullish(),
 });
 
-export const bellScheduleSchema = z.object({
-  periods: z.array(z.object({ startTime: timeSchema, endTime: timeSchema })).length(12),
-});
+const periodTimesSchema = z.object({ startTime: timeSchema, endTime: timeSchema });
+export type PeriodTimes = z.infer<typeof periodTimesSchema>;
+
+export const bellScheduleSchema = z.object({ periods: z.array(periodTimesSchema).length(12) });

@@ -1,0 +1,82 @@
+import type { FieldsOf, Lesson, LocalDate } from '../records';
+import {
+  buildInsert,
+  buildUpdate,
+  buildUpsert,
+  type RecordChange,
+  type RecordPatch,
+} from '../records/changes';
+import { deriveRecordId, type EditContext } from '../records/ids';
+import type { ScheduledLesson } from './lessons';
+
+type LessonFields = FieldsOf<'lessons'>;
+
+/** What a teacher prepares for a lesson. The note and the status stay with the date. */
+export type LessonPlan = Pick<LessonFields, 'topic' | 'content' | 'homework' | 'materialIds'>;
+export type LessonPatch = Partial<LessonPlan & Pick<LessonFields, 'note' | 'status' | 'movedFrom'>>;
+
+export const EMPTY_PLAN: LessonPlan = { topic: '', content: '', homework: '', materialIds: [] };
+const INITIAL_FIELDS = { ...EMPTY_PLAN, note: '', status: 'planned' } as const;
+
+export function getPlan(record: Lesson | null): LessonPlan {
+  const { topic, content, homework, materialIds } = record ?? EMPTY_PLAN;
+  return { topic, content, homework, materialIds };
+}
+
+export function hasPlan(record: Lesson | null): boolean {
+  return !!record && Object.values(getPlan(record)).some((value) => value.length > 0);
+}
+
+export function hasPlanOrNote(record: Lesson | null): boolean {
+  return hasPlan(record) || !!record?.note;
+}
+
+/**
+ * Edits the fields of `patch` that differ from `lesson`; returns no change if none does.
+ * A generated lesson is stored by its first edit, under an id derived from its slot and date.
+ */
+export function buildLessonUpdate(
+  lesson: ScheduledLesson,
+  patch: LessonPatch,
+  context: EditContext,
+): RecordChange[] {
+  const current: LessonPatch = lesson.record ?? INITIAL_FIELDS;
+  const edits = Object.entries(patch).filter(
+    ([field, value]) => String(value ?? '') !== String(current[field as keyof LessonPatch] ?? ''),
+  );
+  return edits.length > 0 ? [buildLessonWrite(lesson, Object.fromEntries(edits), context)] : [];
+}
+
+/** Edits every field of `patch`, whatever `lesson` holds. */
+export function buildLessonWrite(
+  { classId, date, period, slot, record }: ScheduledLesson,
+  patch: RecordPatch<'lessons'>,
+  context: EditContext,
+): RecordChange {
+  if (record) return buildUpdate('lessons', record, patch);
+  if (!slot) throw new Error(`The lesson on ${date} in period ${period} has no slot and no record`);
+  const key = { slotId: slot.id, date };
+  const id = deriveRecordId(context.deriveId, 'lessons', key);
+  return buildUpsert('lessons', id, { ...INITIAL_FIELDS, ...key, classId, period }, patch);
+}
+
+export interface ExtraLessonDraft {
+  classId: string;
+  date: LocalDate;
+  periods: readonly number[];
+  room: string;
+}
+
+export function buildExtraLessons(
+  { periods, ...fields }: ExtraLessonDraft,
+  context: EditContext,
+): RecordChange[] {
+  return periods.map((period) =>
+    buildInsert('lessons', context.createId(), {
+      ...INITIAL_FIELDS,
+      ...fields,
+      slotId: null,
+      period,
+    }),
+  );
+}

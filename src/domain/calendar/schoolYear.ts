@@ -1,0 +1,74 @@
+import { addDaysToDate, getWeekday, isInRange, listDates } from '../dates';
+import type { DateRange, FieldsOf, LocalDate } from '../records';
+import type { Holiday } from '../records/schedule';
+
+/** The dates of a school year, stored or default. */
+export type SchoolCalendar = FieldsOf<'schoolYears'>;
+export type Term = 1 | 2;
+
+/** ISO weekdays on which the timetable has lessons: Monday to Friday. */
+export const WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5];
+
+/** Keeps the identity of each default year stable, for memoised callers. */
+const defaultYears = new Map<string, SchoolCalendar>();
+
+function createDefaultYear(name: string): SchoolCalendar {
+  const startYear = Number(name.slice(0, 4));
+  return {
+    name,
+    startDate: `${startYear}-08-01`,
+    secondTermStartDate: `${startYear + 1}-02-01`,
+    endDate: `${startYear + 1}-07-31`,
+    holidays: [],
+  };
+}
+
+/** Returns the stored year called `name`, or else the statutory year from 1 August to 31 July. */
+export function getSchoolYear(
+  name: string,
+  storedYears: readonly SchoolCalendar[] = [],
+): SchoolCalendar {
+  const knownYear = storedYears.find((year) => year.name === name) ?? defaultYears.get(name);
+  if (knownYear) return knownYear;
+  const defaultYear = createDefaultYear(name);
+  defaultYears.set(name, defaultYear);
+  return defaultYear;
+}
+
+export function getYearRange(year: SchoolCalendar): DateRange {
+  return { from: year.startDate, to: year.endDate };
+}
+
+export function getTermRange(year: SchoolCalendar, term: Term): DateRange {
+  return term === 1
+    ? { from: year.startDate, to: addDaysToDate(year.secondTermStartDate, -1) }
+    : { from: year.secondTermStartDate, to: year.endDate };
+}
+
+export function getTerm(year: SchoolCalendar, date: LocalDate): Term {
+  return date < year.secondTermStartDate ? 1 : 2;
+}
+
+/** Returns the date of `year` that is nearest to `date`. */
+export function clampToYear(year: SchoolCalendar, date: LocalDate): LocalDate {
+  if (date < year.startDate) return year.startDate;
+  return date > year.endDate ? year.endDate : date;
+}
+
+export function findHoliday(year: SchoolCalendar, date: LocalDate): Holiday | undefined {
+  return year.holidays.find((holiday) => isInRange(date, holiday));
+}
+
+/** Whether `date` is a weekday within `year` and outside its holidays. */
+export function isSchoolDay(year: SchoolCalendar, date: LocalDate): boolean {
+  return (
+    isInRange(date, getYearRange(year)) &&
+    !findHoliday(year, date) &&
+    WEEKDAYS.includes(getWeekday(date))
+  );
+}
+
+export function listSchoolDays(year: SchoolCalendar, range: DateRange): LocalDate[] {
+  const dates = listDates({ from: clampToYear(year, range.from), to: clampToYear(year, range.to) });
+  return dates.filter((date) => isInRange(date, range) && isSchoolDay(year, date));
+}
