@@ -1,0 +1,42 @@
+export interface AuthUser {
+  uid: string;
+  email: string | null;
+  displayName: string | null;
+  authProvider: 'email' | 'sso';
+}
+
+export type AuthErrorCode =
+  | 'offline'
+  | 'invalidEmail'
+  /** The link is expired, malformed or already used. */
+  | 'invalidLink'
+  /** The link was sent to another address. */
+  | 'emailMismatch'
+  | 'tooManyRequests'
+  | 'disabled'
+  | 'unknown';
+
+export class AuthError extends Error {
+  constructor(
+    readonly code: AuthErrorCode,
+    options?: ErrorOptions,
+  ) {
+    super(`Authentication failed with code "${code}"`, options);
+    this.name = 'AuthError';
+  }
+}
+
+/** Every method that returns a promise rejects with an `AuthError`. */
+export interface AuthPort {
+  /**
+   * Calls `listener` once the stored sign-in is restored, and after each sign-in, token refresh,
+   * sign-out and expiry.
+   */
+  subscribe(listener: (user: AuthUser | null) => void): () => void;
+  sendSignInLink(email: string, languageCode: string): Promise<void>;
+  /** Reports the sign-in link that started the app, and each link opened while it runs. */
+  subscribeToSignInLinks(listener: (link: string) => void): () => void;
+  signInWithLink(email: string, link: string): Promise<AuthUser>;
+  signInWithCustomToken(token: string): Promise<AuthUser>;
+  signOut(): Promise<void>;
+}

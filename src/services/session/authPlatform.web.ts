@@ -1,0 +1,30 @@
+import type { FirebaseApp } from 'firebase/app';
+import {
+  indexedDBLocalPersistence,
+  type ActionCodeSettings,
+  type Persistence,
+} from 'firebase/auth';
+
+const LINK_PARAMETERS = ['apiKey', 'oobCode', 'mode', 'lang', 'continueUrl', 'tenantId', 'link'];
+
+export const authPersistence: Persistence = indexedDBLocalPersistence;
+
+/** The link returns to the current path. The query and fragment stay out of the e-mail. */
+export function getLinkSettings(_app: FirebaseApp): ActionCodeSettings {
+  return { url: location.origin + location.pathname, handleCodeInApp: true };
+}
+
+/** Reports the page's own URL and removes the one-time code from the address bar and history. */
+export function subscribeToLinks(
+  isSignInLink: (url: string) => boolean,
+  listener: (link: string) => void,
+): () => void {
+  const link = location.href;
+  if (isSignInLink(link)) {
+    const url = new URL(link);
+    LINK_PARAMETERS.forEach((name) => url.searchParams.delete(name));
+    history.replaceState(history.state, '', url);
+    listener(link);
+  }
+  return () => {};
+}

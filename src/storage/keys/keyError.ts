@@ -1,0 +1,21 @@
+export type KeyErrorCode =
+  | 'wrongPin'
+  /** The delay after too many wrong PINs has not elapsed. */
+  | 'throttled'
+  | 'wrongRecoveryCode'
+  /** The server holds a key with another key id. */
+  | 'keyConflict'
+  | 'serverUnavailable'
+  | 'biometricsFailed'
+  /** The system discarded the biometric key because the enrolled biometrics changed. */
+  | 'biometricsInvalidated';
+
+export class KeyError extends Error {
+  constructor(
+    readonly code: KeyErrorCode,
+    options?: ErrorOptions,
+  ) {
+    super(`Key operation failed with code "${code}"`, options);
+    this.name = 'KeyError';
+  }
+}
