@@ -12,8 +12,12 @@ export interface EditContext {
   deriveId: DeriveId;
 }
 
-/** The fields that identify a record in each table with derived ids. */
+/**
+ * The fields that identify a record in each table with derived ids.
+ * A record in which one of them is unset has a random id.
+ */
 interface NaturalKeys {
+  assessments: { classId: string; lessonDate: LocalDate };
   grades: { assessmentId: string; studentId: string };
   lessons: { slotId: string; date: LocalDate };
   reportGrades: { studentId: string; term: number };
@@ -24,6 +28,7 @@ interface NaturalKeys {
 export type DerivedIdTable = keyof NaturalKeys;
 
 export const NATURAL_KEY_FIELDS: { [T in DerivedIdTable]: (keyof NaturalKeys[T])[] } = {
+  assessments: ['classId', 'lessonDate'],
   grades: ['assessmentId', 'studentId'],
   lessons: ['slotId', 'date'],
   reportGrades: ['studentId', 'term'],
