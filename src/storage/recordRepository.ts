@@ -23,6 +23,15 @@ export interface RecordRepository {
   saveChanges(changes: readonly RecordChange[]): Promise<RecordChange[]>;
   /** Irreversibly empties the records on every device and in the server's log. */
   eraseRecords(references: readonly RecordReference[]): Promise<void>;
+  /**
+   * Removes the entry `conflictId` from the record's `conflicts` on every device. `take` also makes
+   * the entry's value the current one. Does nothing if the entry no longer exists.
+   */
+  resolveConflict(
+    reference: RecordReference,
+    conflictId: string,
+    resolution: 'take' | 'dismiss',
+  ): Promise<void>;
   subscribe(listener: (event: RecordsChangedEvent) => void): () => void;
   deriveId: DeriveId;
 }
