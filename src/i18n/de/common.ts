@@ -1,3 +1,41 @@
 import type { Translation } from '../translation';
 
-export const common: Translation<'common'> = {};
+export const common: Translation<'common'> = {
+  appName: 'Kladde',
+  add: 'Hinzufügen',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  remove: 'Entfernen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  search: 'Suchen',
+  undo: 'Rückgängig',
+  choose: 'Auswählen',
+  clearField: '{{label}} leeren',
+  clearSearch: 'Text löschen',
+  dismissMessage: 'Meldung ausblenden',
+  noMatches: 'Nichts passt zu Ihrer Suche',
+  tabs: {
+    label: 'Hauptnavigation',
+    Today: 'Heute',
+    Classes: 'Klassen',
+    Library: 'Bibliothek',
+    Settings: 'Einstellungen',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben wurden noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  error: {
+    title: 'Etwas ist schiefgegangen',
+    screen: 'Diese Seite konnte nicht angezeigt werden. Alles Gespeicherte ist noch da.',
+  },
+};

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../config/icons';
+import type { Tone } from '../config/palettes';
+import { radii, spacing } from '../config/tokens';
+import { useAppTheme } from '../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  testID?: string;
+}
+
+export function Badge({ label, tone = 'neutral', icon, testID }: BadgeProps): ReactElement {
+  const { fill, text } = useAppTheme().tones[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: fill }]}>
+      {icon && <Icon name={icon} size={14} color={text} />}
+      <Text testID={testID} variant="label" style={[styles.label, { color: text }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  label: { flexShrink: 1 },
+});

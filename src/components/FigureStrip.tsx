@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { spacing } from '../config/tokens';
+import { createStyles } from '../hooks/useTheme';
+import { Text } from './Text';
+
+export interface Figure {
+  label: string;
+  value: string | number;
+  testID?: string;
+}
+
+interface FigureStripProps {
+  figures: readonly Figure[];
+  onHero?: boolean;
+}
+
+export function FigureStrip({ figures, onHero = false }: FigureStripProps): ReactElement {
+  const styles = useStyles();
+  const dividerStyle = onHero ? styles.heroDivider : styles.divider;
+  return (
+    <View style={styles.strip}>
+      {figures.map(({ label, value, testID }, index) => (
+        <View key={label} accessible style={[styles.figure, index > 0 && dividerStyle]}>
+          <Text
+            testID={testID}
+            variant="subheading"
+            color={onHero ? 'onHero' : 'text'}
+            align="center"
+          >
+            {value}
+          </Text>
+          <Text variant="label" color={onHero ? 'onHeroSecondary' : 'textSecondary'} align="center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  strip: { flexDirection: 'row' },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: '22%', gap: 2, paddingHorizontal: spacing.xs },
+  divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  heroDivider: { borderLeftWidth: 1, borderLeftColor: colors.heroDivider },
+}));

@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../config/tokens';
+import { createStyles } from '../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  action?: ReactNode;
+  onBack?: () => unknown;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  action,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // The sides share the free space equally, which centres the title, until the action needs more.
+  const [actionWidth, setActionWidth] = useState(0);
+  const minWidth = Math.max(actionWidth, sizes.touchTarget);
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {leading ??
+          (onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />)}
+      </View>
+      <View style={styles.titles}>
+        {title !== '' && (
+          <Text
+            headingLevel={1}
+            variant="bodyStrong"
+            align="center"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text variant="label" color="textSecondary" align="center" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.side, styles.trailingSide, { minWidth }]}>
+        <View
+          style={styles.action}
+          onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+        >
+          {action}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  side: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  trailingSide: { justifyContent: 'flex-end' },
+  action: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flexShrink: 1 },
+  title: { fontSize: 18 },
+}));

@@ -1,0 +1,54 @@
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { fonts, spacing } from '../config/tokens';
+import { Button, type Action } from './Button';
+import { Text } from './Text';
+
+interface SectionHeadingProps {
+  title: string;
+  action?: Action | ReactElement | false | null;
+}
+
+export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Text headingLevel={2} variant="label" color="textSecondary" style={styles.title}>
+        {title}
+      </Text>
+      {action && (
+        <View style={styles.action}>
+          {isValidElement(action) ? action : <Button variant="text" compact {...action} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface SectionProps extends SectionHeadingProps {
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Section({ children, testID, ...heading }: SectionProps): ReactElement {
+  return (
+    <View testID={testID} style={styles.section}>
+      <SectionHeading {...heading} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 28,
+    paddingLeft: spacing.xs,
+  },
+  title: { flex: 1, fontFamily: fonts.semiBold, letterSpacing: 0.6, textTransform: 'uppercase' },
+  // Keeps a 44 pt target without making the heading taller than one without an action.
+  action: { marginVertical: -spacing.sm, maxWidth: '65%' },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import type { IconName } from '../../config/icons';
+import { sizes, spacing } from '../../config/tokens';
+import { useAppTheme } from '../../hooks/useTheme';
+import { Icon } from '../Icon';
+import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  icon?: IconName;
+  /** An icon button inside the field's trailing edge. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  containerStyle,
+  icon,
+  trailing,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const { colors, dark } = useAppTheme();
+  return (
+    <FieldFrame {...{ label, hideLabel, error, hint, containerStyle }}>
+      <View style={styles.container}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.placeholder}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          // Keeps students' names and grades out of the browser's unencrypted form history.
+          autoComplete="off"
+          {...props}
+          style={[
+            fieldStyles.box,
+            fieldStyles.inputText,
+            Boolean(error) && fieldStyles.invalidBox,
+            props.multiline && styles.multiline,
+            icon && styles.afterIcon,
+            Boolean(trailing) && styles.beforeTrailing,
+            style,
+          ]}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} />
+          </View>
+        )}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+  multiline: {
+    minHeight: 96,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlignVertical: 'top',
+  },
+  afterIcon: { paddingLeft: sizes.touchTarget },
+  beforeTrailing: { paddingRight: sizes.input },
+  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  trailing: { position: 'absolute', right: spacing.xs },
+});

@@ -1,0 +1,113 @@
+import { useContext, useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { WIDE_LAYOUT_MIN_WIDTH, spacing } from '../../config/tokens';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useIsScreenFocused } from '../../hooks/useScreenContext';
+import { createStyles } from '../../hooks/useTheme';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { FeedbackOutlet } from './FeedbackOutlet';
+import { ModalFrame } from './ModalFrame';
+import { OverlayRegistryContext, SheetIdContext } from './overlayContext';
+
+interface SheetProps {
+  visible?: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Fixed below the content, above the keyboard. */
+  footer?: ReactNode;
+  /** Asks before closing, because the sheet holds unsaved input. */
+  dirty?: boolean;
+  /** Turn off when a child, such as a virtualised list, scrolls by itself. */
+  scroll?: boolean;
+}
+
+const DIALOG_WIDTH = 520;
+
+/** A bottom sheet, or a centred dialog in the wide layout. */
+export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
+  const isFocused = useIsScreenFocused();
+  return visible && isFocused ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  dirty = false,
+  scroll = true,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const confirmDiscard = useConfirmDiscard();
+  const registry = useContext(OverlayRegistryContext);
+  const sheetId = useId();
+
+  useEffect(() => registry?.registerSheet(sheetId), [registry, sheetId]);
+
+  const requestClose = async (): Promise<void> => {
+    if (!dirty || (await confirmDiscard())) onClose();
+  };
+
+  return (
+    <SheetIdContext value={sheetId}>
+      <ModalFrame
+        label={title}
+        placement={isWide ? 'center' : 'bottom'}
+        maxWidth={isWide ? DIALOG_WIDTH : WIDE_LAYOUT_MIN_WIDTH}
+        onRequestClose={() => void requestClose()}
+        overlay={<FeedbackOutlet />}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text headingLevel={2} variant="subheading" numberOfLines={3}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <IconButton icon="close" label={t('close')} onPress={requestClose} />
+        </View>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.shrinking]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </ModalFrame>
+    </SheetIdContext>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  titles: { flex: 1 },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
+  shrinking: { flexShrink: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

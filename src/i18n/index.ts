@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { de } from './de';
+import { en } from './en';
+
+const resources = { en, de };
+
+export type Language = keyof typeof resources;
+
+/** Returns the first supported language among the device's preferences, or English. */
+export function getDeviceLanguage(): Language {
+  const codes = getLocales().map((locale) => locale.languageCode);
+  return codes.find((code): code is Language => code !== null && code in resources) ?? 'en';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React renders strings as text, so HTML escaping would show up as entities.
+  interpolation: { escapeValue: false },
+});
