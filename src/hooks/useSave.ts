@@ -12,6 +12,8 @@ type Changes = readonly RecordChange[];
 export interface SaveOptions {
   /** Shown after the save, with an Undo action. */
   undoMessage?: string;
+  /** Receives the changes that undo the save, for callers with an undo stack of their own. */
+  onSaved?: (undoChanges: RecordChange[]) => void;
 }
 
 /** Resolves with whether the changes were stored. A failure has already been shown to the user. */
@@ -26,13 +28,14 @@ export function useSave(): Save {
   const { t } = useTranslation('classes');
 
   return useCallback<Save>(
-    async function save(buildChanges, { undoMessage } = {}): Promise<boolean> {
+    async function save(buildChanges, { undoMessage, onSaved } = {}): Promise<boolean> {
       try {
         const changes = buildChanges(dispatch(createEditContext()));
         // Synchronous changes are queued in this tick, ahead of a lock that may follow.
         const undoChanges = await dispatch(
           saveChanges('then' in changes ? await changes : changes),
         );
+        onSaved?.(undoChanges);
         if (undoMessage) {
           showMessage(undoMessage, {
             label: t('save.undo'),
