@@ -1,4 +1,6 @@
+import { isInRange } from '../dates';
 import type { WeightedValue } from '../grades';
+import { groupBy } from '../groupBy';
 import type { Assessment, ClassRecords, DateRange, Grade, GradeScale } from '../records';
 import { convertPointsToGrade, getGradingKey } from './gradingKeys';
 import { wasEnteredOnScale } from './scales';
@@ -34,16 +36,6 @@ export function sortAssessments(assessments: readonly Assessment[]): Assessment[
   return [...assessments].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
 }
 
-function groupBy<T>(items: readonly T[], getKey: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return groups;
-}
-
 /** Lists the grades that count, oldest assessment first, optionally only those within `range`. */
 export function listGradeEntries(
   { schoolClass, assessments, grades }: ClassRecords<'assessments' | 'grades'>,
@@ -52,7 +44,7 @@ export function listGradeEntries(
   const gradesByAssessment = groupBy(grades, (grade) => grade.assessmentId);
   const entries: GradeEntry[] = [];
   for (const assessment of sortAssessments(assessments)) {
-    if (range && (assessment.date < range.from || assessment.date > range.to)) continue;
+    if (range && !isInRange(assessment.date, range)) continue;
     for (const grade of gradesByAssessment.get(assessment.id) ?? []) {
       const value = resolveGradeValue(grade, assessment, schoolClass.gradeScale);
       if (value !== null) entries.push({ grade, assessment, value, weight: assessment.weight });

@@ -12,12 +12,29 @@ export interface GradeInput {
   points?: number;
 }
 
-export interface GradeTarget {
-  schoolClass: Pick<SchoolClass, 'id' | 'gradeScale'>;
+export interface GradeKey {
   assessmentId: string;
   studentId: string;
+}
+
+/** Sets one grade, or clears it if `input` is null. */
+export interface GradeEdit extends GradeKey {
+  input: GradeInput | null;
+}
+
+export interface GradeTarget extends GradeKey {
+  schoolClass: Pick<SchoolClass, 'id' | 'gradeScale'>;
   /** The live grade of this assessment and student, if there is one. */
   grade?: Grade;
+}
+
+export function findGrade(
+  grades: readonly Grade[],
+  { assessmentId, studentId }: GradeKey,
+): Grade | undefined {
+  return grades.find(
+    (grade) => grade.assessmentId === assessmentId && grade.studentId === studentId,
+  );
 }
 
 /** Parses `text` as points or as a grade, whichever `assessment` takes. Null if it is invalid. */

@@ -1,0 +1,69 @@
+import { buildGradeTable } from '../../../src/domain/grading/gradeTable';
+import { parsePastedGrades } from '../../../src/domain/grading/paste';
+import { createRecord } from '../../support/records';
+
+const schoolClass = createRecord('classes');
+const students = [1, 2, 3].map(() => createRecord('students'));
+const [student] = students;
+const exam = createRecord('assessments', { date: '2027-01-04' });
+const oral = createRecord('assessments', { type: 'oral', date: '2027-01-05' });
+
+const createTable = (overrides = {}) =>
+  buildGradeTable({
+    schoolClass,
+    students,
+    assessments: [oral, exam],
+    grades: [],
+    absences: [],
+    ...overrides,
+  });
+
+describe('a student who was absent on the day of an exam', () => {
+  const absence = createRecord('absences', { studentId: student.id, date: exam.date });
+
+  it('is still to write', () => {
+    expect(createTable({ absences: [absence] }).getCell(student, exam).status).toBe('stillToWrite');
+  });
+
+  it('gets no grade for it', () => {
+    expect(createTable({ absences: [absence] }).getAverage(student).value).toBeNull();
+  });
+
+  it('is graded after writing it', () => {
+    const grade = createRecord('grades', { assessmentId: exam.id, studentId: student.id });
+
+    const table = createTable({ absences: [absence], grades: [grade] });
+
+    expect(table.getCell(student, exam).status).toBe('graded');
+  });
+
+  it('is not still to write after only being late', () => {
+    const table = createTable({ absences: [{ ...absence, lateMinutes: 10 }] });
+
+    expect(table.getCell(student, exam).status).toBe('empty');
+  });
+});
+
+describe('parsePastedGrades', () => {
+  const paste = (text, rowIndex = 0) =>
+    parsePastedGrades(text, createTable(), { rowIndex, columnIndex: 0 });
+
+  it('fills a column copied from Excel, keeping the position of blank cells', () => {
+    expect(paste('2,5\r\n\r\n3+\r\n').edits).toEqual([
+      { assessmentId: exam.id, studentId: students[0].id, input: { value: 2.5 } },
+      { assessmentId: exam.id, studentId: students[2].id, input: { value: 2.75 } },
+    ]);
+  });
+
+  it('fills several columns', () => {
+    expect(paste('1\t2').edits.map((edit) => edit.assessmentId)).toEqual([exam.id, oral.id]);
+  });
+
+  it('names the line of a value outside the scale', () => {
+    expect(paste('2\n7\n3')).toEqual({ error: 'outsideScale', lineNumber: 2, text: '7' });
+  });
+
+  it('refuses more lines than there are students below the selection', () => {
+    expect(paste('1\n2\n3', 1)).toEqual({ error: 'outsideTable', lineNumber: 3, text: '3' });
+  });
+});
