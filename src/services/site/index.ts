@@ -1,5 +1,6 @@
 import type { SitePorts } from '../../ports/sitePorts';
+import { nativeSitePorts } from './nativeSite';
 
 export function createSitePorts(): SitePorts {
-  return {};
+  return nativeSitePorts;
 }

@@ -1,0 +1,3 @@
+import { nativeSitePorts } from '../../src/services/site/nativeSite';
+
+export const createTestSitePorts = () => ({ ...nativeSitePorts });
