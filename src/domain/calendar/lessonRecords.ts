@@ -6,6 +6,7 @@ import {
   type RecordChange,
   type RecordPatch,
 } from '../records/changes';
+import { pickEditedFields } from '../records/editedFields';
 import { deriveRecordId, type EditContext } from '../records/ids';
 import type { ScheduledLesson } from './lessons';
 
@@ -40,11 +41,8 @@ export function buildLessonUpdate(
   patch: LessonPatch,
   context: EditContext,
 ): RecordChange[] {
-  const current: LessonPatch = lesson.record ?? INITIAL_FIELDS;
-  const edits = Object.entries(patch).filter(
-    ([field, value]) => String(value ?? '') !== String(current[field as keyof LessonPatch] ?? ''),
-  );
-  return edits.length > 0 ? [buildLessonWrite(lesson, Object.fromEntries(edits), context)] : [];
+  const edits = pickEditedFields<LessonPatch>(lesson.record ?? INITIAL_FIELDS, patch);
+  return Object.keys(edits).length > 0 ? [buildLessonWrite(lesson, edits, context)] : [];
 }
 
 /** Edits every field of `patch`, whatever `lesson` holds. */

@@ -1,6 +1,7 @@
 import { addDaysToDate } from '../dates';
 import type { FieldsOf, LocalDate, TimetableSlot } from '../records';
 import { buildDelete, buildInsert, buildUpdate, type RecordChange } from '../records/changes';
+import { pickEditedFields } from '../records/editedFields';
 import type { EditContext } from '../records/ids';
 import { getPeriodTimes, type BellTimes } from './bellTimes';
 import type { LessonSources } from './lessons';
@@ -21,7 +22,8 @@ export interface TimetableEdit {
 
 /**
  * Ends the `removed` slots of a class before `edit.from`, starts the `added` ones on that date, and
- * moves the lessons planned ahead onto the result. Earlier dates keep their lessons.
+ * moves the lessons planned ahead onto the result. Earlier dates keep their lessons. A removed slot
+ * that was never valid before `edit.from` is edited in place or deleted.
  */
 export function buildSlotChanges(
   edit: TimetableEdit,
@@ -31,25 +33,31 @@ export function buildSlotChanges(
 ): RecordChange[] {
   const { records, year, bellTimes } = edit;
   const from = edit.from && edit.from > year.startDate ? edit.from : null;
-  const removals = removed.map((slot) =>
-    from && getSlotValidity(slot, year).from < from
-      ? buildUpdate('slots', slot, { validUntil: addDaysToDate(from, -1) })
-      : buildDelete('slots', slot, context.now),
-  );
-  const insertions = added.map((draft) =>
-    buildInsert('slots', context.createId(), {
-      classId: records.schoolClass.id,
-      weekday: draft.weekday,
-      period: draft.period,
+  const ended = removed.filter((slot) => from && getSlotValidity(slot, year).from < from);
+  const unused = new Set(removed.filter((slot) => !ended.includes(slot)));
+
+  const changes = added.map((draft) => {
+    const { weekday, period } = draft;
+    const fields = {
       room: draft.room,
       weekPattern: draft.weekPattern,
       subject: draft.subject || null,
       validFrom: draft.validFrom ?? from,
       validUntil: draft.validUntil ?? null,
-      ...getPeriodTimes(bellTimes, draft.period),
-    }),
-  );
-  const changes = [...removals, ...insertions];
+    };
+    const reusable = [...unused].find((slot) => slot.weekday === weekday && slot.period === period);
+    if (reusable) {
+      unused.delete(reusable);
+      return buildUpdate('slots', reusable, pickEditedFields(reusable, fields));
+    }
+    const position = { classId: records.schoolClass.id, weekday, period };
+    const times = getPeriodTimes(bellTimes, period);
+    return buildInsert('slots', context.createId(), { ...position, ...times, ...fields });
+  });
+  for (const slot of unused) changes.push(buildDelete('slots', slot, context.now));
+  for (const slot of ended) {
+    changes.push(buildUpdate('slots', slot, { validUntil: from && addDaysToDate(from, -1) }));
+  }
   if (changes.length === 0) return [];
   const sources = { lessons: records.lessons, slots: applySlotChanges(records.slots, changes) };
   return [...changes, ...buildRelocationChanges(sources, year, from, context)];

@@ -1,0 +1,75 @@
+import ICAL from 'ical.js';
+
+import { toLocalDate } from '../dates';
+import { decodeText } from '../imports/decodeText';
+import type { Holiday } from '../records/schedule';
+import type { SchoolCalendar } from './schoolYear';
+import { isHolidayInYear, mergeHolidays } from './schoolYearEdit';
+
+export type HolidayFileError = 'notCalendar' | 'damaged' | 'noHolidaysInYear';
+
+export type HolidayFileResult =
+  | {
+      holidays: Holiday[];
+      /** Events that are cancelled, shorter than a day, or outside the school year. */
+      skippedCount: number;
+    }
+  | { error: HolidayFileError };
+
+/** Some calendars write a whole day as 00:00 to 23:59, which a clock change shortens further. */
+const MIN_HOLIDAY_SECONDS = 22 * 60 * 60;
+/** Bounds the expansion of a recurrence rule that started long ago or repeats very often. */
+const MAX_OCCURRENCE_COUNT = 2000;
+
+/** Reads the whole-day events of an iCalendar file that touch `year`. Load this module on demand. */
+export function readHolidayFile(bytes: Uint8Array, year: SchoolCalendar): HolidayFileResult {
+  // ical.js accepts only CRLF and LF as line ends.
+  const text = decodeText(bytes).trim().replace(/\r\n?/g, '\n');
+  if (!/^BEGIN:VCALENDAR/i.test(text)) return { error: 'notCalendar' };
+  try {
+    const holidaysByEvent = parseEvents(text).map((event) =>
+      listOccurrences(event, year).filter((holiday) => isHolidayInYear(holiday, year)),
+    );
+    const holidays = mergeHolidays([], holidaysByEvent.flat());
+    const skippedCount = holidaysByEvent.filter(({ length }) => length === 0).length;
+    return holidays.length > 0 ? { holidays, skippedCount } : { error: 'noHolidaysInYear' };
+  } catch {
+    return { error: 'damaged' };
+  }
+}
+
+function parseEvents(text: string): ICAL.Event[] {
+  const parsed: unknown[] = ICAL.parse(text);
+  // A file with one calendar parses to a component; one with several, to a list of components.
+  const calendars = (Array.isArray(parsed[0]) ? parsed : [parsed]) as unknown[][];
+  return calendars.flatMap((calendar) => {
+    const components = new ICAL.Component(calendar).getAllSubcomponents('vevent');
+    const getUid = (component: ICAL.Component): unknown => component.getFirstPropertyValue('uid');
+    const allExceptions = components.filter((component) => component.hasProperty('recurrence-id'));
+    return components
+      .filter((component) => !component.hasProperty('recurrence-id'))
+      .map((component) => {
+        const exceptions = allExceptions.filter((each) => getUid(each) === getUid(component));
+        return new ICAL.Event(component, { exceptions });
+      });
+  });
+}
+
+function listOccurrences(event: ICAL.Event, year: SchoolCalendar): Holiday[] {
+  if (event.duration.toSeconds() < MIN_HOLIDAY_SECONDS && !event.startDate.isDate) return [];
+  const holidays: Holiday[] = [];
+  const iterator = event.iterator();
+  for (let count = 0; count < MAX_OCCURRENCE_COUNT; count += 1) {
+    const start = iterator.next();
+    if (!start || toLocalDate(start.toJSDate()) > year.endDate) break;
+    const { item, startDate, endDate } = event.getOccurrenceDetails(start);
+    const status = String(item.component.getFirstPropertyValue('status'));
+    if (status.toUpperCase() === 'CANCELLED') continue;
+
+    const from = toLocalDate(startDate.toJSDate());
+    // The end of an event is exclusive.
+    const to = toLocalDate(new Date(endDate.toJSDate().getTime() - 1));
+    holidays.push({ name: item.summary?.trim() ?? '', from, to: to < from ? from : to });
+  }
+  return holidays;
+}

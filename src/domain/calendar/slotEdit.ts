@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import type { ClassRecords, LocalDate, TimetableSlot } from '../records';
+import type { RecordChange } from '../records/changes';
+import type { EditContext } from '../records/ids';
+import { slotSchema } from '../records/schedule';
+import { PERIODS, type BellTimes } from './bellTimes';
+import type { SchoolCalendar } from './schoolYear';
+import { findOverlap, narrowValidity } from './slots';
+import { buildSlotChanges, isSameSlot, type SlotDraft } from './timetable';
+
+export const SCHEDULE_TABLES = ['slots', 'lessons', 'absences'] as const;
+export type ClassSchedule = ClassRecords<(typeof SCHEDULE_TABLES)[number]>;
+
+/** The timetable of one school year, as the editor shows it. */
+export interface Timetable {
+  classes: readonly ClassSchedule[];
+  year: SchoolCalendar;
+  bellTimes: BellTimes;
+  today: LocalDate;
+  /** The date whose slots are shown. */
+  date: LocalDate;
+  /** Whether the teacher chose `date` as the start of their edits. */
+  isDateChosen: boolean;
+}
+
+export const slotFormSchema = slotSchema
+  .pick({ classId: true, weekday: true, period: true, weekPattern: true })
+  .extend({ room: z.string().trim(), subject: z.string().trim(), isDouble: z.boolean() });
+export type SlotFormValues = z.infer<typeof slotFormSchema>;
+
+export function hasEntriesBefore({ lessons, absences }: ClassSchedule, date: LocalDate): boolean {
+  return [lessons, absences].some((records) => records.some((record) => record.date < date));
+}
+
+export function listAllSlots({ classes }: Timetable): TimetableSlot[] {
+  return classes.flatMap(({ slots }) => slots);
+}
+
+/** Unless a date was chosen, an edit covers the whole year where that changes no past figure. */
+function getEditStart(timetable: Timetable, classIds: readonly string[]): LocalDate | null {
+  const hasPastEntries = timetable.classes.some(
+    (records) =>
+      classIds.includes(records.schoolClass.id) && hasEntriesBefore(records, timetable.today),
+  );
+  return timetable.isDateChosen || hasPastEntries ? timetable.date : null;
+}
+
+function listClassIds(replaced: readonly TimetableSlot[], values: SlotFormValues | null): string[] {
+  return [...replaced, ...(values ? [values] : [])].map(({ classId }) => classId);
+}
+
+function createDrafts(
+  timetable: Timetable,
+  replaced: readonly TimetableSlot[],
+  values: SlotFormValues,
+): SlotDraft[] {
+  const { classId, isDouble, ...fields } = values;
+  const schoolClass = timetable.classes.find(
+    (each) => each.schoolClass.id === classId,
+  )?.schoolClass;
+  const otherSlots = listAllSlots(timetable).filter((slot) => !replaced.includes(slot));
+  const draft = {
+    ...fields,
+    subject: fields.subject === schoolClass?.subject ? null : fields.subject,
+    validFrom: getEditStart(timetable, listClassIds(replaced, values)) ?? replaced[0]?.validFrom,
+    validUntil: replaced[0]?.validUntil,
+  };
+  return PERIODS.slice(fields.period - 1, fields.period + (isDouble ? 1 : 0)).map((period) =>
+    narrowValidity({ ...draft, period }, otherSlots, timetable.year, timetable.date),
+  );
+}
+
+/** Finds a slot that forbids saving `values` in place of the `replaced` slots. */
+export function findBlockingSlot(
+  timetable: Timetable,
+  replaced: readonly TimetableSlot[],
+  values: SlotFormValues,
+): TimetableSlot | undefined {
+  const otherSlots = listAllSlots(timetable).filter((slot) => !replaced.includes(slot));
+  return createDrafts(timetable, replaced, values)
+    .map((draft) => findOverlap(draft, otherSlots, timetable.year))
+    .find(Boolean);
+}
+
+/** Saves `values` in place of the `replaced` slots. With null `values`, only removes those. */
+export function buildSlotEdit(
+  timetable: Timetable,
+  replaced: readonly TimetableSlot[],
+  values: SlotFormValues | null,
+  context: EditContext,
+): RecordChange[] {
+  const { year, bellTimes } = timetable;
+  const from = getEditStart(timetable, listClassIds(replaced, values));
+  return timetable.classes.flatMap((records) => {
+    const slots = replaced.filter(({ classId }) => classId === records.schoolClass.id);
+    const drafts =
+      values?.classId === records.schoolClass.id ? createDrafts(timetable, replaced, values) : [];
+    return buildSlotChanges(
+      { records, year, bellTimes, from },
+      slots.filter((slot) => !drafts.some((draft) => isSameSlot(slot, draft))),
+      drafts.filter((draft) => !slots.some((slot) => isSameSlot(slot, draft))),
+      context,
+    );
+  });
+}
+
+/** Returns `slot` with the other half of its double period, if it has one among `validSlots`. */
+export function getSlotGroup(
+  slot: TimetableSlot,
+  validSlots: readonly TimetableSlot[],
+): [TimetableSlot, ...TimetableSlot[]] {
+  const findEqualSlot = (period: number): TimetableSlot | undefined =>
+    validSlots.find(
+      (other) => other.classId === slot.classId && isSameSlot(other, { ...slot, period }),
+    );
+  let firstPeriod = slot.period;
+  while (findEqualSlot(firstPeriod - 1)) firstPeriod -= 1;
+
+  // A run of three or more equal slots is paired up from its start.
+  const isFirstHalf = (slot.period - firstPeriod) % 2 === 0;
+  const otherHalf = findEqualSlot(slot.period + (isFirstHalf ? 1 : -1));
+  if (!otherHalf) return [slot];
+  return isFirstHalf ? [slot, otherHalf] : [otherHalf, slot];
+}
