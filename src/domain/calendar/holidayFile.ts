@@ -21,10 +21,16 @@ const MIN_HOLIDAY_SECONDS = 22 * 60 * 60;
 /** Bounds the expansion of a recurrence rule that started long ago or repeats very often. */
 const MAX_OCCURRENCE_COUNT = 2000;
 
+// Accepts a date written without "VALUE=DATE", which published holiday files often omit.
+ICAL.design.strict = false;
+
 /** Reads the whole-day events of an iCalendar file that touch `year`. Load this module on demand. */
 export function readHolidayFile(bytes: Uint8Array, year: SchoolCalendar): HolidayFileResult {
-  // ical.js accepts only CRLF and LF as line ends.
-  const text = decodeText(bytes).trim().replace(/\r\n?/g, '\n');
+  // ical.js fails on CR line ends and on trailing spaces. Spaces before a fold are content.
+  const text = decodeText(bytes)
+    .trim()
+    .replace(/\r\n?/g, '\n')
+    .replace(/[ \t]{1,80}\n(?![ \t])/g, '\n');
   if (!/^BEGIN:VCALENDAR/i.test(text)) return { error: 'notCalendar' };
   try {
     const holidaysByEvent = parseEvents(text).map((event) =>
