@@ -24,6 +24,7 @@ const createComponentProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test', '<rootDir>/src'],
   testMatch: ['<rootDir>/test/component/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/componentSetup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

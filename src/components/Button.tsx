@@ -71,6 +71,7 @@ export function Button({
         styles.button,
         compact && styles.compact,
         variant === 'add' && styles.dashed,
+        variant === 'onHero' && { outlineColor: fill },
         disabled && styles.disabled,
         { backgroundColor: fill, borderColor: border },
         style,

@@ -23,6 +23,8 @@ export { Hero } from './Hero';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { ListDetail } from './ListDetail';
+export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { BottomBar } from './overlays/BottomBar';
 export { Sheet } from './overlays/Sheet';

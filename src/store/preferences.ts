@@ -1,6 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
 
-export type Language = 'en' | 'de';
+import type { Language } from '../i18n';
+
 export type LanguagePreference = Language | 'system';
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -8,11 +11,9 @@ export type ThemePreference = 'system' | 'light' | 'dark';
 export interface Preferences {
   language: LanguagePreference;
   theme: ThemePreference;
-  /** Idle time after which the app locks. `null` disables the automatic lock. */
-  autoLockMinutes: number | null;
 }
 
-const initialState: Preferences = { language: 'system', theme: 'system', autoLockMinutes: 5 };
+const initialState: Preferences = { language: 'system', theme: 'system' };
 
 const slice = createSlice({
   name: 'preferences',
@@ -26,7 +27,10 @@ const slice = createSlice({
 });
 
 export const { preferencesChanged } = slice.actions;
-export const preferencesReducer = slice.reducer;
+export const preferencesReducer = persistReducer(
+  { key: 'preferences', version: 1, storage: AsyncStorage },
+  slice.reducer,
+);
 
 export function selectPreferences(state: { preferences: Preferences }): Preferences {
   return state.preferences;

@@ -1,3 +1,4 @@
+import type { TabName } from '../tabs';
 import { classRoutes, type ClassParamList } from './classRoutes';
 import { evaluationRoutes, type EvaluationParamList } from './evaluationRoutes';
 import { gradeRoutes, type GradeParamList } from './gradeRoutes';
@@ -23,3 +24,9 @@ export const appRoutes = {
   ...schoolRoutes,
   ...settingsRoutes,
 };
+
+/** The tab that lies beneath a route when it is opened by its URL. */
+export function getParentTab(routeName: string): TabName {
+  if (routeName in lessonRoutes) return 'Today';
+  return routeName in settingsRoutes || routeName in schoolRoutes ? 'Settings' : 'Classes';
+}

@@ -1,0 +1,22 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppTheme } from '../hooks/useTheme';
+
+/** Matches the parts that the browser draws to the theme and the language. */
+export function PlatformChrome(): ReactElement {
+  const { colors, dark } = useAppTheme();
+  const { language } = useTranslation().i18n;
+
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <style>{`
+      :root { color-scheme: ${dark ? 'dark' : 'light'}; }
+      * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
+      :where(:focus-visible), input:focus-visible { outline: 2px solid ${colors.primary}; }
+    `}</style>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Logo } from '../components';
+import { spacing } from '../config/tokens';
+import { createStyles } from '../hooks/useTheme';
+import { TabButtons } from './TabButtons';
+import { useActiveTab } from './useActiveTab';
+import { useAppNavigation } from './useAppNavigation';
+
+export function SideRail(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const activeTab = useActiveTab();
+  const { navigate } = useAppNavigation();
+  return (
+    <View
+      role="navigation"
+      style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.logo}>
+          <Logo size={44} />
+        </View>
+        <TabButtons layout="rail" activeTab={activeTab} onSelect={(tab) => navigate(tab)} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  rail: { backgroundColor: colors.surface, borderRightWidth: 1, borderRightColor: colors.border },
+  content: { width: 112, padding: spacing.sm },
+  logo: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xxl },
+}));
