@@ -1,6 +1,7 @@
 import { computeWeightedTotals } from '../grades';
-import type { GradeGroup, SchoolClass } from '../records';
-import { roundFraction, toFixedPoint, type Fraction } from './decimals';
+import { groupBy } from '../groupBy';
+import type { Assessment, GradeGroup, SchoolClass } from '../records';
+import { roundFraction, toExactNumber, toFixedPoint, type Fraction } from './decimals';
 import type { GradeEntry } from './entries';
 import { ASSESSMENT_TYPES } from './scales';
 
@@ -19,6 +20,15 @@ export interface Average {
   method: AverageMethod;
   value: number | null;
   groups: GroupAverage[];
+}
+
+/** What the grades of one assessment add to a weighted sum. */
+export interface SumTerm {
+  assessment: Assessment;
+  gradeCount: number;
+  valueSum: number;
+  /** `valueSum` × the weight of `assessment` */
+  product: number;
 }
 
 type AverageSettings = Pick<SchoolClass, 'gradeGroups'>;
@@ -55,9 +65,21 @@ export function computeAverage(entries: readonly GradeEntry[], settings: Average
     value: combineMeans(groups),
     groups: groups.map(({ mean, weightedSum, weightSum, ...group }) => ({
       ...group,
-      weightedSum: roundFraction(weightedSum, 9),
-      weightSum: roundFraction(weightSum, 9),
+      weightedSum: toExactNumber(weightedSum),
+      weightSum: toExactNumber(weightSum),
       value: mean && roundFraction(mean),
     })),
   };
+}
+
+export function listSumTerms(entries: readonly GradeEntry[]): SumTerm[] {
+  return [...groupBy(entries, (entry) => entry.assessment)].map(([assessment, termEntries]) => {
+    const unweightedValues = termEntries.map(({ value }) => ({ value, weight: 1 }));
+    return {
+      assessment,
+      gradeCount: termEntries.length,
+      valueSum: toExactNumber(computeWeightedTotals(unweightedValues).weightedSum),
+      product: toExactNumber(computeWeightedTotals(termEntries).weightedSum),
+    };
+  });
 }

@@ -20,6 +20,11 @@ export function roundFraction({ numerator, denominator }: Fraction, decimalPlace
   return Number((2n * numerator * BigInt(factor) + denominator) / (2n * denominator)) / factor;
 }
 
+/** Converts a sum or product of decimals to a number, at the full fixed-point precision. */
+export function toExactNumber(fraction: Fraction): number {
+  return roundFraction(fraction, 9);
+}
+
 /** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
   const trimmedText = text.trim();

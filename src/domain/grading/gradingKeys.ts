@@ -1,6 +1,6 @@
 import type { Assessment, GradeScale } from '../records';
 import type { GradingKey } from '../records/grading';
-import { FIXED_POINT_ONE, roundFraction, toFixedPoint } from './decimals';
+import { FIXED_POINT_ONE, roundFraction, toExactNumber, toFixedPoint } from './decimals';
 import { SCALE_DEFINITIONS } from './scales';
 
 export type GradingKeyPresetName = 'upperSchool' | 'ihk';
@@ -55,11 +55,8 @@ export function convertPointsToGrade(points: number, maxPoints: number, key: Gra
 
 /** Returns exactly `minPercent` percent of `maxPoints`. */
 export function computeMinPoints(minPercent: number, maxPoints: number): number {
-  return roundFraction(
-    {
-      numerator: toFixedPoint(minPercent) * toFixedPoint(maxPoints),
-      denominator: 100n * FIXED_POINT_ONE * FIXED_POINT_ONE,
-    },
-    9,
-  );
+  return toExactNumber({
+    numerator: toFixedPoint(minPercent) * toFixedPoint(maxPoints),
+    denominator: 100n * FIXED_POINT_ONE * FIXED_POINT_ONE,
+  });
 }

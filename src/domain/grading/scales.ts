@@ -17,8 +17,8 @@ export const SCALE_DEFINITIONS: Record<GradeScale, ScaleDefinition> = {
   percent: { best: 100, worst: 0, step: null },
 };
 
-/** The rows of one-tap keys, where null is a gap. Percentages are typed as digits instead. */
-export const KEYPAD_ROWS: Record<GradeScale, (number | null)[][] | null> = {
+/** The rows of one-tap keys, where null is a gap. Other percentages are typed as digits. */
+export const KEYPAD_ROWS: Record<GradeScale, (number | null)[][]> = {
   '1-6': [
     [null, 1.75, 2.75, 3.75, 4.75, 5.75],
     [1, 2, 3, 4, 5, 6],
@@ -30,7 +30,11 @@ export const KEYPAD_ROWS: Record<GradeScale, (number | null)[][] | null> = {
     [9, 8, 7, 6, 5, 4],
     [3, 2, 1, 0, null, null],
   ],
-  percent: null,
+  percent: [
+    [100, 95, 90, 85, 80, 75],
+    [70, 65, 60, 55, 50, 45],
+    [40, 30, 20, 10, 0, null],
+  ],
 };
 
 export function isOnScale(value: number, scale: GradeScale): boolean {

@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+
+import { typography } from '../../config/tokens';
+import type { GradeEntry } from '../../domain/grading/entries';
+import { isFailing, normalizeGrade } from '../../domain/grading/scales';
+import { buildTrendSeries, type TrendPoint } from '../../domain/grading/statistics';
+import type { GradeScale } from '../../domain/records';
+import { useFormat } from '../../hooks/useFormat';
+import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useAppTheme } from '../../hooks/useTheme';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+
+interface TrendChartProps {
+  entries: readonly GradeEntry[];
+  scale: GradeScale;
+}
+
+interface TrendPlotProps {
+  series: readonly TrendPoint[];
+  scale: GradeScale;
+  width: number;
+}
+
+const PLOT_HEIGHT = 160;
+const AXIS_WIDTH = 30;
+const PLOT_INSET = 10;
+const AXIS_TICKS: Record<GradeScale, number[]> = {
+  '1-6': [1, 2, 3, 4, 5, 6],
+  '15-0': [15, 10, 5, 0],
+  percent: [100, 75, 50, 25, 0],
+};
+
+function TrendPlot({ series, scale, width }: TrendPlotProps): ReactElement {
+  const { colors, tones } = useAppTheme();
+  const getY = (value: number): number =>
+    PLOT_INSET + (1 - normalizeGrade(value, scale)) * (PLOT_HEIGHT - 2 * PLOT_INSET);
+  const getX = (index: number): number => {
+    const fraction = series.length > 1 ? index / (series.length - 1) : 0.5;
+    return AXIS_WIDTH + PLOT_INSET + fraction * (width - AXIS_WIDTH - 2 * PLOT_INSET);
+  };
+
+  return (
+    <Svg width={width} height={PLOT_HEIGHT}>
+      {AXIS_TICKS[scale].map((tick) => (
+        <G key={tick}>
+          <Line x1={AXIS_WIDTH} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
+          <SvgText
+            x={AXIS_WIDTH - 7}
+            y={getY(tick) + 4}
+            textAnchor="end"
+            fill={colors.textSecondary}
+            fontFamily={typography.label.fontFamily}
+            fontSize={typography.label.fontSize}
+          >
+            {tick}
+          </SvgText>
+        </G>
+      ))}
+      <Polyline
+        points={series.map(({ value }, index) => `${getX(index)},${getY(value)}`).join(' ')}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+      />
+      {series.map(({ assessment, value }, index) => (
+        <Circle
+          key={assessment.id}
+          cx={getX(index)}
+          cy={getY(value)}
+          r={assessment.type === 'exam' ? 6 : 4}
+          fill={isFailing(value, scale) ? tones.error.solid : colors.primary}
+          stroke={colors.card}
+          strokeWidth={1.5}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+/** Plots one point per assessment, with better grades higher up on every scale. */
+export function TrendChart({ entries, scale }: TrendChartProps): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatDate } = useFormat();
+  const { formatDecimal } = useGradeFormat();
+  const [width, setWidth] = useState(0);
+  const series = buildTrendSeries(entries);
+  const firstPoint = series[0];
+  const lastPoint = series[series.length - 1];
+
+  if (!firstPoint || !lastPoint) {
+    return (
+      <Text variant="caption" color="textSecondary">
+        {t('trend.empty')}
+      </Text>
+    );
+  }
+
+  const values = series.map(({ value }) => formatDecimal(value)).join('; ');
+  const captions = [
+    formatDate(firstPoint.assessment.date, 'dayMonth'),
+    t('trend.hint'),
+    formatDate(lastPoint.assessment.date, 'dayMonth'),
+  ];
+  return (
+    <Stack gap="xs" accessible role="img" aria-label={t('trend.description', { values })}>
+      <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        {width > 0 && <TrendPlot series={series} scale={scale} width={width} />}
+      </View>
+      <Stack direction="row" justify="space-between" wrap style={styles.captions}>
+        {captions.map((caption, index) => (
+          <Text key={index} variant="label" color="textSecondary">
+            {caption}
+          </Text>
+        ))}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT_HEIGHT, overflow: 'hidden' },
+  captions: { paddingLeft: AXIS_WIDTH },
+});
