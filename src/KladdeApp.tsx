@@ -6,6 +6,7 @@ import { PlatformChrome } from './components/PlatformChrome';
 import { useStartup } from './hooks/useStartup';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Ports } from './ports';
+import { SessionGate } from './screens/session/SessionGate';
 import type { AppStore } from './store';
 
 interface KladdeAppProps {
@@ -21,7 +22,9 @@ export function KladdeApp({ ports, store }: KladdeAppProps): ReactElement | null
     <AppProviders ports={ports} store={store}>
       <PlatformChrome />
       <ErrorBoundary>
-        <AppNavigator />
+        <SessionGate>
+          <AppNavigator />
+        </SessionGate>
       </ErrorBoundary>
     </AppProviders>
   );

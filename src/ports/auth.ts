@@ -5,6 +5,8 @@ export interface AuthUser {
   authProvider: 'email' | 'sso';
 }
 
+export type UserRole = 'teacher' | 'admin';
+
 export type AuthErrorCode =
   | 'offline'
   | 'invalidEmail'
@@ -33,8 +35,15 @@ export interface AuthPort {
    * sign-out and expiry.
    */
   subscribe(listener: (user: AuthUser | null) => void): () => void;
-  sendSignInLink(email: string, languageCode: string): Promise<void>;
-  /** Reports the sign-in link that started the app, and each link opened while it runs. */
+  /** Reads the role that the server put into the ID token. */
+  getRole(): Promise<UserRole>;
+  /** `continueParameters` become the query of the URL that the link leads to. */
+  sendSignInLink(
+    email: string,
+    languageCode: string,
+    continueParameters?: Record<string, string>,
+  ): Promise<void>;
+  /** Reports to each subscriber the link that started the app, and each link opened later. */
   subscribeToSignInLinks(listener: (link: string) => void): () => void;
   signInWithLink(email: string, link: string): Promise<AuthUser>;
   signInWithCustomToken(token: string): Promise<AuthUser>;

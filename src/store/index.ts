@@ -10,11 +10,15 @@ import type { Ports } from '../ports';
 import { DataSessionHolder } from './dataSession';
 import { preferencesReducer } from './preferences';
 import { recordsReducer } from './records/reducer';
+import { sessionReducer } from './session/slice';
+import { syncReducer } from './sync/slice';
 import type { ThunkExtra } from './thunk';
 
 const rootReducer = combineReducers({
   preferences: preferencesReducer,
   records: recordsReducer,
+  session: sessionReducer,
+  sync: syncReducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -49,9 +49,18 @@ export function createAuth(app: FirebaseApp): AuthPort {
   return {
     subscribe: (listener) => onIdTokenChanged(auth, (user) => listener(user && toAuthUser(user))),
 
-    sendSignInLink(email, languageCode) {
+    async getRole() {
+      const token = auth.currentUser && (await mapErrors(auth.currentUser.getIdTokenResult()));
+      return token?.claims.role === 'admin' ? 'admin' : 'teacher';
+    },
+
+    sendSignInLink(email, languageCode, continueParameters) {
+      const settings = getLinkSettings(app);
+      const query = continueParameters ? `?${new URLSearchParams(continueParameters)}` : '';
       auth.languageCode = languageCode;
-      return mapErrors(sendSignInLinkToEmail(auth, email, getLinkSettings(app)));
+      return mapErrors(
+        sendSignInLinkToEmail(auth, email, { ...settings, url: settings.url + query }),
+      );
     },
 
     subscribeToSignInLinks: (listener) =>

@@ -5,7 +5,7 @@ import {
   type Persistence,
 } from 'firebase/auth';
 
-const LINK_PARAMETERS = ['apiKey', 'oobCode', 'mode', 'lang', 'continueUrl', 'tenantId', 'link'];
+let initialLink: string | null = null;
 
 export const authPersistence: Persistence = indexedDBLocalPersistence;
 
@@ -19,12 +19,10 @@ export function subscribeToLinks(
   isSignInLink: (url: string) => boolean,
   listener: (link: string) => void,
 ): () => void {
-  const link = location.href;
-  if (isSignInLink(link)) {
-    const url = new URL(link);
-    LINK_PARAMETERS.forEach((name) => url.searchParams.delete(name));
-    history.replaceState(history.state, '', url);
-    listener(link);
+  if (isSignInLink(location.href)) {
+    initialLink = location.href;
+    history.replaceState(history.state, '', location.pathname);
   }
+  if (initialLink) listener(initialLink);
   return () => {};
 }

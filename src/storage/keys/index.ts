@@ -5,6 +5,14 @@ export {
   unlockWithRecoveryCode,
 } from './accountKeys';
 export { disableBiometrics, enableBiometrics, unlockWithBiometrics } from './biometricKey';
+export {
+  addStoredUid,
+  getActiveAccountItem,
+  getPendingEmailItem,
+  listStoredUids,
+  removeStoredUid,
+  type Account,
+} from './deviceAccounts';
 export { hasDeviceKeys, saveDeviceKeys, unlockWithPin } from './deviceKeys';
 export { KeyError, type KeyErrorCode } from './keyError';
 export type { KeyPorts } from './keyPorts';

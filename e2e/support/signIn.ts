@@ -1,0 +1,82 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getServerPorts, LOOPBACK_HOST, PROJECT_ID } from '../../dev/addresses';
+
+export const DEFAULT_PIN = 'chalk and slate';
+
+/** Returns the newest sign-in link that the Auth emulator holds for `email`. */
+export async function fetchSignInLink(page: Page, email: string): Promise<string> {
+  const { auth } = getServerPorts(Number(new URL(page.url()).port));
+  const response = await fetch(
+    `http://${LOOPBACK_HOST}:${auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
+    // A pooled connection may be closed by the emulator just as it is reused.
+    { headers: { connection: 'close' } },
+  );
+  const { oobCodes } = (await response.json()) as {
+    oobCodes: { email: string; oobLink: string }[];
+  };
+  const link = oobCodes.findLast((code) => code.email === email.toLowerCase())?.oobLink;
+  if (!link) throw new Error(`The Auth emulator has no sign-in link for ${email}`);
+  return link;
+}
+
+/** Starts on the sign-in screen and returns the link that was sent. */
+export async function requestSignInLink(page: Page, email: string): Promise<string> {
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await page.getByRole('button', { name: 'Send sign-in link' }).click();
+  await expect(page.getByText('Check your inbox')).toBeVisible();
+  return fetchSignInLink(page, email);
+}
+
+/** Starts on the sign-in screen and ends on set-up, enrolment or the lock screen. */
+export async function signInByLink(page: Page, email: string): Promise<void> {
+  await page.goto(await requestSignInLink(page, email));
+}
+
+export async function fillNewPin(page: Page, pin: string): Promise<void> {
+  await page.getByLabel('New PIN', { exact: true }).fill(pin);
+  await page.getByLabel('Repeat PIN').fill(pin);
+}
+
+/** Starts on the display of a new recovery code, types its end back and returns the code. */
+export async function typeBackRecoveryCode(page: Page): Promise<string> {
+  const recoveryCode = await page.getByTestId('recovery-code-value').innerText();
+  await page.getByRole('button', { name: 'I have stored the code' }).click();
+  await page.getByLabel('Last 8 characters').fill(recoveryCode.replaceAll(' ', '').slice(-8));
+  return recoveryCode;
+}
+
+export async function expectUnlocked(page: Page): Promise<void> {
+  await expect(page.getByTestId('session-unlocked')).toBeAttached();
+}
+
+/** Sets up the first device of an account and returns the recovery code. */
+export async function setUpAccount(page: Page, pin = DEFAULT_PIN): Promise<string> {
+  await fillNewPin(page, pin);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  const recoveryCode = await typeBackRecoveryCode(page);
+  await page.getByRole('button', { name: 'Finish set-up' }).click();
+  await expectUnlocked(page);
+  return recoveryCode;
+}
+
+/** Starts on the recovery code form of a new device or of a forgotten PIN. */
+export async function enterRecoveryCode(
+  page: Page,
+  recoveryCode: string,
+  pin = DEFAULT_PIN,
+): Promise<void> {
+  await page.getByLabel('Recovery code', { exact: true }).fill(recoveryCode);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await fillNewPin(page, pin);
+  await page.getByRole('button', { name: 'Open Kladde' }).click();
+  await expectUnlocked(page);
+}
+
+/** Starts on the lock screen, in English or German. */
+export async function unlock(page: Page, pin = DEFAULT_PIN): Promise<void> {
+  const pinField = page.getByLabel('PIN', { exact: true });
+  await pinField.fill(pin);
+  await pinField.press('Enter');
+  await expectUnlocked(page);
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Touchable } from '..';
+import { sizes } from '../../config/tokens';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSyncSummary } from './useSyncSummary';
+
+/** Shows whether everything is synced, and opens the sync status. */
+export function SyncBadge(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { navigate } = useAppNavigation();
+  const { label, tone, icon } = useSyncSummary();
+  return (
+    <Touchable
+      aria-label={t('badge.accessibleName', { label })}
+      onPress={() => navigate('SyncStatus')}
+      style={styles.target}
+    >
+      <Badge testID="sync-badge" label={label} tone={tone} icon={icon} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

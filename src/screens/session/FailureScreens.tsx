@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components';
+import { usePorts } from '../../hooks/usePorts';
+import { useAppDispatch } from '../../hooks/useStore';
+import { checkServerKey, restoreAccount } from '../../store/session';
+import { AccountFooter } from './AccountFooter';
+import { SessionLayout } from './SessionLayout';
+
+export function KeyCheckFailedScreen(): ReactElement {
+  const { t } = useTranslation(['session', 'common']);
+  const dispatch = useAppDispatch();
+  const { network } = usePorts();
+
+  useEffect(
+    () =>
+      network.subscribe((isOnline) => {
+        if (isOnline) void dispatch(checkServerKey());
+      }),
+    [dispatch, network],
+  );
+
+  return (
+    <SessionLayout
+      title={t('keyCheck.failedTitle')}
+      subtitle={t('signIn.offline')}
+      footer={<AccountFooter />}
+    >
+      <Button label={t('common:retry')} onPress={() => dispatch(checkServerKey())} />
+    </SessionLayout>
+  );
+}
+
+export function StorageFailedScreen(): ReactElement {
+  const { t } = useTranslation(['session', 'common']);
+  const dispatch = useAppDispatch();
+  return (
+    <SessionLayout title={t('storageFailed.title')} subtitle={t('storageFailed.subtitle')}>
+      <Button label={t('common:retry')} onPress={() => dispatch(restoreAccount())} />
+    </SessionLayout>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../../hooks/useFeedback';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  finishLocking,
+  selectAccount,
+  selectSessionPhase,
+  selectSignInLink,
+  startSession,
+  type SessionPhase,
+} from '../../store/session';
+import { AccountFooter } from './AccountFooter';
+import { AutoLock } from './AutoLock';
+import { ConfirmEmailScreen } from './ConfirmEmailScreen';
+import { KeyCheckFailedScreen, StorageFailedScreen } from './FailureScreens';
+import { ProgressScreen } from './ProgressScreen';
+import { RecoveryScreen } from './RecoveryScreen';
+import { SetUpScreen } from './SetUpScreen';
+import { SignInScreen } from './SignInScreen';
+import { UnlockScreen } from './UnlockScreen';
+
+interface SessionGateProps {
+  children: ReactNode;
+}
+
+/** Renders `children` only while an account is unlocked, and otherwise the step that leads there. */
+export function SessionGate({ children }: SessionGateProps): ReactElement {
+  const { t } = useTranslation('session');
+  const dispatch = useAppDispatch();
+  const { dismissAll } = useFeedback();
+  const phase = useAppSelector(selectSessionPhase);
+  const uid = useAppSelector(selectAccount)?.uid;
+  const link = useAppSelector(selectSignInLink);
+  const isUnlocked = phase === 'unlocked';
+
+  useEffect(() => dispatch(startSession()), [dispatch]);
+
+  // A snackbar or dialog may show a student's name, and both live outside this component.
+  useEffect(() => (isUnlocked ? dismissAll : undefined), [dismissAll, isUnlocked]);
+
+  // This runs after the unmount cleanups of `children`, which save pending text.
+  useEffect(() => {
+    if (phase === 'locking') void dispatch(finishLocking());
+  }, [dispatch, phase]);
+
+  if (!isUnlocked && link?.status === 'pending')
+    return <ProgressScreen message={t('link.signingIn')} />;
+  if (!isUnlocked && link?.status === 'needsEmail') return <ConfirmEmailScreen link={link} />;
+  return (
+    <PhaseScreen key={uid} phase={phase}>
+      {children}
+    </PhaseScreen>
+  );
+}
+
+function PhaseScreen({
+  phase,
+  children,
+}: SessionGateProps & { phase: SessionPhase }): ReactElement {
+  const { t } = useTranslation('session');
+  switch (phase) {
+    case 'loading':
+    case 'locking':
+      return <ProgressScreen />;
+    case 'storageFailed':
+      return <StorageFailedScreen />;
+    case 'signedOut':
+      return <SignInScreen />;
+    case 'checkingKey':
+      return <ProgressScreen message={t('keyCheck.title')} />;
+    case 'keyCheckFailed':
+      return <KeyCheckFailedScreen />;
+    case 'settingUp':
+      return <SetUpScreen />;
+    case 'enrolling':
+      return <RecoveryScreen purpose="enrol" footer={<AccountFooter />} />;
+    case 'locked':
+      return <UnlockScreen />;
+    case 'unlocked':
+      return <AutoLock>{children}</AutoLock>;
+  }
+}

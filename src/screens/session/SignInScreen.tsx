@@ -1,0 +1,42 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Stack } from '../../components';
+import { usePorts } from '../../hooks/usePorts';
+import { useAppDispatch } from '../../hooks/useStore';
+import { preferencesChanged } from '../../store/preferences';
+import { EmailLinkForm } from './forms/EmailLinkForm';
+import { SessionLayout } from './SessionLayout';
+
+export function SignInScreen(): ReactElement {
+  const { t, i18n } = useTranslation('session');
+  const dispatch = useAppDispatch();
+  const { network } = usePorts();
+  const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
+  const otherLanguage = i18n.language === 'de' ? 'en' : 'de';
+
+  return (
+    <SessionLayout
+      title={t('signIn.title')}
+      subtitle={t('signIn.subtitle')}
+      notice={
+        !isOnline && (
+          <Notice tone="warning" icon="cloud-offline-outline" title={t('signIn.offline')} />
+        )
+      }
+      footer={
+        <Stack direction="row" justify="center" wrap>
+          <Button
+            variant="text"
+            compact
+            icon="language-outline"
+            label={t('signIn.switchLanguage')}
+            onPress={() => dispatch(preferencesChanged({ language: otherLanguage }))}
+          />
+        </Stack>
+      }
+    >
+      <EmailLinkForm hint={t('signIn.emailHint')} />
+    </SessionLayout>
+  );
+}

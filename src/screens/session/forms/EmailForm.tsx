@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, FormTextField } from '../../../components';
+import { useCredentialForm } from './useCredentialForm';
+
+interface EmailFormProps {
+  defaultEmail?: string;
+  hint?: string;
+  submitLabel: string;
+  onSubmit: (email: string) => Promise<void>;
+}
+
+export function EmailForm({
+  defaultEmail = '',
+  hint,
+  submitLabel,
+  onSubmit,
+}: EmailFormProps): ReactElement {
+  const { t } = useTranslation('session');
+  const emailSchema = z.email({
+    pattern: z.regexes.unicodeEmail,
+    error: t('authErrors.invalidEmail'),
+  });
+  const { control, isSubmitting, submit } = useCredentialForm({
+    schema: z.object({ email: z.string().trim().toLowerCase().pipe(emailSchema) }),
+    defaultValues: { email: defaultEmail },
+    errorField: 'email',
+    onSubmit: ({ email }) => onSubmit(email),
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('signIn.email')}
+        hint={hint}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

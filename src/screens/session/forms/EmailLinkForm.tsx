@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Stack } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectSignInLink, sendSignInLink } from '../../../store/session';
+import { EmailForm } from './EmailForm';
+
+interface EmailLinkFormProps {
+  defaultEmail?: string;
+  hint?: string;
+}
+
+/** Requests a sign-in link, and says so when the link that was opened is no longer valid. */
+export function EmailLinkForm({ defaultEmail = '', hint }: EmailLinkFormProps): ReactElement {
+  const { t, i18n } = useTranslation('session');
+  const dispatch = useAppDispatch();
+  const isLinkInvalid = useAppSelector(selectSignInLink)?.status === 'invalid';
+  const [email, setEmail] = useState(defaultEmail);
+  const [isSent, setIsSent] = useState(false);
+
+  async function sendLink(recipient: string): Promise<void> {
+    await dispatch(sendSignInLink(recipient, i18n.language));
+    setEmail(recipient);
+    setIsSent(true);
+  }
+
+  return (
+    <Stack gap="lg" aria-live="polite">
+      {isLinkInvalid && <Notice tone="error" message={t('authErrors.invalidLink')} />}
+      {isSent && !isLinkInvalid ? (
+        <>
+          <Notice
+            tone="success"
+            icon="mail-unread-outline"
+            title={t('linkSent.title')}
+            message={t('linkSent.message', { email })}
+          />
+          <Button variant="text" label={t('linkSent.resend')} onPress={() => setIsSent(false)} />
+        </>
+      ) : (
+        <EmailForm
+          defaultEmail={email}
+          hint={hint}
+          submitLabel={t('signIn.sendLink')}
+          onSubmit={sendLink}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { Button, FormTextField } from '../../../components';
+import { useCredentialForm } from './useCredentialForm';
+
+interface RecoveryCodeFormProps {
+  label: string;
+  submitLabel: string;
+  /** Returns the message for an unacceptable `text`, or null. */
+  findError: (text: string) => string | null;
+  onSubmit: (text: string) => Promise<void>;
+}
+
+/** Asks for a recovery code or a part of it. */
+export function RecoveryCodeForm({
+  label,
+  submitLabel,
+  findError,
+  onSubmit,
+}: RecoveryCodeFormProps): ReactElement {
+  const codeSchema = z.string().superRefine((text, context) => {
+    const message = findError(text);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
+  const { control, isSubmitting, submit } = useCredentialForm({
+    schema: z.object({ code: codeSchema }),
+    defaultValues: { code: '' },
+    errorField: 'code',
+    onSubmit: ({ code }) => onSubmit(code),
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="code"
+        label={label}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        spellCheck={false}
+        // Keeps the code out of the word suggestions of Android keyboards.
+        keyboardType="visible-password"
+        onSubmitEditing={submit}
+      />
+      <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

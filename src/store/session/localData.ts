@@ -1,0 +1,36 @@
+import { reconcileServerKey } from '../../storage/keys';
+import type { UnlockedKeys } from '../../storage/unlockedKeys';
+import { deleteLocalDatabase, openDataSession } from '../../sync/dataSession';
+import { attachDataSession, detachDataSession } from '../dataSession';
+import { mirrorSyncStatus } from '../sync/thunks';
+import type { AppThunk } from '../thunk';
+import { sessionActions } from './slice';
+
+/** Opens the database with `keys`, starts sync and enters the phase `unlocked`. */
+export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { ports }) => {
+    const session = await openDataSession(ports, keys);
+    dispatch(attachDataSession(session));
+    dispatch(mirrorSyncStatus());
+    session.sync.addRestoreHandler(() => reconcileServerKey(ports, keys));
+    dispatch(sessionActions.phaseChanged('unlocked'));
+    session.sync.start();
+    // Picks up a recovery code issued on another device. After a failure the next unlock retries.
+    if (ports.network.isOnline()) void Promise.allSettled([reconcileServerKey(ports, keys)]);
+  };
+}
+
+/** Drops the keys and records from memory and deletes decrypted temporary files. */
+export function closeLocalData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { ports }) => {
+    await dispatch(detachDataSession());
+    await ports.share.removeTemporaryFiles();
+  };
+}
+
+/** Deletes the database and files of `uid`, which must not be open. */
+export function deleteLocalData(uid: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { ports }) => {
+    await deleteLocalDatabase(ports, uid);
+  };
+}

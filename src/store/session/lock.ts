@@ -1,0 +1,50 @@
+import { getPinDelayMs, KeyError, unlockWithBiometrics, unlockWithPin } from '../../storage/keys';
+import type { AppThunk } from '../thunk';
+import { closeLocalData, openLocalData } from './localData';
+import { requireUid, selectSessionPhase } from './selectors';
+import { sessionActions, type LockCause } from './slice';
+import { runTransition } from './transition';
+
+/** Hides the screens. `SessionGate` dispatches `finishLocking` once they have saved their text. */
+export function lockApp(cause: LockCause = 'user'): AppThunk {
+  return (dispatch) => {
+    dispatch(sessionActions.lockRequested(cause));
+  };
+}
+
+export function finishLocking(): AppThunk<Promise<void>> {
+  return runTransition(async (dispatch, getState) => {
+    if (selectSessionPhase(getState()) !== 'locking') return;
+    // The keys leave memory before the database closes, so a failure to close still locks.
+    await Promise.allSettled([dispatch(closeLocalData())]);
+    dispatch(sessionActions.phaseChanged('locked'));
+  });
+}
+
+/** Rejects with a `KeyError` for a wrong PIN. */
+export function unlockByPin(pin: string): AppThunk<Promise<void>> {
+  return runTransition(async (dispatch, getState, { ports }) => {
+    if (selectSessionPhase(getState()) !== 'locked') return;
+    await dispatch(openLocalData(await unlockWithPin(ports, requireUid(getState()), pin)));
+  });
+}
+
+/** Rejects with a `KeyError` if the check fails or is cancelled. */
+export function unlockByBiometrics(prompt: string): AppThunk<Promise<void>> {
+  return runTransition(async (dispatch, getState, { ports }) => {
+    if (selectSessionPhase(getState()) !== 'locked') return;
+    try {
+      const keys = await unlockWithBiometrics(ports, requireUid(getState()), prompt);
+      await dispatch(openLocalData(keys));
+    } catch (error) {
+      if (error instanceof KeyError && error.code === 'biometricsInvalidated') {
+        dispatch(sessionActions.lockSettingsChanged({ usesBiometrics: false }));
+      }
+      throw error;
+    }
+  });
+}
+
+export function readPinDelayMs(): AppThunk<Promise<number>> {
+  return async (_dispatch, getState, { ports }) => getPinDelayMs(ports, requireUid(getState()));
+}

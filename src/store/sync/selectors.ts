@@ -1,0 +1,31 @@
+import type { RootState } from '..';
+import type { ConflictNotice, FirstDownloadProgress, SyncStatus } from '../../sync/syncController';
+import { selectIsSignInExpired } from '../session/selectors';
+
+export type SyncSummary = 'error' | 'needsSignIn' | 'pending' | 'downloading' | 'synced';
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  return state.sync;
+}
+
+export function selectPendingCount(state: RootState): number {
+  return state.sync.pendingCount;
+}
+
+export function selectConflictNotices(state: RootState): readonly ConflictNotice[] {
+  return state.sync.conflictNotices;
+}
+
+export function selectFirstDownload(state: RootState): FirstDownloadProgress | null {
+  return state.sync.firstDownload;
+}
+
+/** The most urgent fact about sync. */
+export function selectSyncSummary(state: RootState): SyncSummary {
+  const { hasError, lastError, quarantinedCount, firstDownload } = state.sync;
+  // No retry resolves a key mismatch, so it is an error from the first attempt.
+  if (hasError || lastError === 'keyMismatch' || quarantinedCount > 0) return 'error';
+  if (selectIsSignInExpired(state)) return 'needsSignIn';
+  if (selectPendingCount(state) > 0) return 'pending';
+  return firstDownload ? 'downloading' : 'synced';
+}
