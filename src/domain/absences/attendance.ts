@@ -1,10 +1,8 @@
-import type { Absence, FieldsOf, LocalDate, Student } from '../records';
+import type { Absence, LocalDate, Student } from '../records';
 import { buildDelete, buildInsert, buildUpdate, type RecordChange } from '../records/changes';
 import type { EditContext } from '../records/ids';
 import { coversPeriod, getPeriodsKey, sortPeriods, type AbsencePeriods } from './periods';
-import { findOverlappingAbsences, settleRecords } from './state';
-
-type AbsenceFields = FieldsOf<'absences'>;
+import { findOverlappingAbsences, settleRecords, type AbsenceFields } from './state';
 
 /** The fields that a quick mark sets. An omitted field keeps its current value. */
 export type AttendanceMark = Partial<

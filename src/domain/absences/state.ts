@@ -1,7 +1,8 @@
 import { groupBy } from '../groupBy';
-import type { Absence, LocalDate } from '../records';
+import type { Absence, FieldsOf, LocalDate } from '../records';
 import { doPeriodsOverlap, getPeriodsKey, normalizePeriods, type AbsencePeriods } from './periods';
 
+export type AbsenceFields = FieldsOf<'absences'>;
 export type AbsenceKind = 'absent' | 'late' | 'schoolEvent';
 
 /** What one or more overlapping records say about a student. */
@@ -21,22 +22,28 @@ export interface AbsenceEntry extends AbsenceState {
   periods: Absence['periods'];
 }
 
+export function joinReasons(reasons: readonly string[]): string {
+  return [...new Set(reasons.map((reason) => reason.trim()).filter(Boolean))].join('; ');
+}
+
 /**
  * Settles records that were entered concurrently for the same period:
  * a school event, "excused" and the longest lateness win.
  */
-export function settleRecords(records: readonly Absence[]): AbsenceState {
+export function settleFields(records: readonly AbsenceFields[]): Omit<AbsenceState, 'records'> {
   const lateMinutes = Math.max(0, ...records.map((record) => record.lateMinutes));
-  const reasons = new Set(records.map((record) => record.reason).filter(Boolean));
   const state = {
     excused: records.some((record) => record.excused),
-    reason: [...reasons].join('; '),
-    records,
+    reason: joinReasons(records.map((record) => record.reason)),
   };
   if (records.some((record) => record.schoolEvent)) {
     return { ...state, kind: 'schoolEvent', lateMinutes: 0 };
   }
   return { ...state, kind: lateMinutes > 0 ? 'late' : 'absent', lateMinutes };
+}
+
+export function settleRecords(records: readonly Absence[]): AbsenceState {
+  return { ...settleFields(records), records };
 }
 
 export function findOverlappingAbsences(
@@ -89,6 +96,18 @@ export function listAbsenceEntries(absences: readonly Absence[]): AbsenceEntry[]
       return { ...settleRecords(records), id, studentId, date, periods: normalizePeriods(periods) };
     })
     .sort(compareEntries);
+}
+
+/** Returns the entry with exactly `periods`, or else the first one that overlaps them. */
+export function findAbsenceEntry(
+  absences: readonly Absence[],
+  studentId: string,
+  date: LocalDate,
+  periods: AbsencePeriods,
+): AbsenceEntry | undefined {
+  const entries = listAbsenceEntries(findOverlappingAbsences(absences, studentId, date, periods));
+  const periodsKey = getPeriodsKey(periods);
+  return entries.find((entry) => getPeriodsKey(entry.periods) === periodsKey) ?? entries[0];
 }
 
 function compareEntries(left: AbsenceEntry, right: AbsenceEntry): number {

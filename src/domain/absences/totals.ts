@@ -1,7 +1,9 @@
+import { isInRange } from '../dates';
 import { groupBy } from '../groupBy';
-import type { Absence, DateRange, LocalDate } from '../records';
-import { coversPeriod, doPeriodsOverlap, sortPeriods } from './periods';
-import { settleRecords } from './state';
+import type { DateRange, LocalDate } from '../records';
+import { compareText } from '../text';
+import { coversPeriod, doPeriodsOverlap, getPeriodsKey, sortPeriods } from './periods';
+import { settleFields, type AbsenceFields } from './state';
 
 /** What the counting needs to know about one date of a class. */
 export interface TeachingDay {
@@ -36,12 +38,12 @@ function createEmptyTotals(): AbsenceTotals {
 
 /** Totals the `absences` of one or more students of a class, within `range` if it is given. */
 export function countAbsences(
-  absences: readonly Absence[],
+  absences: readonly AbsenceFields[],
   getTeachingDay: GetTeachingDay,
   range?: DateRange,
 ): AbsenceTotals {
   const totals = createEmptyTotals();
-  const inRange = absences.filter(({ date }) => !range || (range.from <= date && date <= range.to));
+  const inRange = absences.filter(({ date }) => !range || isInRange(date, range));
   for (const records of groupBy(inRange, ({ studentId, date }) => studentId + date).values()) {
     const day = getTeachingDay(records[0].date);
     const effectiveRecords = records.filter((record) => isCounted(record, day));
@@ -51,17 +53,30 @@ export function countAbsences(
   return totals;
 }
 
+export function countMissedLessons(totals: AbsenceTotals): number {
+  return totals.excusedLessons + totals.unexcusedLessons;
+}
+
+export function countMissedDays(totals: AbsenceTotals): number {
+  return totals.excusedDays + totals.unexcusedDays;
+}
+
+/** The number of unexcused lessons plus the number of unexcused days without lessons. */
+export function countUnexcused(totals: AbsenceTotals): number {
+  return totals.unexcusedLessons + totals.unexcusedDays;
+}
+
 /** False for an entry that covers only cancelled lessons, or a holiday without lessons. */
-export function isCounted({ periods }: Pick<Absence, 'periods'>, day: TeachingDay): boolean {
+export function isCounted({ periods }: Pick<AbsenceFields, 'periods'>, day: TeachingDay): boolean {
   if (day.periods.length === 0) return !day.isHoliday;
   const coveredPeriods = periods === 'day' ? day.periods : periods;
   return coveredPeriods.some((period) => !day.cancelledPeriods.includes(period));
 }
 
-function addMissedTime(totals: AbsenceTotals, records: Absence[], day: TeachingDay): void {
+function addMissedTime(totals: AbsenceTotals, records: AbsenceFields[], day: TeachingDay): void {
   const wholeDayRecords = records.filter((record) => record.periods === 'day');
   if (day.periods.length === 0 && wholeDayRecords.length > 0) {
-    const { kind, excused } = settleRecords(wholeDayRecords);
+    const { kind, excused } = settleFields(wholeDayRecords);
     if (kind === 'absent') totals[excused ? 'excusedDays' : 'unexcusedDays'] += 1;
     return;
   }
@@ -70,7 +85,7 @@ function addMissedTime(totals: AbsenceTotals, records: Absence[], day: TeachingD
   );
   for (const period of sortPeriods(periods)) {
     if (day.cancelledPeriods.includes(period)) continue;
-    const { kind, excused } = settleRecords(
+    const { kind, excused } = settleFields(
       records.filter((record) => coversPeriod(record.periods, period)),
     );
     if (kind === 'absent') totals[excused ? 'excusedLessons' : 'unexcusedLessons'] += 1;
@@ -78,11 +93,15 @@ function addMissedTime(totals: AbsenceTotals, records: Absence[], day: TeachingD
 }
 
 /** A lateness counts once, however many periods it covers. Of overlapping ones the longest counts. */
-function addLateness(totals: AbsenceTotals, records: Absence[]): void {
+function addLateness(totals: AbsenceTotals, records: AbsenceFields[]): void {
   const winners = records.filter((record) => record.schoolEvent);
   const candidates = records
     .filter((record) => record.lateMinutes > 0)
-    .sort((left, right) => right.lateMinutes - left.lateMinutes || (left.id < right.id ? -1 : 1));
+    .sort(
+      (left, right) =>
+        right.lateMinutes - left.lateMinutes ||
+        compareText(getPeriodsKey(left.periods), getPeriodsKey(right.periods)),
+    );
   for (const candidate of candidates) {
     if (winners.some((winner) => doPeriodsOverlap(winner.periods, candidate.periods))) continue;
     winners.push(candidate);

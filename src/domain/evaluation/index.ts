@@ -1,0 +1,4 @@
+export * from './attention';
+export * from './evaluate';
+export * from './notes';
+export * from './ranges';

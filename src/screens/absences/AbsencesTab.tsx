@@ -1,0 +1,118 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  Picker,
+  RowGroup,
+  ScreenBody,
+  Section,
+  Skeleton,
+  Stack,
+} from '../../components';
+import { CardList } from '../../components/CardList';
+import { listAbsenceEntries, type AbsenceEntry } from '../../domain/absences';
+import { groupBy } from '../../domain/groupBy';
+import { formatStudentName } from '../../domain/students';
+import { useFormat } from '../../hooks/useFormat';
+import { useClassRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { AbsenceSheet, type AbsenceLocation } from './AbsenceSheet';
+import { AbsenceRow } from './AbsenceRow';
+import { NoStudents } from './NoStudents';
+import { listStudentOptions } from './studentOptions';
+
+interface DaySectionProps {
+  date: string;
+  entries: readonly AbsenceEntry[];
+  namesById: ReadonlyMap<string, string>;
+  onOpen: (entry: AbsenceEntry) => void;
+}
+
+const DaySection = memo(function DaySection({ date, entries, namesById, onOpen }: DaySectionProps) {
+  const { formatDate } = useFormat();
+  return (
+    <Section title={formatDate(date, 'full')}>
+      <RowGroup>
+        {entries.map((entry) => (
+          <AbsenceRow
+            key={entry.id}
+            entry={entry}
+            title={namesById.get(entry.studentId) ?? ''}
+            onPress={() => onOpen(entry)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+});
+
+export function AbsencesTab({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation('absences');
+  const today = useToday();
+  const { students, absences } = useClassRecords(classId, ['students', 'absences']) ?? {};
+  const [studentId, setStudentId] = useState<string | null>(null);
+  const [openLocation, setOpenLocation] = useState<AbsenceLocation | null>(null);
+
+  const namesById = useMemo(
+    () => new Map(students?.map((student) => [student.id, formatStudentName(student)])),
+    [students],
+  );
+  const days = useMemo(() => {
+    const matches = absences?.filter((absence) => !studentId || absence.studentId === studentId);
+    return [...groupBy(listAbsenceEntries(matches ?? []), (entry) => entry.date)].reverse();
+  }, [absences, studentId]);
+
+  if (!students?.length) {
+    return <ScreenBody>{students ? <NoStudents classId={classId} /> : <Skeleton />}</ScreenBody>;
+  }
+
+  const header = (
+    <Stack>
+      <Button
+        variant="add"
+        label={t('list.add')}
+        onPress={() => setOpenLocation({ date: today, studentId: studentId ?? undefined })}
+      />
+      {(days.length > 0 || studentId !== null) && (
+        <Picker
+          label={t('list.student')}
+          hideLabel
+          options={[{ value: null, label: t('list.allStudents') }, ...listStudentOptions(students)]}
+          value={studentId}
+          onChange={setStudentId}
+        />
+      )}
+    </Stack>
+  );
+
+  return (
+    <>
+      <CardList
+        data={days}
+        keyExtractor={([date]) => date}
+        initialNumToRender={5}
+        renderItem={({ item: [date, entries] }) => (
+          <DaySection
+            date={date}
+            entries={entries}
+            namesById={namesById}
+            onOpen={setOpenLocation}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="calendar-outline"
+            title={t('list.emptyTitle')}
+            hint={t('list.emptyHint')}
+          />
+        }
+      />
+      {openLocation && (
+        <AbsenceSheet {...openLocation} classId={classId} onClose={() => setOpenLocation(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+export function NoStudents({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation('absences');
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t('noStudents.title')}
+      hint={t('noStudents.hint')}
+      action={{
+        label: t('noStudents.action'),
+        onPress: () => navigation.navigate('PasteStudents', { classId }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, IconButton, Row, RowGroup, Screen, Section, Skeleton } from '../../components';
+import { CardList } from '../../components/CardList';
+import type { UnexcusedAbsences } from '../../domain/absences';
+import { formatClassName } from '../../domain/classes';
+import { formatStudentName } from '../../domain/students';
+import { useFormat } from '../../hooks/useFormat';
+import { formatDateRange, formatUnexcusedTime } from './absenceFormat';
+import { ExcuseSheet } from './ExcuseSheet';
+import { useExcuse } from './useExcuse';
+import { useUnexcusedAbsences } from './useUnexcusedAbsences';
+
+export function UnexcusedAbsencesScreen(): ReactElement {
+  const { t } = useTranslation('absences');
+  const format = useFormat();
+  const classes = useUnexcusedAbsences();
+  const excuse = useExcuse();
+  const [selection, setSelection] = useState<UnexcusedAbsences | null>(null);
+
+  const renderRow = (unexcused: UnexcusedAbsences): ReactElement => {
+    const name = formatStudentName(unexcused.student);
+    const dates = formatDateRange(format, unexcused.range, 'dayMonth');
+    return (
+      <Row
+        key={unexcused.student.id}
+        avatarName={name}
+        title={name}
+        subtitle={`${formatUnexcusedTime(t, unexcused.totals)} · ${dates}`}
+        onPress={() => setSelection(unexcused)}
+        accessory={
+          <IconButton
+            icon="checkmark-done-outline"
+            label={t('unexcused.excuseAll', { name })}
+            onPress={() => excuse(unexcused, '')}
+          />
+        }
+      />
+    );
+  };
+
+  const emptyState = (
+    <EmptyState
+      icon="checkmark-done-outline"
+      title={t('unexcused.emptyTitle')}
+      hint={t('unexcused.emptyHint')}
+    />
+  );
+
+  return (
+    <Screen title={t('unexcused.title')} scroll={false} padded={false} width="full">
+      <CardList
+        data={classes}
+        keyExtractor={({ schoolClass }) => schoolClass.id}
+        initialNumToRender={3}
+        renderItem={({ item }) => (
+          <Section title={formatClassName(item.schoolClass)}>
+            <RowGroup>{item.students.map(renderRow)}</RowGroup>
+          </Section>
+        )}
+        ListEmptyComponent={classes ? emptyState : <Skeleton />}
+      />
+      {selection && (
+        <ExcuseSheet
+          student={selection.student}
+          initialRange={selection.range}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </Screen>
+  );
+}

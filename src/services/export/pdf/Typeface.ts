@@ -1,0 +1,100 @@
+import fontkit, { type Font } from '@pdf-lib/fontkit';
+import type { PDFDocument, PDFFont, PDFHexString } from 'pdf-lib';
+
+import { memoize } from '../../../domain/memoize';
+import { hasRightToLeftScript, splitBidiRuns, type BidiRun } from './bidiRuns';
+
+/** Control, zero-width and direction characters, and variation selectors. */
+const INVISIBLE_CHARACTERS =
+  /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
+const NON_ASCII_CHARACTER = /[^\n -~]/gu;
+
+/** An embedded font that measures, wraps and shapes text. Widths are in points. */
+export class Typeface {
+  readonly missingCharacters = new Set<string>();
+
+  private constructor(
+    readonly pdfFont: PDFFont,
+    private readonly font: Font,
+  ) {}
+
+  static async embed(pdf: PDFDocument, fontBytes: Uint8Array): Promise<Typeface> {
+    pdf.registerFontkit(fontkit);
+    const pdfFont = await pdf.embedFont(fontBytes, { subset: true });
+    return new Typeface(pdfFont, fontkit.create(fontBytes));
+  }
+
+  /** Returns the glyphs of each run of `line`, from left to right. */
+  readonly encodeLine = memoize((line: string): PDFHexString[] =>
+    splitBidiRuns(line).map((run) => this.pdfFont.encodeText(this.orientRun(run))),
+  );
+
+  private readonly measureUnitWidth = memoize((word: string): number =>
+    this.pdfFont.widthOfTextAtSize(word, 1),
+  );
+
+  measureLine(line: string, size: number): number {
+    return line.split(/( )/).reduce((sum, word) => sum + this.measureUnitWidth(word), 0) * size;
+  }
+
+  /** Splits `text` at its line breaks into lines that hold only characters of this font. */
+  splitParagraphs(text: string): string[] {
+    return text
+      .replace(INVISIBLE_CHARACTERS, '')
+      .normalize('NFC')
+      .replace(/[^\S\n]+/g, ' ')
+      .replace(NON_ASCII_CHARACTER, (character) => this.substituteCharacter(character))
+      .trim()
+      .split(/ ?\n ?/);
+  }
+
+  wrapText(text: string, size: number, maxWidth: number): string[] {
+    return this.splitParagraphs(text).flatMap((paragraph) => {
+      const words = paragraph
+        .split(' ')
+        .flatMap((word) =>
+          this.measureLine(word, size) > maxWidth
+            ? this.joinToWidth([...word], '', size, maxWidth)
+            : word,
+        );
+      return this.joinToWidth(words, ' ', size, maxWidth);
+    });
+  }
+
+  /** Joins `parts` with `separator` into as few lines of at most `maxWidth` as possible. */
+  private joinToWidth(
+    parts: string[],
+    separator: string,
+    size: number,
+    maxWidth: number,
+  ): string[] {
+    const lines: string[] = [];
+    let lineWidth = Infinity;
+    for (const part of parts) {
+      const partWidth = this.measureUnitWidth(part) * size;
+      lineWidth += this.measureUnitWidth(separator) * size + partWidth;
+      if (lineWidth <= maxWidth) {
+        lines[lines.length - 1] += separator + part;
+      } else {
+        lines.push(part);
+        lineWidth = partWidth;
+      }
+    }
+    return lines;
+  }
+
+  private substituteCharacter(character: string): string {
+    if (this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
+    this.missingCharacters.add(character);
+    return '?';
+  }
+
+  /**
+   * fontkit takes a run's direction from its script. That is wrong for Arabic digits and for
+   * punctuation between right-to-left words, so such runs are reversed beforehand.
+   */
+  private orientRun({ text, direction }: BidiRun): string {
+    if (direction === 'ltr' && !hasRightToLeftScript(text)) return text;
+    return this.font.layout(text).direction === direction ? text : [...text].reverse().join('');
+  }
+}
