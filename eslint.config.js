@@ -39,7 +39,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
     '**/.expo/',
-    '.cache/',
+    '**/.cache/',
     'android/',
     'ios/',
     'functions/lib/',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from './components';
 import { AppProviders } from './components/AppProviders';
 import { PlatformChrome } from './components/PlatformChrome';
+import { SiteGate } from './components/site/SiteGate';
 import { useStartup } from './hooks/useStartup';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Ports } from './ports';
@@ -22,9 +23,11 @@ export function KladdeApp({ ports, store }: KladdeAppProps): ReactElement | null
     <AppProviders ports={ports} store={store}>
       <PlatformChrome />
       <ErrorBoundary>
-        <SessionGate>
-          <AppNavigator />
-        </SessionGate>
+        <SiteGate>
+          <SessionGate>
+            <AppNavigator />
+          </SessionGate>
+        </SiteGate>
       </ErrorBoundary>
     </AppProviders>
   );

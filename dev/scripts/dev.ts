@@ -13,7 +13,7 @@ Sign in with the development bar under the sign-in screen:
   "Sample teacher"     opens a register with ten classes and lessons today.
                        PIN: ${SAMPLE_TEACHER.pin}
                        Recovery code: ${SAMPLE_TEACHER.recoveryCode}
-  "Open e-mail link"   opens the link that you requested for any address. No mail is sent.
+  "Open latest link"   opens the e-mail link that you requested for any address. No mail is sent.
 School sign-in accepts the logins "teacher" and "admin".
 
 Press Ctrl+C to stop. The emulators' data is kept in .cache/emulator-data.

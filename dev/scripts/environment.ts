@@ -5,6 +5,7 @@ import { getServerPorts, LOOPBACK_HOST, PROJECT_ID, type ServerPorts } from '../
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
+export const TEST_SITE_DIRECTORY = path.join(DEV_DIRECTORY, '.cache/test-site');
 
 /** A multiple of 10 below 100 that lets several checkouts run on one machine. */
 const PORT_OFFSET = Number(process.env.KLADDE_PORT_OFFSET ?? 0);

@@ -2,8 +2,8 @@ import { chromium } from '@playwright/test';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { getLaunchOptions } from './chromium';
 import { ROOT_DIRECTORY } from './environment';
-import { findChromium } from './prerequisites';
 import { runMain } from './runMain';
 
 interface IconVariant {
@@ -28,7 +28,7 @@ const GRADIENT = 'linear-gradient(135deg, #003B7A, #004A9A, #1E54B8)';
 
 runMain(async () => {
   const logo = fs.readFileSync(path.join(ROOT_DIRECTORY, 'assets/logo.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage();
   for (const { file, sizePx, logoPercent, background } of VARIANTS) {
     await page.setViewportSize({ width: sizePx, height: sizePx });

@@ -1,0 +1,95 @@
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { darkPalette } from '../src/config/palettes';
+import { sizes, spacing, typography } from '../src/config/tokens';
+import { completeSignIn, selectIsSignInExpired, selectSessionPhase } from '../src/store/session';
+import type { AppDriver } from './driver';
+import { fetchLatestEmailLink } from './emailLinks';
+import { SERVER_PORTS } from './emulatorClient';
+import { SAMPLE_SIZES } from './sample';
+import { SAMPLE_TEACHER } from './sampleTeacher';
+
+async function signInSampleTeacher(driver: AppDriver): Promise<void> {
+  const isNewAccount = await driver.signIn(SAMPLE_TEACHER);
+  if (isNewAccount) await driver.saveSample(SAMPLE_SIZES.oneYear);
+}
+
+async function openEmailLink(driver: AppDriver): Promise<void> {
+  const link = await fetchLatestEmailLink(SERVER_PORTS);
+  if (Platform.OS === 'web') location.assign(link);
+  else await driver.store.dispatch(completeSignIn(link));
+}
+
+const ACTIONS = [
+  {
+    label: 'Sample teacher',
+    progressText: 'Preparing the sample teacher…',
+    run: signInSampleTeacher,
+  },
+  { label: 'Open latest link', progressText: 'Opening the link…', run: openEmailLink },
+];
+
+/** Lies below the app, never over it, and is hidden once a teacher is signed in and unlocked. */
+export function DevBar({ driver }: { driver: AppDriver }): ReactElement | null {
+  const state = useSyncExternalStore(driver.store.subscribe, driver.store.getState);
+  const [progressText, setProgressText] = useState('');
+  const [errorText, setErrorText] = useState('');
+
+  const runAction = async (action: (typeof ACTIONS)[number]): Promise<void> => {
+    setErrorText('');
+    setProgressText(action.progressText);
+    await action.run(driver).catch((error: unknown) => setErrorText(String(error)));
+    setProgressText('');
+  };
+
+  const phase = selectSessionPhase(state);
+  const showsActions = !progressText && (phase === 'signedOut' || selectIsSignInExpired(state));
+  const needsCredentials =
+    state.session.account?.email === SAMPLE_TEACHER.email && phase !== 'unlocked';
+  const credentialsText = needsCredentials
+    ? `PIN: ${SAMPLE_TEACHER.pin}\nRecovery code: ${SAMPLE_TEACHER.recoveryCode}`
+    : '';
+  const text = progressText || errorText || credentialsText;
+
+  if (!showsActions && !text) return null;
+  return (
+    <View role="complementary" aria-label="Development" style={styles.bar}>
+      {Boolean(text) && (
+        <Text selectable style={styles.text}>
+          {text}
+        </Text>
+      )}
+      <View style={styles.actions}>
+        {showsActions &&
+          ACTIONS.map((action) => (
+            <Pressable
+              key={action.label}
+              role="button"
+              onPress={() => void runAction(action)}
+              style={styles.button}
+            >
+              <Text style={styles.buttonLabel}>{action.label}</Text>
+            </Pressable>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingBottom: initialWindowMetrics?.insets.bottom,
+    backgroundColor: darkPalette.colors.card,
+  },
+  text: {
+    ...typography.label,
+    padding: spacing.sm,
+    textAlign: 'center',
+    color: darkPalette.colors.text,
+  },
+  actions: { flexDirection: 'row', justifyContent: 'center' },
+  button: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  buttonLabel: { ...typography.captionStrong, color: darkPalette.tones.warning.text },
+});
