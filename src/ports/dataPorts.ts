@@ -1,1 +1,7 @@
-export type DataPorts = Record<never, never>;
+import type { RemotePort } from './remote';
+import type { SqlPort } from './sql';
+
+export interface DataPorts {
+  sql: SqlPort;
+  remote: RemotePort;
+}

@@ -14,6 +14,8 @@ export interface SqlDatabase {
 }
 
 export interface SqlPort {
+  /** Loads the SQLite engine, so that the first `openDatabase` does not wait for it. */
+  preloadEngine(): Promise<void>;
   /** Opens the database file `name`, creating it if it is missing. */
   openDatabase(name: string): Promise<SqlDatabase>;
   /** Deletes the database file `name`, which must not be open. A missing file is no error. */

@@ -1,14 +1,9 @@
 import type { RecordOf, Table } from '../domain/records';
 import type { QuarantinedDownload } from '../storage/quarantine';
-import type { RecordReference } from '../storage/recordRepository';
+import type { ConflictNotice, FirstDownloadProgress } from '../storage/syncMetadata';
 import type { SyncErrorCode, SyncQueueItem } from '../storage/syncQueue';
 
-export interface FirstDownloadProgress {
-  downloadedCount: number;
-  /** `null` until the server has answered. */
-  totalCount: number | null;
-  hasTodayTables: boolean;
-}
+export type { ConflictNotice, FirstDownloadProgress };
 
 export interface SyncStatus {
   /** The number of records with changes that the server has not acknowledged. */
@@ -28,12 +23,6 @@ export interface SyncStatus {
   quarantinedCount: number;
   /** Keeps its identity until a notice is added or removed. */
   conflictNotices: readonly ConflictNotice[];
-}
-
-/** Announces the entry `conflictId` in the `conflicts` of a record, which may be soft-deleted. */
-export interface ConflictNotice {
-  record: RecordReference;
-  conflictId: string;
 }
 
 /** One uploaded state of a record, from the audit log. */

@@ -1,0 +1,45 @@
+import type { Fields } from './recordState';
+
+/** Grades and typed texts, whose losing values are kept. Other fields are last-write-wins. */
+export const CONFLICT_FIELDS: ReadonlySet<string> = new Set([
+  'value',
+  'points',
+  'comment',
+  'content',
+  'firstName',
+  'homework',
+  'lastName',
+  'name',
+  'note',
+  'notes',
+  'reason',
+  'room',
+  'subject',
+  'text',
+  'title',
+  'topic',
+]);
+
+/** Arrays of strings that merge element by element. */
+export const SET_FIELDS: readonly string[] = ['materialIds', 'tags'];
+
+/** The parts of a grade, which are always edited together and so win or lose together. */
+const GRADE_FIELDS: readonly string[] = ['value', 'points', 'scale'];
+
+/** Returns the fields that merge as a unit with `field`, including `field` itself. */
+export function getLinkedFields(field: string): readonly string[] {
+  return GRADE_FIELDS.includes(field) ? GRADE_FIELDS : [field];
+}
+
+/** Lists the elements of the set fields in `fields` as "field:element". */
+export function listMembers(fields: Fields): string[] {
+  return SET_FIELDS.flatMap((field) => {
+    const elements = fields[field];
+    return Array.isArray(elements) ? elements.map((element) => `${field}:${element}`) : [];
+  });
+}
+
+export function parseMember(member: string): { field: string; element: string } {
+  const separatorIndex = member.indexOf(':');
+  return { field: member.slice(0, separatorIndex), element: member.slice(separatorIndex + 1) };
+}

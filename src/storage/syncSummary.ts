@@ -1,0 +1,23 @@
+import type { SqlDatabase } from '../ports/sql';
+
+/** The aggregates of the queue and the quarantine that the sync status and its timer need. */
+export interface SyncSummary {
+  pendingCount: number;
+  maxAttempts: number;
+  /** The earliest end of a back-off, in epoch milliseconds. */
+  nextRetryAtMs: number | null;
+  quarantinedCount: number;
+}
+
+export async function readSyncSummary(database: SqlDatabase): Promise<SyncSummary> {
+  const [summary] = await database.queryRows<SyncSummary>({
+    sql: `SELECT
+        (SELECT count(*) FROM sync_queue) AS pendingCount,
+        coalesce(max(attempts), 0) AS maxAttempts,
+        min(retry_at_ms) AS nextRetryAtMs,
+        (SELECT count(*) FROM quarantine) AS quarantinedCount
+      FROM sync_queue WHERE attempts > 0`,
+  });
+  if (!summary) throw new Error('The sync summary query returned no row.');
+  return summary;
+}
