@@ -1,7 +1,16 @@
 import type { FirebaseApp } from 'firebase/app';
 
 import type { SchoolPorts } from '../../ports/schoolPorts';
+import { createFunctions } from './functions';
 
-export function createSchoolPorts(_app: FirebaseApp): SchoolPorts {
-  return {};
+export function createSchoolPorts(app: FirebaseApp): SchoolPorts {
+  return {
+    functions: createFunctions(app),
+    ssoBrowser: {
+      async createRequest(parameters) {
+        const { createAuthorizationRequest } = await import('./authorizationRequest');
+        return createAuthorizationRequest(parameters);
+      },
+    },
+  };
 }
