@@ -2,6 +2,7 @@ import { RemoteError, type EncryptedRecord } from '../ports/remote';
 import { listQuarantine } from '../storage/quarantine';
 import {
   acknowledgeUploads,
+  listQueue,
   moveToQueueEnd,
   type PendingUpload,
   type SyncErrorCode,
