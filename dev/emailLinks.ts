@@ -8,6 +8,8 @@ interface OobCodeList {
 export async function fetchLatestEmailLink(ports: ServerPorts, email?: string): Promise<string> {
   const response = await fetch(
     `http://${LOOPBACK_HOST}:${ports.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
+    // In Node, the emulator may close a pooled connection just as it is reused.
+    { headers: { connection: 'close' } },
   );
   const { oobCodes } = (await response.json()) as OobCodeList;
   const latestCode = oobCodes.filter((code) => !email || code.email === email).at(-1);

@@ -87,7 +87,7 @@ export class Device {
         .toBe('activated');
     } else {
       await this.context.route(SITE_URL_PATTERN, async (route) =>
-        route.fulfill({ response: await route.fetch() }),
+        route.fulfill({ response: await route.fetch({ maxRetries: 3 }) }),
       );
     }
     await this.context.setOffline(true);

@@ -16,7 +16,7 @@ export function createPorts(app: FirebaseApp): Ports {
     ...createSessionPorts(app),
     ...createDataPorts(app),
     ...createLibraryPorts(app),
-    ...createExportPorts(app),
+    ...createExportPorts(),
     ...createSchoolPorts(app),
     ...createSitePorts(),
   };
