@@ -10,6 +10,7 @@ import type { Ports } from '../ports';
 import { DataSessionHolder } from './dataSession';
 import { preferencesReducer } from './preferences';
 import { recordsReducer } from './records/reducer';
+import { schoolsReducer } from './schools/slice';
 import { sessionReducer } from './session/slice';
 import { syncReducer } from './sync/slice';
 import type { ThunkExtra } from './thunk';
@@ -17,6 +18,7 @@ import type { ThunkExtra } from './thunk';
 const rootReducer = combineReducers({
   preferences: preferencesReducer,
   records: recordsReducer,
+  schools: schoolsReducer,
   session: sessionReducer,
   sync: syncReducer,
 });

@@ -9,9 +9,8 @@ let initialLink: string | null = null;
 
 export const authPersistence: Persistence = indexedDBLocalPersistence;
 
-/** The link returns to the current path. The query and fragment stay out of the e-mail. */
 export function getLinkSettings(_app: FirebaseApp): ActionCodeSettings {
-  return { url: location.origin + location.pathname, handleCodeInApp: true };
+  return { url: `${location.origin}/`, handleCodeInApp: true };
 }
 
 /** Reports the page's own URL and removes the one-time code from the address bar and history. */

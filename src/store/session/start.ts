@@ -7,6 +7,8 @@ import { finishLocking, lockApp } from './lock';
 export function startSession(): AppThunk<() => void> {
   return (dispatch, _getState, { ports }) => {
     void ports.screenPrivacy.hideInAppSwitcher();
+    // Shortens the unlock, which reports a failure to start the engine.
+    void Promise.allSettled([ports.sql.preloadEngine()]);
     void dispatch(restoreAccount());
     const subscriptions = [
       ports.auth.subscribe(
