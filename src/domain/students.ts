@@ -1,4 +1,5 @@
 import type { DateRange, FieldsOf, LocalDate } from './records';
+import { buildInsert, type RecordChange } from './records/changes';
 import { compareText } from './text';
 
 export type StudentName = Pick<FieldsOf<'students'>, 'firstName' | 'lastName'>;
@@ -22,4 +23,39 @@ export function isEnrolledDuring({ joinedOn, leftOn }: Enrolment, range: DateRan
 /** The day of joining and the day of leaving both count as enrolled. */
 export function isEnrolledOn(student: Enrolment, date: LocalDate): boolean {
   return isEnrolledDuring(student, { from: date, to: date });
+}
+
+export function hasLeftBefore({ leftOn }: Enrolment, date: LocalDate): boolean {
+  return Boolean(leftOn && leftOn < date);
+}
+
+export function countCurrentStudents(students: readonly Enrolment[], today: LocalDate): number {
+  return students.filter((student) => !hasLeftBefore(student, today)).length;
+}
+
+/** Equal for names that differ only in letter case or in where they are split. */
+export function getNameKey(name: StudentName): string {
+  return formatStudentName(name).normalize('NFC').toUpperCase();
+}
+
+/** Drops one of `names` for each of `students` with that name, so that namesakes are kept. */
+export function excludeExistingStudents<T extends StudentName>(
+  names: readonly T[],
+  students: readonly StudentName[],
+): T[] {
+  const unmatchedKeys = students.map(getNameKey);
+  return names.filter((name) => {
+    const matchIndex = unmatchedKeys.indexOf(getNameKey(name));
+    if (matchIndex !== -1) unmatchedKeys.splice(matchIndex, 1);
+    return matchIndex === -1;
+  });
+}
+
+export function buildStudentInsert(
+  id: string,
+  classId: string,
+  { firstName, lastName }: StudentName,
+  joinedOn: LocalDate | null = null,
+): RecordChange {
+  return buildInsert('students', id, { classId, firstName, lastName, notes: '', joinedOn });
 }

@@ -19,7 +19,7 @@ import { loadPartitions } from '../store/records/thunks';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /** Starts loading `partitions`. A failed read is thrown to the nearest error boundary. */
-function usePartitions(partitions: readonly Partition[]): void {
+export function usePartitions(partitions: readonly Partition[]): void {
   const dispatch = useAppDispatch();
   const [loadError, setLoadError] = useState<unknown>();
   // Callers build the list on each render, so the effect depends on its content.

@@ -25,7 +25,7 @@ export type Save = (
 export function useSave(): Save {
   const dispatch = useAppDispatch();
   const { showMessage, showError } = useFeedback();
-  const { t } = useTranslation('classes');
+  const { t } = useTranslation(['classes', 'common']);
 
   return useCallback<Save>(
     async function save(buildChanges, { undoMessage, onSaved } = {}): Promise<boolean> {
@@ -38,13 +38,13 @@ export function useSave(): Save {
         onSaved?.(undoChanges);
         if (undoMessage) {
           showMessage(undoMessage, {
-            label: t('save.undo'),
+            label: t('common:undo'),
             onPress: () => void save(() => undoChanges),
           });
         }
         return true;
       } catch {
-        showError(t('save.failed'));
+        showError(t('saveFailed'));
         return false;
       }
     },

@@ -1,9 +1,136 @@
 import type { Translation } from '../translation';
 
 export const classes: Translation<'classes'> = {
-  save: {
-    undo: 'Rückgängig',
-    failed:
-      'Diese Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  saveFailed:
+    'Diese Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  studentCount_one: '{{count}} Schüler/in',
+  studentCount_other: '{{count}} Schüler/innen',
+  classCount_one: '{{count}} Klasse',
+  classCount_other: '{{count}} Klassen',
+  list: {
+    title: 'Klassen',
+    overview: 'Überblick',
+    create: 'Klasse anlegen',
+    emptyTitle: 'Noch keine Klassen',
+    emptyHint:
+      'Legen Sie je Lerngruppe und Fach eine Klasse an, oder importieren Sie die Dateien Ihrer Schule.',
+  },
+  summary: {
+    year: 'Schuljahr {{year}}',
+    classes_one: 'Klasse',
+    classes_other: 'Klassen',
+  },
+  setup: {
+    title: 'Schuljahr einrichten',
+    ImportTimetable: {
+      title: 'Stundenplan importieren',
+      hint: 'Ihre Klassen und Stunden aus Untis',
+    },
+    ImportStudents: {
+      title: 'Klassenlisten importieren',
+      hint: 'Excel, CSV oder Export der Schulsoftware',
+    },
+    NewSchoolYear: {
+      title: 'Neues Schuljahr',
+      hint: 'Klassen weiterführen, die alten archivieren',
+    },
+  },
+  archive: {
+    title: 'Archiv',
+    subtitle: '{{year}} · Archiviert',
+    confirmTitle: '{{name}} löschen?',
+    confirmMessage:
+      'Die Klasse kommt ins Archiv und verschwindet aus Ihrem Stundenplan. Ihre Einträge bleiben erhalten: Sie können sie weiter auswerten oder wiederherstellen.',
+    confirm: 'Ins Archiv verschieben',
+    archived: '{{name}} archiviert',
+    restored: '{{name}} wiederhergestellt',
+    dueTitle: 'Alte Daten müssen eventuell gelöscht werden',
+    dueMessage:
+      'Sie bewahren noch Klassen aus {{years}} auf. Prüfen Sie die Aufbewahrungsfrist Ihres Bundeslands. Kladde löscht nichts von selbst.',
+    review: 'Alte Klassen prüfen',
+  },
+  missing: {
+    title: 'Klasse nicht gefunden',
+    hint: 'Sie wurde endgültig gelöscht oder ist noch nicht auf diesem Gerät angekommen.',
+    action: 'Alle Klassen zeigen',
+  },
+  tabs: {
+    label: 'Bereiche der Klasse',
+    students: 'Schüler/innen',
+    timetable: 'Stundenplan',
+    seating: 'Sitzplan',
+    grades: 'Noten',
+    absences: 'Fehlzeiten',
+    evaluation: 'Auswertung',
+  },
+  menu: {
+    open: 'Optionen der Klasse',
+    importGrades: 'Noten importieren',
+    handOver: 'An eine Lehrkraft übergeben',
+    delete: 'Klasse löschen',
+    deleteHint: 'Archiviert sie mit allen Einträgen',
+    restore: 'Klasse wiederherstellen',
+  },
+  form: {
+    createTitle: 'Neue Klasse',
+    editTitle: 'Klasse bearbeiten',
+    name: 'Name',
+    namePlaceholder: 'z. B. 7b',
+    nameInvalid: 'Geben Sie einen Namen mit 1 bis {{maxLength}} Zeichen ein',
+    subject: 'Fach',
+    subjectPlaceholder: 'z. B. Mathematik',
+    schoolYear: 'Schuljahr',
+  },
+  students: {
+    add: 'Person hinzufügen',
+    paste: 'Liste einfügen',
+    importFile: 'Aus Datei importieren',
+    copy: 'Aus anderer Klasse übernehmen',
+    copyHint: 'Namen und Sitzpläne derselben Lerngruppe',
+    copied: 'Namen und Sitzpläne übernommen',
+    edit: '{{name}} bearbeiten',
+    emptyTitle: 'Noch niemand in der Klasse',
+    emptyHint: 'Fügen Sie die ganze Klasse auf einmal ein, einen Namen pro Zeile.',
+    former: 'Nicht mehr in der Klasse',
+    until: 'bis {{date}}',
+    from: 'ab {{date}}',
+  },
+  student: {
+    editTitle: 'Person bearbeiten',
+    firstName: 'Vorname',
+    lastName: 'Nachname',
+    nameMissing: 'Geben Sie einen Namen ein',
+    joinedOn: 'Erster Tag, bei späterem Eintritt',
+    leftOn: 'Letzter Tag, bei Abgang',
+    leftBeforeJoining: 'Der letzte Tag liegt vor dem ersten',
+    notes: 'Bemerkung',
+    addAnother: 'Hinzufügen und nächste Person',
+    delete: 'Person löschen',
+    deleteTitle: '{{name}} löschen?',
+    deleteMessage:
+      'Noten, Fehlzeiten und Notizen werden mit gelöscht. Tragen Sie bei einem Abgang besser den letzten Tag ein: Dann bleiben die Einträge erhalten.',
+    deleted: '{{name}} gelöscht',
+  },
+  plans: {
+    title_one: '{{count}} Stundenplanung aus {{name}}',
+    title_other: '{{count}} Stundenplanungen aus {{name}}',
+    message:
+      'Sie füllen der Reihe nach die kommenden Stunden. Tragen Sie vorher den ersten Schultag und die Ferien ein.',
+    needsTimetable: 'Sie lassen sich übernehmen, sobald diese Klasse ihren Stundenplan hat.',
+    take: 'Planungen übernehmen',
+    openTimetable: 'Stundenplan eintragen',
+    dismiss: 'Ohne sie beginnen',
+    done: 'Planungen übernommen',
+  },
+  newYear: {
+    title: 'Von {{endingYear}} nach {{nextYear}}',
+    message:
+      'Eine weitergeführte Klasse behält Namen, Sitzpläne und Stundenplanungen und beginnt ohne Noten und Fehlzeiten. Alle Klassen aus {{endingYear}} kommen ins Archiv und lassen sich dort weiter auswerten.',
+    continues: 'Weiterführen',
+    ends: 'Nur archivieren',
+    nextName: 'Neuer Name von {{name}}',
+    start: '{{year}} beginnen',
+    started: 'Schuljahr {{year}} begonnen',
+    emptyHint: 'Es gibt nichts weiterzuführen.',
   },
 };

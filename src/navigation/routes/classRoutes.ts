@@ -1,3 +1,9 @@
+import { lazy } from 'react';
+
+import { ClassesScreen } from '../../screens/classes/ClassesScreen';
+import { ClassFormScreen } from '../../screens/classes/ClassFormScreen';
+import { ClassScreen } from '../../screens/classes/ClassScreen';
+import { NewSchoolYearScreen } from '../../screens/classes/NewSchoolYearScreen';
 import type { RouteTable } from './routeTable';
 
 export type ClassTab = 'students' | 'timetable' | 'seating' | 'grades' | 'absences' | 'evaluation';
@@ -13,4 +19,28 @@ export type ClassParamList = {
   NewSchoolYear: undefined;
 };
 
-export const classRoutes: RouteTable<ClassParamList> = {};
+const loadImportScreens = (): Promise<typeof import('../../screens/imports')> =>
+  import('../../screens/imports');
+
+export const classRoutes: RouteTable<ClassParamList> = {
+  Classes: { path: 'classes', component: ClassesScreen },
+  Class: { path: 'classes/:classId', component: ClassScreen },
+  ClassForm: { path: 'class-form', component: ClassFormScreen },
+  NewSchoolYear: { path: 'new-school-year', component: NewSchoolYearScreen },
+  PasteStudents: {
+    path: 'classes/:classId/paste',
+    component: lazy(async () => ({ default: (await loadImportScreens()).PasteStudentsScreen })),
+  },
+  ImportStudents: {
+    path: 'import/students',
+    component: lazy(async () => ({ default: (await loadImportScreens()).ImportStudentsScreen })),
+  },
+  ImportGrades: {
+    path: 'classes/:classId/import-grades',
+    component: lazy(async () => ({ default: (await loadImportScreens()).ImportGradesScreen })),
+  },
+  ImportTimetable: {
+    path: 'import/timetable',
+    component: lazy(async () => ({ default: (await loadImportScreens()).ImportTimetableScreen })),
+  },
+};

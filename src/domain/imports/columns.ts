@@ -1,0 +1,149 @@
+import { compareText } from '../text';
+import {
+  findColumn,
+  isLabel,
+  LAST_NAME_FIRST_HEADINGS,
+  normalizeHeading,
+  type ColumnRole,
+} from './headings';
+import { startsWithParticle, stripListMarker } from './names';
+import { countColumns, getCell, isBlankRow } from './sheet';
+
+/** Which column of a sheet holds what. `fullName` applies only if no other name column is set. */
+export type ColumnMapping = Record<ColumnRole, number | null> & {
+  /** -1 if the sheet has no header. */
+  headerRowIndex: number;
+  isLastNameFirst: boolean;
+};
+
+const SAMPLE_ROW_COUNT = 50;
+
+const EMPTY_MAPPING: ColumnMapping = {
+  headerRowIndex: -1,
+  isLastNameFirst: false,
+  firstName: null,
+  lastName: null,
+  fullName: null,
+  namePrefix: null,
+  className: null,
+  role: null,
+  status: null,
+  isEnabled: null,
+};
+
+/** The Untis student export, GPU010, has no header. */
+const UNTIS_COLUMNS = { lastName: 1, firstName: 7, className: 9 };
+
+function isNameLike(cell: string): boolean {
+  return /^\p{L}[\p{L}\p{M} .,'’-]+$/u.test(cell);
+}
+
+function holdsForMost<T>(items: readonly T[], predicate: (item: T) => boolean): boolean {
+  return items.filter(predicate).length > items.length / 2;
+}
+
+function mapHeaderRow(row: readonly string[], headerRowIndex: number): ColumnMapping {
+  const firstName = findColumn(row, 'firstName');
+  const fullName = findColumn(row, 'fullName');
+  // Beside a first-name column, "Name" means the last name.
+  const lastName = findColumn(row, 'lastName') ?? (firstName === null ? null : fullName);
+  return {
+    headerRowIndex,
+    isLastNameFirst: LAST_NAME_FIRST_HEADINGS.includes(normalizeHeading(getCell(row, fullName))),
+    firstName: firstName ?? (lastName === null ? null : fullName),
+    lastName,
+    fullName: lastName === null ? fullName : null,
+    namePrefix: findColumn(row, 'namePrefix'),
+    className: findColumn(row, 'className'),
+    role: findColumn(row, 'role'),
+    status: findColumn(row, 'status'),
+    isEnabled: findColumn(row, 'isEnabled'),
+  };
+}
+
+export function hasNameColumn({ firstName, lastName, fullName }: ColumnMapping): boolean {
+  return firstName !== null || lastName !== null || fullName !== null;
+}
+
+function findHeader(rows: readonly string[][]): ColumnMapping | undefined {
+  const mappings = rows.slice(0, SAMPLE_ROW_COUNT).map(mapHeaderRow).filter(hasNameColumn);
+  const countCells = ({ headerRowIndex }: ColumnMapping): number =>
+    rows[headerRowIndex]?.filter(Boolean).length ?? 0;
+  // A title such as "Students" also reads as a heading, but has fewer cells than the header.
+  return (
+    mappings.find(({ firstName, lastName }) => firstName !== null && lastName !== null) ??
+    mappings.sort((a, b) => countCells(b) - countCells(a))[0]
+  );
+}
+
+/** Last names start with particles, and class lists are sorted by them. */
+function scoreAsLastNames(cells: readonly string[]): number {
+  const isSorted = cells.every((cell, index) => compareText(cells[index - 1] ?? '', cell) <= 0);
+  return 2 * cells.filter(startsWithParticle).length + Number(isSorted && cells.length > 3);
+}
+
+function inferFromCells(rows: readonly string[][]): ColumnMapping {
+  const sampleRows = rows
+    .filter((row) => !isBlankRow(row) && !isLabel(getCell(row, 0)))
+    .slice(0, SAMPLE_ROW_COUNT);
+  const columns = Array.from({ length: countColumns(sampleRows) }, (_, index) => ({
+    index,
+    cells: sampleRows.map((row) => stripListMarker(getCell(row, index))).filter(Boolean),
+  }));
+  const nameColumns = columns.filter(({ cells }) => holdsForMost(cells, isNameLike));
+  const nameIndexes = nameColumns.map(({ index }) => index);
+
+  const isUntisLayout =
+    columns.length > UNTIS_COLUMNS.className &&
+    nameIndexes.includes(UNTIS_COLUMNS.lastName) &&
+    nameIndexes.includes(UNTIS_COLUMNS.firstName) &&
+    holdsForMost(sampleRows, (row) => !isNameLike(getCell(row, UNTIS_COLUMNS.lastName + 1)));
+  if (isUntisLayout) return { ...EMPTY_MAPPING, ...UNTIS_COLUMNS };
+  if (columns.length === 1) return { ...EMPTY_MAPPING, fullName: 0 };
+
+  const classColumn = columns.find(({ cells }) =>
+    holdsForMost(cells, (cell) => /^\d{1,2}[a-z]$/i.test(cell)),
+  );
+  const mapping = { ...EMPTY_MAPPING, className: classColumn?.index ?? null };
+  const [left, right] = nameColumns;
+  if (!left) return mapping;
+
+  const holdsFullNames = holdsForMost(
+    left.cells,
+    (cell) => cell.includes(' ') && !startsWithParticle(cell),
+  );
+  if (!right || (holdsFullNames && left.cells.length > 2))
+    return { ...mapping, fullName: left.index };
+
+  return scoreAsLastNames(right.cells) > scoreAsLastNames(left.cells) || holdsFullNames
+    ? { ...mapping, firstName: left.index, lastName: right.index }
+    : { ...mapping, lastName: left.index, firstName: right.index };
+}
+
+/** Finds the columns of a class list by its header or, without one, by its cells. */
+export function detectColumns(rows: readonly string[][]): ColumnMapping {
+  return findHeader(rows) ?? inferFromCells(rows);
+}
+
+export function swapNameOrder(mapping: ColumnMapping): ColumnMapping {
+  return {
+    ...mapping,
+    firstName: mapping.lastName,
+    lastName: mapping.firstName,
+    isLastNameFirst: !mapping.isLastNameFirst,
+  };
+}
+
+/** A name is read either from one column or from two, so assigning one form clears the other. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  role: ColumnRole,
+  columnIndex: number | null,
+): ColumnMapping {
+  const nextMapping = { ...mapping, [role]: columnIndex };
+  if (columnIndex === null) return nextMapping;
+  if (role === 'fullName') return { ...nextMapping, firstName: null, lastName: null };
+  return role === 'firstName' || role === 'lastName'
+    ? { ...nextMapping, fullName: null }
+    : nextMapping;
+}

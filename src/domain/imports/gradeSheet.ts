@@ -1,0 +1,129 @@
+import { getSchoolYearName } from '../dates';
+import { parseGrade } from '../grades';
+import { parseDecimal } from '../grading/decimals';
+import { tableSchemas, type AssessmentType, type LocalDate, type SchoolClass } from '../records';
+import { localDateSchema } from '../records/fields';
+import { detectClassList, listEntries, type ClassListEntry } from './classList';
+import { detectColumns } from './columns';
+import { normalizeHeading } from './headings';
+import { countColumns, getCell, ImportError, isBlankRow, type Sheet } from './sheet';
+import { isTaken, MAX_STUDENTS_PER_CLASS } from './studentImport';
+
+/** A column of a grade sheet, read as an assessment. */
+export interface GradeColumn {
+  columnIndex: number;
+  title: string;
+  type: AssessmentType;
+  /** Null if the sheet gives no unambiguous date. */
+  date: LocalDate | null;
+  weight: number;
+  isIncluded: boolean;
+  /** The text of the cell in each of the sheet's `studentRows`. */
+  cells: string[];
+}
+
+export interface GradeSheet {
+  studentRows: ClassListEntry[];
+  /** Rows that hold neither a student nor the dates or weights. */
+  skippedRows: ClassListEntry[];
+  columns: GradeColumn[];
+}
+
+type GradedClass = Pick<SchoolClass, 'gradeScale' | 'schoolYear'>;
+
+const TYPE_PATTERNS: readonly [AssessmentType, RegExp][] = [
+  ['homework', /hausaufg|homework|^ha(?![a-z])/i],
+  ['oral', /m(ü|ue)ndl|mdl|mitarbeit|somi|oral|referat|abfrage/i],
+  ['exam', /arbeit|klausur|schulaufg|exam|^(ka|sa)(?![a-z])/i],
+];
+
+/** Columns that hold row numbers or computed figures, although their cells can read as grades. */
+const NON_ASSESSMENT_PATTERN =
+  /^(lfd\.? ?)?(nr|no|id|nummer|number|#)\.?$|[ø⌀]|\b(durch)?schnitt\b|mittelwert|gesamt|summe|zeugnis|endnote|average|\bmean\b|overall|total/i;
+
+const GERMAN_DATE_PATTERN = /\b(\d{1,2})\.(\d{1,2})\.(\d{4}|\d{2})?/;
+
+/** Finds "2026-10-05", "5.10.2026", "5.10.26" or "5.10." in `text`. "5/10/26" is ambiguous. */
+export function findDate(text: string, schoolYear: string): LocalDate | null {
+  const [, day = '', month = '', year] = GERMAN_DATE_PATTERN.exec(text) ?? [];
+  const formatDate = (fullYear: number): string =>
+    `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const startYear = Number(schoolYear.slice(0, 4));
+  const impliedYear =
+    getSchoolYearName(formatDate(startYear)) === schoolYear ? startYear : startYear + 1;
+
+  const date =
+    /\d{4}-\d\d-\d\d/.exec(text)?.[0] ??
+    formatDate(year ? Number(year.padStart(4, '20')) : impliedYear);
+  return localDateSchema.safeParse(date).data ?? null;
+}
+
+export function parseWeight(text: string): number | null {
+  return tableSchemas.assessments.shape.weight.safeParse(parseDecimal(text)).data ?? null;
+}
+
+/** The sheets that have a header naming the students' column, at least one. */
+export function listGradeSheets(sheets: readonly Sheet[]): [Sheet, ...Sheet[]] {
+  const [firstSheet, ...otherSheets] = sheets.filter(
+    ({ rows }) => detectColumns(rows).headerRowIndex !== -1,
+  );
+  if (!firstSheet) throw new ImportError('noGradeHeader');
+  if (firstSheet.rows.filter((row) => !isBlankRow(row)).length > MAX_STUDENTS_PER_CLASS) {
+    throw new ImportError('tooManyStudents');
+  }
+  return [firstSheet, ...otherSheets];
+}
+
+/** A workbook stores a cell that shows "85%" as 0.85. */
+function convertFractionsToPercent(cells: string[]): string[] {
+  const values = cells.map(parseDecimal);
+  if (values.some((value) => value !== null && value > 1)) return cells;
+  return cells.map((cell) =>
+    cell !== '' && Number(cell) >= 0 ? String(Number((Number(cell) * 100).toFixed(2))) : cell,
+  );
+}
+
+/** Reads a sheet with one row for each student and one column for each assessment. */
+export function parseGradeSheet(sourceSheet: Sheet, schoolClass: GradedClass): GradeSheet {
+  const { sheet, mapping } = detectClassList(sourceSheet);
+  const { headerRowIndex, ...mappedColumns } = mapping;
+  const headerRow = sheet.rows[headerRowIndex] ?? [];
+
+  const findLabelledRow = (labels: readonly string[]): string[] =>
+    sheet.rows.find(
+      (row) => row !== headerRow && labels.includes(normalizeHeading(row.find(Boolean) ?? '')),
+    ) ?? [];
+  const dateRow = findLabelledRow(['datum', 'date']);
+  const weightRow = findLabelledRow(['gewicht', 'gewichtung', 'weight']);
+  const entries = listEntries({ sheet, mapping }).filter(
+    ({ rowIndex }) => sheet.rows[rowIndex] !== dateRow && sheet.rows[rowIndex] !== weightRow,
+  );
+  const studentRows = entries.filter(isTaken);
+  const mayHoldFractions = sheet.delimiter === null && schoolClass.gradeScale === 'percent';
+
+  const readColumn = (columnIndex: number): GradeColumn => {
+    const title = getCell(headerRow, columnIndex);
+    const rawCells = studentRows.map(({ rowIndex }) =>
+      getCell(sheet.rows[rowIndex] ?? [], columnIndex),
+    );
+    const cells = mayHoldFractions ? convertFractionsToPercent(rawCells) : rawCells;
+    return {
+      columnIndex,
+      title,
+      type: TYPE_PATTERNS.find(([, pattern]) => pattern.test(title))?.[0] ?? 'other',
+      date: findDate(`${getCell(dateRow, columnIndex)} ${title}`, schoolClass.schoolYear),
+      weight: parseWeight(getCell(weightRow, columnIndex)) ?? 1,
+      isIncluded:
+        title !== '' &&
+        !NON_ASSESSMENT_PATTERN.test(title) &&
+        cells.some((cell) => parseGrade(cell, schoolClass.gradeScale) !== null),
+      cells,
+    };
+  };
+
+  const columns = Array.from({ length: countColumns(sheet.rows) }, (_, columnIndex) => columnIndex)
+    .filter((columnIndex) => !Object.values(mappedColumns).includes(columnIndex))
+    .map(readColumn)
+    .filter(({ cells }) => cells.some(Boolean));
+  return { studentRows, skippedRows: entries.filter((entry) => !isTaken(entry)), columns };
+}

@@ -1,0 +1,31 @@
+import { decodeText } from './decodeText';
+import { parseDelimitedText } from './delimitedText';
+import { ImportError, isBlankRow, MAX_FILE_BYTES, type Sheet } from './sheet';
+import { parseWorkbook } from './workbook';
+
+interface SourceFile {
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+function parseTextFile(bytes: Uint8Array): Sheet[] {
+  const text = decodeText(bytes);
+  if (text.includes('\0') || text.startsWith('%PDF')) throw new ImportError('unsupportedFormat');
+  return [parseDelimitedText(text)];
+}
+
+/** Reads a CSV, text or .xlsx file. Resolves with its sheets that have content, at least one. */
+export async function readSheets(file: SourceFile): Promise<[Sheet, ...Sheet[]]> {
+  if (file.sizeBytes > MAX_FILE_BYTES) throw new ImportError('fileTooLarge');
+  if (file.sizeBytes === 0) throw new ImportError('emptyFile');
+
+  const bytes = await file.readBytes();
+  const isWorkbook = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  const sheets = isWorkbook ? await parseWorkbook(bytes) : parseTextFile(bytes);
+
+  const [firstSheet, ...otherSheets] = sheets.filter(({ rows }) => !rows.every(isBlankRow));
+  if (!firstSheet) throw new ImportError('emptyFile');
+  return [firstSheet, ...otherSheets];
+}

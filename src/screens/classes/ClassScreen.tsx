@@ -1,0 +1,87 @@
+import { Suspense, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ListDetail, Pills, Screen, ScreenBody, Skeleton } from '../../components';
+import { formatClassName } from '../../domain/classes';
+import { useAccountRecords } from '../../hooks/useRecords';
+import type { ClassParamList, ClassTab } from '../../navigation/routes/classRoutes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AbsencesTab } from '../absences/AbsencesTab';
+import { ClassListPane, SPLIT_MIN_WIDTH } from './ClassListPane';
+import { ClassMenu } from './ClassMenu';
+import { StudentsTab } from './StudentsTab';
+
+interface TabDefinition {
+  name: ClassTab;
+  Content: ComponentType<{ classId: string }>;
+  isFullWidth?: boolean;
+}
+
+const TABS: readonly [TabDefinition, ...TabDefinition[]] = [
+  { name: 'students', Content: StudentsTab },
+  { name: 'absences', Content: AbsencesTab },
+];
+
+const loadingPlaceholder = (
+  <ScreenBody>
+    <Skeleton rowCount={6} />
+  </ScreenBody>
+);
+
+export function ClassScreen({ classId, tab: tabName }: ClassParamList['Class']): ReactElement {
+  const tab = TABS.find(({ name }) => name === tabName) ?? TABS[0];
+  return (
+    <ListDetail
+      primary="detail"
+      minWidth={tab.isFullWidth ? Infinity : SPLIT_MIN_WIDTH}
+      list={<ClassListPane selectedClassId={classId} tab={tab.name} />}
+      detail={<ClassDetail classId={classId} tab={tab} />}
+    />
+  );
+}
+
+function ClassDetail({ classId, tab }: { classId: string; tab: TabDefinition }): ReactElement {
+  const { t } = useTranslation('classes');
+  const { navigate, setParams } = useAppNavigation();
+  const classes = useAccountRecords('classes');
+  if (!classes) return loadingPlaceholder;
+
+  const schoolClass = classes.find(({ id }) => id === classId);
+  if (!schoolClass) {
+    return (
+      <Screen title={t('list.title')}>
+        <EmptyState
+          icon="help-circle-outline"
+          title={t('missing.title')}
+          hint={t('missing.hint')}
+          action={{ label: t('missing.action'), onPress: () => navigate('Classes') }}
+        />
+      </Screen>
+    );
+  }
+
+  const year = schoolClass.schoolYear;
+  return (
+    <Screen
+      title={formatClassName(schoolClass)}
+      subtitle={schoolClass.archived ? t('archive.subtitle', { year }) : year}
+      action={<ClassMenu schoolClass={schoolClass} />}
+      toolbar={
+        <Pills
+          label={t('tabs.label')}
+          options={TABS.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
+          value={tab.name}
+          onChange={(name) => setParams({ tab: name })}
+        />
+      }
+      scroll={false}
+      padded={false}
+      width="full"
+      testID="class-screen"
+    >
+      <Suspense fallback={loadingPlaceholder}>
+        <tab.Content key={classId} classId={classId} />
+      </Suspense>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PickerSheet, Row } from '../../components';
+import { formatClassName } from '../../domain/classes';
+import { buildRosterCopy, ROSTER_TABLES } from '../../domain/rosterCopy';
+import { useActiveClasses } from '../../hooks/useRecords';
+import { useSave } from '../../hooks/useSave';
+import { useAppDispatch } from '../../hooks/useStore';
+import { loadClassRecords } from '../../store/records/thunks';
+
+export function CopyRosterRow({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation('classes');
+  const dispatch = useAppDispatch();
+  const save = useSave();
+  const otherClasses = useActiveClasses()?.filter(({ id }) => id !== classId) ?? [];
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const copyRoster = (sourceClassId: string): Promise<boolean> =>
+    save(
+      async (context) => {
+        const source = await dispatch(loadClassRecords(sourceClassId, ROSTER_TABLES));
+        const target = await dispatch(loadClassRecords(classId, ROSTER_TABLES));
+        return buildRosterCopy(source, classId, target, context);
+      },
+      { undoMessage: t('students.copied') },
+    );
+
+  return (
+    <>
+      <Row
+        icon="copy-outline"
+        title={t('students.copy')}
+        subtitle={t('students.copyHint')}
+        disabled={otherClasses.length === 0}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <PickerSheet
+          title={t('students.copy')}
+          options={otherClasses.map((schoolClass) => ({
+            value: schoolClass.id,
+            label: formatClassName(schoolClass),
+          }))}
+          onChange={copyRoster}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

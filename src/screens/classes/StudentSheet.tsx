@@ -1,0 +1,156 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DateField, FormTextField, Sheet } from '../../components';
+import type { Student } from '../../domain/records';
+import { buildInsert, buildUpdate, pickEditedFields } from '../../domain/records/changes';
+import { studentSchema } from '../../domain/records/roster';
+import { formatStudentName } from '../../domain/students';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useSave } from '../../hooks/useSave';
+
+interface StudentSheetProps {
+  classId: string;
+  /** Unset to add a student. */
+  student?: Student;
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+const formSchema = studentSchema
+  .pick({ firstName: true, lastName: true, notes: true, joinedOn: true, leftOn: true })
+  .refine((values) => formatStudentName(values) !== '', { path: ['firstName'] })
+  .refine(({ joinedOn, leftOn }) => !joinedOn || !leftOn || joinedOn <= leftOn, {
+    path: ['leftOn'],
+  });
+
+export function StudentSheet({
+  classId,
+  student,
+  onClose,
+  onDeleted,
+}: StudentSheetProps): ReactElement {
+  const { t } = useTranslation(['classes', 'common']);
+  const { confirm } = useFeedback();
+  const save = useSave();
+  const deleteRecord = useDeleteRecord();
+  const {
+    firstName = '',
+    lastName = '',
+    notes = '',
+    joinedOn = null,
+    leftOn = null,
+  } = student ?? {};
+  const { control, handleSubmit, formState, reset, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { firstName, lastName, notes, joinedOn, leftOn },
+  });
+  const { dirtyFields, isDirty, isSubmitting } = formState;
+
+  const submitForm = (onSaved: () => void): Promise<unknown> =>
+    handleSubmit((values) =>
+      save(
+        ({ createId }) => [
+          student
+            ? buildUpdate('students', student, pickEditedFields(values, dirtyFields))
+            : buildInsert('students', createId(), { ...values, classId }),
+        ],
+        { onSaved },
+      ),
+    )();
+
+  const startNextStudent = (): void => {
+    setFocus('firstName');
+    reset(undefined, { keepFieldsRef: true });
+  };
+
+  const confirmDelete = async (record: Student): Promise<void> => {
+    const name = formatStudentName(record);
+    const isConfirmed = await confirm({
+      title: t('student.deleteTitle', { name }),
+      message: t('student.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    onClose();
+    await deleteRecord(
+      { table: 'students', record },
+      { undoMessage: t('student.deleted', { name }), onSaved: onDeleted },
+    );
+  };
+
+  return (
+    <Sheet
+      title={t(student ? 'student.editTitle' : 'students.add')}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t(student ? 'common:save' : 'common:add')}
+            loading={isSubmitting}
+            onPress={() => submitForm(onClose)}
+          />
+          {!student && (
+            <Button
+              variant="text"
+              compact
+              label={t('student.addAnother')}
+              disabled={isSubmitting}
+              onPress={() => submitForm(startNextStudent)}
+            />
+          )}
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="firstName"
+        label={t('student.firstName')}
+        invalidMessage={t('student.nameMissing')}
+        autoFocus={!student}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('lastName')}
+      />
+      <FormTextField
+        control={control}
+        name="lastName"
+        label={t('student.lastName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onSubmitEditing={() => void submitForm(onClose)}
+      />
+      {(['joinedOn', 'leftOn'] as const).map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateField
+              label={t(`student.${name}`)}
+              value={field.value}
+              error={fieldState.error && t('student.leftBeforeJoining')}
+              onChange={field.onChange}
+              onClear={() => field.onChange(null)}
+            />
+          )}
+        />
+      ))}
+      <FormTextField control={control} name="notes" label={t('student.notes')} multiline />
+      {student && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('student.delete')}
+          onPress={() => confirmDelete(student)}
+        />
+      )}
+    </Sheet>
+  );
+}

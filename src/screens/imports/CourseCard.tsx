@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Picker, Row, RowGroup, Section } from '../../components';
+import { formatClassName } from '../../domain/classes';
+import { addDaysToDate, getMonday } from '../../domain/dates';
+import type { CourseAssignment } from '../../domain/imports/timetableImport';
+import type { SkippedPeriod } from '../../domain/imports/untisTimetable';
+import type { SchoolClass } from '../../domain/records';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+
+/** Returns a function that names a cell of the timetable: "Mon 2". */
+function useCellName(): (cell: { weekday: number; period: number }) => string {
+  const { formatDate } = useFormat();
+  const monday = getMonday(useToday());
+  return ({ weekday, period }) =>
+    `${formatDate(addDaysToDate(monday, weekday - 1), 'weekdayShort')} ${period}`;
+}
+
+interface CourseCardProps {
+  assignment: CourseAssignment;
+  classes: readonly SchoolClass[];
+  onChange: (classId: string | null) => void;
+}
+
+export function CourseCard({
+  assignment: { course, classId },
+  classes,
+  onChange,
+}: CourseCardProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const getCellName = useCellName();
+  const classOptions = classes.map((schoolClass) => ({
+    value: schoolClass.id,
+    label: formatClassName(schoolClass),
+  }));
+  return (
+    <Card>
+      <Picker<string | null>
+        label={formatClassName(course)}
+        hint={course.slots.map(getCellName).join(' · ')}
+        options={[{ value: null, label: t('timetable.newClass') }, ...classOptions]}
+        value={classId}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}
+
+export function SkippedPeriods({ periods }: { periods: readonly SkippedPeriod[] }): ReactElement {
+  const { t } = useTranslation('imports');
+  const getCellName = useCellName();
+  return (
+    <Section title={t('leftOut')}>
+      <RowGroup>
+        {periods.map((period, index) => (
+          <Row
+            key={index}
+            icon="alert-circle-outline"
+            tone="warning"
+            title={`${getCellName(period)}: ${formatClassName(period)}`}
+            subtitle={t(`timetable.skipped.${period.reason}`)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

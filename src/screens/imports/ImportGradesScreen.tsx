@@ -1,0 +1,108 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Screen, Section } from '../../components';
+import {
+  buildGradeImport,
+  matchStudents,
+  planGradeImport,
+  type GradeRecords,
+} from '../../domain/imports/gradeImport';
+import {
+  listGradeSheets,
+  parseGradeSheet,
+  type GradeColumn,
+} from '../../domain/imports/gradeSheet';
+import type { Sheet } from '../../domain/imports/sheet';
+import { usePendingSave } from '../../hooks/usePendingSave';
+import { useClassRecords } from '../../hooks/useRecords';
+import type { ClassParamList } from '../../navigation/routes/classRoutes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ChosenFile, FilePrompt } from './FileChooser';
+import { GradeColumnRow } from './GradeColumnRow';
+import { RejectedCells, UnmatchedStudents } from './GradeImportProblems';
+import { PagedRows } from './PagedRows';
+import { SheetPicker } from './SheetPicker';
+import { useImportFile } from './useImportFile';
+
+export function ImportGradesScreen({ classId }: ClassParamList['ImportGrades']): ReactElement {
+  const records = useClassRecords(classId, ['students', 'assessments', 'grades']);
+  const file = useImportFile(listGradeSheets);
+  const [chosenSheet, setChosenSheet] = useState<Sheet>();
+  if (!file.loaded || !records) return <FilePrompt file={file} kind="grades" />;
+
+  const sheets = file.loaded.content;
+  const sheet = sheets.find((candidate) => candidate === chosenSheet) ?? sheets[0];
+  return (
+    <GradePreview key={`${file.loaded.key}/${sheet.name}`} sheet={sheet} records={records}>
+      <ChosenFile file={file} />
+      <SheetPicker sheets={sheets} value={sheet} onChange={setChosenSheet} />
+    </GradePreview>
+  );
+}
+
+interface GradePreviewProps {
+  sheet: Sheet;
+  records: GradeRecords;
+  children: ReactNode;
+}
+
+function GradePreview({ sheet, records, children }: GradePreviewProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const { popTo } = useAppNavigation();
+  const { save, isSaving } = usePendingSave();
+  const [gradeSheet, setGradeSheet] = useState(() => parseGradeSheet(sheet, records.schoolClass));
+  const [matches, setMatches] = useState(() => matchStudents(gradeSheet.studentRows, records));
+  const plan = useMemo(
+    () => planGradeImport(gradeSheet, matches, records),
+    [gradeSheet, matches, records],
+  );
+  const gradeCount = plan.columns.flatMap(({ cells }) => cells).length;
+
+  const updateColumn = (updatedColumn: GradeColumn): void =>
+    setGradeSheet({
+      ...gradeSheet,
+      columns: gradeSheet.columns.map((column) =>
+        column.columnIndex === updatedColumn.columnIndex ? updatedColumn : column,
+      ),
+    });
+
+  const importGrades = (): Promise<boolean> =>
+    save((context) => buildGradeImport(plan, records, context), {
+      undoMessage: t('grades.imported', { count: gradeCount }),
+      onSaved: () => popTo('Class', { classId: records.schoolClass.id, tab: 'grades' }),
+    });
+
+  return (
+    <Screen
+      title={t('grades.title')}
+      footer={
+        <Button
+          label={t('grades.import', { count: gradeCount })}
+          disabled={gradeCount === 0}
+          loading={isSaving}
+          onPress={importGrades}
+        />
+      }
+    >
+      {children}
+      <RejectedCells cells={plan.rejectedCells} skippedRows={gradeSheet.skippedRows} />
+      <UnmatchedStudents
+        rows={gradeSheet.studentRows}
+        records={records}
+        matches={matches}
+        onChange={setMatches}
+      />
+      {gradeSheet.columns.length > 0 && (
+        <Section title={t('grades.columns')}>
+          <PagedRows
+            items={gradeSheet.columns}
+            renderItem={(column) => (
+              <GradeColumnRow key={column.columnIndex} column={column} onChange={updateColumn} />
+            )}
+          />
+        </Section>
+      )}
+    </Screen>
+  );
+}

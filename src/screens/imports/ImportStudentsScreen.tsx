@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findClassListSheet } from '../../domain/imports/classList';
+import type { Sheet } from '../../domain/imports/sheet';
+import type { ClassParamList } from '../../navigation/routes/classRoutes';
+import { ChosenFile, FilePrompt } from './FileChooser';
+import { SheetPicker } from './SheetPicker';
+import { StudentPreview } from './StudentPreview';
+import { useImportFile } from './useImportFile';
+
+export function ImportStudentsScreen({ classId }: ClassParamList['ImportStudents']): ReactElement {
+  const { t } = useTranslation('imports');
+  const file = useImportFile((sheets) => sheets);
+  const [chosenSheet, setChosenSheet] = useState<Sheet>();
+  if (!file.loaded) return <FilePrompt file={file} kind="students" />;
+
+  const sheets = file.loaded.content;
+  const sheet = sheets.find((candidate) => candidate === chosenSheet) ?? findClassListSheet(sheets);
+  return (
+    <StudentPreview
+      key={`${file.loaded.key}/${sheet.name}`}
+      title={t('students.title')}
+      sheet={sheet}
+      classId={classId}
+    >
+      <ChosenFile file={file} />
+      <SheetPicker sheets={sheets} value={sheet} onChange={setChosenSheet} />
+    </StudentPreview>
+  );
+}
