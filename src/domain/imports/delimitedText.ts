@@ -13,7 +13,7 @@ function scoreDelimiter(text: string, delimiter: string): number {
   let longestRun = 0;
   let currentRun = 0;
   for (const row of data) {
-    if (!/[\p{L}\d]/u.test(row.join(''))) continue;
+    if (isBlankRow(row)) continue;
     currentRun = row.length > 1 ? currentRun + 1 : 0;
     longestRun = Math.max(longestRun, currentRun);
   }

@@ -32,8 +32,9 @@ export class ImportError extends Error {
   }
 }
 
+/** Whether `row` holds nothing but separators, rules and white space. */
 export function isBlankRow(row: readonly string[]): boolean {
-  return row.every((cell) => cell === '');
+  return !row.some((cell) => /[\p{L}\d]/u.test(cell));
 }
 
 export function getCell(row: readonly string[], columnIndex: number | null): string {
