@@ -1,31 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getServerPorts, LOOPBACK_HOST, PROJECT_ID } from '../../dev/addresses';
+import { fetchEmailLink } from '.';
 
 export const DEFAULT_PIN = 'chalk and slate';
-
-/** Returns the newest sign-in link that the Auth emulator holds for `email`. */
-export async function fetchSignInLink(page: Page, email: string): Promise<string> {
-  const { auth } = getServerPorts(Number(new URL(page.url()).port));
-  const response = await fetch(
-    `http://${LOOPBACK_HOST}:${auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
-    // A pooled connection may be closed by the emulator just as it is reused.
-    { headers: { connection: 'close' } },
-  );
-  const { oobCodes } = (await response.json()) as {
-    oobCodes: { email: string; oobLink: string }[];
-  };
-  const link = oobCodes.findLast((code) => code.email === email.toLowerCase())?.oobLink;
-  if (!link) throw new Error(`The Auth emulator has no sign-in link for ${email}`);
-  return link;
-}
 
 /** Starts on the sign-in screen and returns the link that was sent. */
 export async function requestSignInLink(page: Page, email: string): Promise<string> {
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
   await page.getByRole('button', { name: 'Send sign-in link' }).click();
   await expect(page.getByText('Check your inbox')).toBeVisible();
-  return fetchSignInLink(page, email);
+  return fetchEmailLink(email);
 }
 
 /** Starts on the sign-in screen and ends on set-up, enrolment or the lock screen. */

@@ -1,1 +1,68 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  identity: {
+    email: 'Signed in by e-mail link',
+    sso: 'Signed in through your school',
+    encrypted: 'End-to-end encrypted',
+  },
+  teaching: {
+    title: 'Teaching',
+    GradeScales: 'Grade scales',
+    Timetable: 'Timetable',
+    BellTimes: 'Bell times',
+    SchoolYear: 'School year and holidays',
+    NewSchoolYear: 'New school year',
+  },
+  data: {
+    title: 'Your data',
+    Backup: 'Backup',
+    RecentlyDeleted: 'Recently deleted',
+    Privacy: 'Privacy',
+  },
+  appearance: {
+    title: 'Appearance',
+    language: 'Language',
+    theme: 'Theme',
+    system: 'Automatic',
+    en: 'English',
+    de: 'Deutsch',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  security: {
+    title: 'Security',
+    appLock: 'App lock',
+    lockAfter_one: 'After {{count}} minute without use',
+    lockAfter_other: 'After {{count}} minutes without use',
+    lockOnRestart: 'Only when Kladde is closed',
+    changePin: 'Change PIN',
+    changePinHint: 'Each device has a PIN of its own.',
+    savePin: 'Save new PIN',
+    pinChanged: 'PIN changed',
+    newCode: 'New recovery code',
+    newCodeHint: 'The new code replaces the old one. This needs a connection.',
+    activateCode: 'Replace the old code',
+    codeChanged: 'Your new recovery code is active',
+    lockNow: 'Lock now',
+  },
+  account: {
+    title: 'Account',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage:
+      'Your data stays on this device, encrypted. Signing in again needs a connection.',
+    signOutPending_one:
+      '{{count}} change has not been synced yet. It stays on this device, encrypted, and is uploaded when you sign in here again.',
+    signOutPending_other:
+      '{{count}} changes have not been synced yet. They stay on this device, encrypted, and are uploaded when you sign in here again.',
+    removeData: 'Remove my data from this device',
+    removeDataHint: 'For shared computers and devices that you pass on',
+    removeTitle: 'Remove your data from this device?',
+    removeMessage:
+      'You are signed out, and your records, files and PIN are deleted here. What is synced stays on the server. Make sure that you have your recovery code: without it or another device, you cannot open your data again.',
+    removePending_one: '{{count}} change has not been synced and will be lost.',
+    removePending_other: '{{count}} changes have not been synced and will be lost.',
+    removeConfirm: 'Remove my data',
+    delete: 'Delete my account',
+  },
+} as const;

@@ -1,3 +1,7 @@
+import { RecentlyDeletedScreen } from '../../screens/deleted/RecentlyDeletedScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { ConflictsScreen } from '../../screens/sync/ConflictsScreen';
+import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
 import type { RouteTable } from './routeTable';
 
 export type SettingsParamList = {
@@ -7,4 +11,9 @@ export type SettingsParamList = {
   RecentlyDeleted: undefined;
 };
 
-export const settingsRoutes: RouteTable<SettingsParamList> = {};
+export const settingsRoutes: RouteTable<SettingsParamList> = {
+  Settings: { path: 'settings', component: SettingsScreen },
+  SyncStatus: { path: 'settings/sync', component: SyncStatusScreen },
+  Conflicts: { path: 'settings/conflicts', component: ConflictsScreen },
+  RecentlyDeleted: { path: 'settings/deleted', component: RecentlyDeletedScreen },
+};

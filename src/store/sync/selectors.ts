@@ -1,4 +1,5 @@
 import type { RootState } from '..';
+import type { SyncErrorCode } from '../../storage/syncQueue';
 import type { ConflictNotice, FirstDownloadProgress, SyncStatus } from '../../sync/syncController';
 import { selectIsSignInExpired } from '../session/selectors';
 
@@ -28,4 +29,16 @@ export function selectSyncSummary(state: RootState): SyncSummary {
   if (selectIsSignInExpired(state)) return 'needsSignIn';
   if (selectPendingCount(state) > 0) return 'pending';
   return firstDownload ? 'downloading' : 'synced';
+}
+
+/** Why sync is waiting or failing, or null if it is neither. */
+export function selectSyncReason(
+  state: RootState,
+): SyncErrorCode | 'signInExpired' | 'offline' | 'failedItems' | 'uploading' | null {
+  const { isOffline, lastError, hasError } = state.sync;
+  if (selectIsSignInExpired(state)) return 'signInExpired';
+  if (isOffline) return 'offline';
+  if (lastError) return lastError;
+  if (hasError) return 'failedItems';
+  return selectPendingCount(state) > 0 ? 'uploading' : null;
 }

@@ -1,8 +1,10 @@
-import type { Table } from '../../domain/records';
+import { listErasedRecords } from '../../domain/deletedRecords';
+import { getClassId, type Table, type TableRecord } from '../../domain/records';
 import type { QuarantinedDownload } from '../../storage/quarantine';
 import type { RecordReference } from '../../storage/recordRepository';
 import type { SyncQueueItem } from '../../storage/syncQueue';
 import type { ConflictNotice, HistoryEntry } from '../../sync/syncController';
+import { readStoredRecords } from '../records/thunks';
 import type { AppThunk } from '../thunk';
 import { syncStatusChanged } from './slice';
 
@@ -43,18 +45,40 @@ export function dismissConflictNotices(
 }
 
 export function resolveConflict(
-  reference: RecordReference,
+  entry: TableRecord,
   conflictId: string,
   resolution: 'take' | 'dismiss',
 ): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { dataSession }) =>
-    dataSession.get().records.resolveConflict(reference, conflictId, resolution);
+    dataSession.get().records.resolveConflict(toReference(entry), conflictId, resolution);
 }
 
 export function loadHistory<T extends Table>(
   table: T,
   id: string,
 ): AppThunk<Promise<HistoryEntry<T>[]>> {
-  return async (_dispatch, _getState, { dataSession }) =>
-    dataSession.get().sync.loadHistory(table, id);
+  return async (_dispatch, _getState, { dataSession }) => {
+    const { sync } = dataSession.get();
+    // Uploading first makes the history end with the value on screen.
+    if (sync.getStatus().pendingCount > 0) await sync.syncNow();
+    return sync.loadHistory(table, id);
+  };
+}
+
+/** Empties `targets` and all their children on every device and in the server's log. */
+export function eraseWithChildren(targets: readonly TableRecord[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { dataSession }) => {
+    const classIds = targets.flatMap(({ table, record }) =>
+      table === 'classes' ? record.id : (getClassId(record) ?? []),
+    );
+    const classRecords = await Promise.all(
+      [...new Set(classIds)].map((classId) => dispatch(readStoredRecords(classId))),
+    );
+    const entries = listErasedRecords(targets, classRecords.flat());
+    await dataSession.get().records.eraseRecords(entries.map(toReference));
+  };
+}
+
+function toReference({ table, record }: TableRecord): RecordReference {
+  return { table, id: record.id, classId: getClassId(record) };
 }

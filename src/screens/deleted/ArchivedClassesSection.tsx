@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Row, RowGroup, Section, Text } from '../../components';
+import { formatClassName } from '../../domain/classes';
+import type { SchoolClass } from '../../domain/records';
+import { useErase } from './useErase';
+
+export function ArchivedClassesSection({
+  classes,
+}: {
+  classes: readonly SchoolClass[];
+}): ReactElement {
+  const { t } = useTranslation('sync');
+  const erase = useErase();
+
+  return (
+    <Section title={t('deleted.archivedClasses')}>
+      <RowGroup>
+        {classes.map((record) => {
+          const title = `${formatClassName(record)} (${record.schoolYear})`;
+          return (
+            <Row
+              key={record.id}
+              icon="archive-outline"
+              tone="neutral"
+              title={formatClassName(record)}
+              subtitle={record.schoolYear}
+              accessory={
+                <IconButton
+                  icon="trash-outline"
+                  label={t('deleted.eraseNamed', { title })}
+                  onPress={() => erase([{ table: 'classes', record }], title)}
+                />
+              }
+            />
+          );
+        })}
+      </RowGroup>
+      <Text variant="caption" color="textSecondary">
+        {t('deleted.archivedHint')}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,101 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { Button, EmptyState, IconButton, Row, RowGroup, Section, Skeleton } from '../../components';
+import { useFormatContext } from '../../components/sync/useFormatContext';
+import { listDeletedEntries, wouldOverlapAbsence } from '../../domain/deletedRecords';
+import type { Partition, TableRecord } from '../../domain/records';
+import { buildCascadingRestore } from '../../domain/relations';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormat } from '../../hooks/useFormat';
+import { useSave } from '../../hooks/useSave';
+import { useStoredRecords } from '../../hooks/useStoredRecords';
+import { describeRecord } from '../sync/describeRecord';
+import { DeletedEntrySheet } from './DeletedEntrySheet';
+import { useErase } from './useErase';
+
+const PAGE_SIZE = 30;
+
+/** Lists the deleted records of `partitions`. */
+export function DeletedList({ partitions }: { partitions: readonly Partition[] }): ReactElement {
+  const context = useFormatContext();
+  const { t } = context;
+  const { formatDateTime } = useFormat();
+  const { showError } = useFeedback();
+  const save = useSave();
+  const erase = useErase();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const records = useStoredRecords(partitions);
+  const storedRecords = useMemo(() => [...(records?.values() ?? [])], [records]);
+  const deletedEntries = useMemo(() => listDeletedEntries(storedRecords), [storedRecords]);
+  const entries = deletedEntries.map(({ entry }) => entry);
+  const selectedEntry = entries.find(({ record }) => record.id === selectedId);
+
+  async function restoreEntry(entry: TableRecord): Promise<void> {
+    if (wouldOverlapAbsence(entry, storedRecords)) return showError(t('deleted.absenceOverlap'));
+    setSelectedId(null);
+    await save(() => buildCascadingRestore(entry, storedRecords), {
+      undoMessage: t('deleted.restored'),
+    });
+  }
+
+  if (!records) return <Skeleton />;
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon="trash-bin-outline"
+        title={t('deleted.emptyTitle')}
+        hint={t('deleted.emptyHint')}
+      />
+    );
+  }
+
+  const countText = t('deleted.count', { count: entries.length });
+  return (
+    <Section
+      title={countText}
+      action={{ label: t('deleted.eraseAll'), onPress: () => erase(entries, countText) }}
+    >
+      <RowGroup>
+        {deletedEntries.slice(0, rowCount).map(({ entry, deletedAt }) => {
+          const { icon, title, subtitle } = describeRecord(context, entry, records);
+          const deletionTime = t('deleted.deletedAt', { time: formatDateTime(deletedAt) });
+          return (
+            <Row
+              key={entry.record.id}
+              icon={icon}
+              tone="neutral"
+              title={title}
+              subtitle={`${subtitle}\n${deletionTime}`.trim()}
+              onPress={() => setSelectedId(entry.record.id)}
+              accessory={
+                <IconButton
+                  icon="arrow-undo-outline"
+                  label={t('deleted.restoreNamed', { title })}
+                  onPress={() => restoreEntry(entry)}
+                />
+              }
+            />
+          );
+        })}
+      </RowGroup>
+      {entries.length > rowCount && (
+        <Button
+          variant="text"
+          label={t('deleted.showMore')}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+      {selectedEntry && (
+        <DeletedEntrySheet
+          description={describeRecord(context, selectedEntry, records)}
+          childCount={buildCascadingRestore(selectedEntry, storedRecords).length - 1}
+          onRestore={() => restoreEntry(selectedEntry)}
+          onErase={(subject) => erase([selectedEntry], subject)}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Hero, Stack, Text } from '../../components';
+import { useAccountName } from '../../hooks/useAccountName';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectAccount } from '../../store/session';
+
+export function IdentityCard(): ReactElement {
+  const { t } = useTranslation('settings');
+  const name = useAccountName();
+  const authProvider = useAppSelector(selectAccount)?.authProvider ?? 'email';
+
+  return (
+    <Hero>
+      <Stack direction="row" gap="lg">
+        <Avatar name={name} size={52} />
+        <Stack grow gap={2}>
+          <Text variant="bodyStrong" color="onHero">
+            {name}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary">
+            {t(`identity.${authProvider}`)}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary">
+            {t('identity.encrypted')}
+          </Text>
+        </Stack>
+      </Stack>
+    </Hero>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row, RowGroup, Screen, Section } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AccountSection } from './AccountSection';
+import { AppearanceSection } from './AppearanceSection';
+import { IdentityCard } from './IdentityCard';
+import { SecuritySection } from './SecuritySection';
+import { SyncSection } from './SyncSection';
+
+const TEACHING_LINKS = [
+  { route: 'GradeScales', icon: 'ribbon-outline' },
+  { route: 'Timetable', icon: 'grid-outline' },
+  { route: 'BellTimes', icon: 'alarm-outline' },
+  { route: 'SchoolYear', icon: 'calendar-outline' },
+  { route: 'NewSchoolYear', icon: 'arrow-forward-circle-outline' },
+] as const;
+
+const DATA_LINKS = [
+  { route: 'Backup', icon: 'save-outline' },
+  { route: 'RecentlyDeleted', icon: 'trash-bin-outline' },
+  { route: 'Privacy', icon: 'shield-checkmark-outline' },
+] as const;
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { navigate } = useAppNavigation();
+
+  return (
+    <Screen title={t('title')} testID="settings-screen">
+      <IdentityCard />
+      <SyncSection />
+      <Section title={t('teaching.title')}>
+        <RowGroup>
+          {TEACHING_LINKS.map(({ route, icon }) => (
+            <Row
+              key={route}
+              icon={icon}
+              title={t(`teaching.${route}`)}
+              onPress={() => navigate(route)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <SecuritySection />
+      <AppearanceSection />
+      <Section title={t('data.title')}>
+        <RowGroup>
+          {DATA_LINKS.map(({ route, icon }) => (
+            <Row
+              key={route}
+              icon={icon}
+              title={t(`data.${route}`)}
+              onPress={() => navigate(route)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <AccountSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Section } from '../../components';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectAccount } from '../../store/session';
+import { EmailLinkForm } from '../session/forms/EmailLinkForm';
+
+/** Signs the active account in again while the app stays unlocked. */
+export function RenewSignInCard(): ReactElement {
+  const { t } = useTranslation('sync');
+  const account = useAppSelector(selectAccount);
+  return (
+    <Section title={t('status.signInAgain')}>
+      <Card>
+        <EmailLinkForm defaultEmail={account?.email ?? ''} />
+      </Card>
+    </Section>
+  );
+}
