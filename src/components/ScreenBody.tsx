@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { contentWidths, spacing, type ContentWidth } from '../config/tokens';
@@ -12,6 +12,9 @@ export interface ScreenBodyProps {
   width?: ContentWidth;
 }
 
+/** Scrolls `view` to the top. The platforms do this by themselves only for a focused text input. */
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+
 /** The content area of a screen or of a tab within one. */
 export function ScreenBody({
   children,
@@ -19,16 +22,23 @@ export function ScreenBody({
   padded = true,
   width = 'readable',
 }: ScreenBodyProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const contentView = useRef<View>(null);
+  const scrollToView = useCallback((view: View): void => {
+    if (!contentView.current) return;
+    view.measureLayout(contentView.current, (_x, y) => scrollView.current?.scrollTo({ y: y - spacing.sm }));
+  }, []);
+
   const style = [styles.content, padded && styles.padded, { maxWidth: contentWidths[width] }];
   if (!scroll) return <View style={[style, styles.fill]}>{children}</View>;
   return (
     <ScrollView
+ ref={scrollView} innerViewRef={contentView as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[style, styles.scrollContent]}
     >
-      {children}
-    </ScrollView>
+<ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext></ScrollView>
   );
 }
 

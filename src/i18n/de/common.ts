@@ -28,6 +28,16 @@ export const common: Translation<'common'> = {
     Library: 'Bibliothek',
     Settings: 'Einstellungen',
   },
+  richText: {
+    toolbar: 'Formatierung',
+    bold: 'Fett',
+    italic: 'Kursiv',
+    underline: 'Unterstrichen',
+    heading: 'Überschrift',
+    bulletList: 'Aufzählung',
+    orderedList: 'Nummerierung',
+    tooLong: 'Dieser Text ist zu lang zum Speichern. Kürzen Sie ihn oder legen Sie ihn als Datei in der Bibliothek ab.',
+  },
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Ihre Eingaben wurden noch nicht gespeichert.',

@@ -26,6 +26,16 @@ export const common = {
     Library: 'Library',
     Settings: 'Settings',
   },
+  richText: {
+    toolbar: 'Formatting',
+    bold: 'Bold',
+    italic: 'Italic',
+    underline: 'Underline',
+    heading: 'Heading',
+    bulletList: 'Bulleted list',
+    orderedList: 'Numbered list',
+    tooLong: 'This text is too long to be saved. Shorten it, or add it to the library as a file.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

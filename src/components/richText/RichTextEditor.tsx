@@ -1,0 +1,65 @@
+import { Suspense, lazy, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_RICH_TEXT_LENGTH, normalizeRichText } from '../../domain/richText';
+import { useAutoSave, type SaveText } from '../../hooks/useAutoSave';
+import { useAppTheme } from '../../hooks/useTheme';
+import { FieldFrame, useFieldStyles } from '../fields/FieldFrame';
+import { DOCUMENT_HEIGHT } from './documentCss';
+import { TOOLBAR_HEIGHT } from './FormatToolbar';
+
+const EditorSurface = lazy(async () => ({
+  default: (await import('./EditorSurface')).EditorSurface,
+}));
+
+interface RichTextEditorProps {
+  label: string;
+  value: string;
+  onSave: SaveText;
+}
+
+/** Edits rich text and saves it as the user types. Give it the record's id as its `key`. */
+export function RichTextEditor({ label, value, onSave }: RichTextEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { dark } = useAppTheme();
+  const fieldStyles = useFieldStyles();
+  const { text, onChangeText, onFocus, onBlur } = useAutoSave(
+    value,
+    (html) => html.length <= MAX_RICH_TEXT_LENGTH && onSave(html),
+  );
+  const isTooLong = text.length > MAX_RICH_TEXT_LENGTH;
+
+  // The editors own their document, so a change from elsewhere mounts a new one.
+  const [surface, setSurface] = useState({ html: text, revision: 0 });
+  if (surface.html !== text) setSurface({ html: text, revision: surface.revision + 1 });
+
+  const handleChange = (editorHtml: string): void => {
+    const html = normalizeRichText(editorHtml);
+    setSurface(({ revision }) => ({ html, revision }));
+    onChangeText(html);
+  };
+
+  return (
+    <FieldFrame label={label} error={isTooLong ? t('richText.tooLong') : null}>
+      <View style={[fieldStyles.box, isTooLong && fieldStyles.invalidBox, styles.box]}>
+        <Suspense fallback={<View style={styles.placeholder} />}>
+          <EditorSurface
+            // A phone's web view receives its stylesheet only when it loads.
+            key={`${surface.revision}-${dark}`}
+            label={label}
+            initialHtml={text}
+            onChange={handleChange}
+            onFocus={onFocus}
+            onBlur={onBlur}
+          />
+        </Suspense>
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: 0 },
+  placeholder: { height: TOOLBAR_HEIGHT + DOCUMENT_HEIGHT },
+});

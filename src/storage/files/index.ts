@@ -1,0 +1,8 @@
+export {
+  CHUNK_BYTES,
+  CorruptFileError,
+  countChunks,
+  listChunkIndexes,
+  type FileReference,
+} from './chunkCipher';
+export { LocalFiles, deleteLocalFiles } from './localFiles';

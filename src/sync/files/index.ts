@@ -1,0 +1,2 @@
+export { MissingFileError } from './chunkTransfer';
+export { MaterialFiles, type FileState } from './materialFiles';
