@@ -1,18 +1,38 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { ErrorBoundary } from './components';
 import { AppProviders } from './components/AppProviders';
 import { PlatformChrome } from './components/PlatformChrome';
 import { SiteGate } from './components/site/SiteGate';
 import { useStartup } from './hooks/useStartup';
+import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './navigation/AppNavigator';
+import { NavigationMemory } from './navigation/navigationMemory';
 import type { Ports } from './ports';
+import { MaterialPrefetch } from './screens/library/MaterialPrefetch';
 import { SessionGate } from './screens/session/SessionGate';
 import type { AppStore } from './store';
+import { selectSessionPhase } from './store/session';
 
 interface KladdeAppProps {
   ports: Ports;
   store: AppStore;
+}
+
+function SessionRoot(): ReactElement {
+  const [navigationMemory] = useState(() => new NavigationMemory());
+  const isSignedOut = useAppSelector((state) => selectSessionPhase(state) === 'signedOut');
+
+  useEffect(() => {
+    if (isSignedOut) navigationMemory.forgetState();
+  }, [isSignedOut, navigationMemory]);
+
+  return (
+    <SessionGate>
+      <AppNavigator memory={navigationMemory} />
+      <MaterialPrefetch />
+    </SessionGate>
+  );
 }
 
 export function KladdeApp({ ports, store }: KladdeAppProps): ReactElement | null {
@@ -24,9 +44,7 @@ export function KladdeApp({ ports, store }: KladdeAppProps): ReactElement | null
       <PlatformChrome />
       <ErrorBoundary>
         <SiteGate>
-          <SessionGate>
-            <AppNavigator />
-          </SessionGate>
+          <SessionRoot />
         </SiteGate>
       </ErrorBoundary>
     </AppProviders>

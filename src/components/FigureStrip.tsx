@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface Figure {
   label: string;
   value: string | number;
+  onPress?: () => void;
   testID?: string;
 }
 
@@ -21,21 +23,34 @@ export function FigureStrip({ figures, onHero = false }: FigureStripProps): Reac
   const dividerStyle = onHero ? styles.heroDivider : styles.divider;
   return (
     <View style={styles.strip}>
-      {figures.map(({ label, value, testID }, index) => (
-        <View key={label} accessible style={[styles.figure, index > 0 && dividerStyle]}>
-          <Text
-            testID={testID}
-            variant="subheading"
-            color={onHero ? 'onHero' : 'text'}
-            align="center"
+      {figures.map(({ label, value, onPress, testID }, index) => {
+        const Cell = onPress ? Touchable : View;
+        const valueColor = onPress ? 'primary' : 'text';
+        return (
+          <Cell
+            key={label}
+            accessible
+            {...(onPress && { onPress })}
+            style={[styles.figure, index > 0 && dividerStyle]}
           >
-            {value}
-          </Text>
-          <Text variant="label" color={onHero ? 'onHeroSecondary' : 'textSecondary'} align="center">
-            {label}
-          </Text>
-        </View>
-      ))}
+            <Text
+              testID={testID}
+              variant="subheading"
+              color={onHero ? 'onHero' : valueColor}
+              align="center"
+            >
+              {value}
+            </Text>
+            <Text
+              variant="label"
+              color={onHero ? 'onHeroSecondary' : 'textSecondary'}
+              align="center"
+            >
+              {label}
+            </Text>
+          </Cell>
+        );
+      })}
     </View>
   );
 }

@@ -1,4 +1,11 @@
-import { createContext, useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  createContext,
+  useCallback,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { contentWidths, spacing, type ContentWidth } from '../config/tokens';
@@ -26,19 +33,23 @@ export function ScreenBody({
   const contentView = useRef<View>(null);
   const scrollToView = useCallback((view: View): void => {
     if (!contentView.current) return;
-    view.measureLayout(contentView.current, (_x, y) => scrollView.current?.scrollTo({ y: y - spacing.sm }));
+    view.measureLayout(contentView.current, (_x, y) =>
+      scrollView.current?.scrollTo({ y: y - spacing.sm }),
+    );
   }, []);
 
   const style = [styles.content, padded && styles.padded, { maxWidth: contentWidths[width] }];
   if (!scroll) return <View style={[style, styles.fill]}>{children}</View>;
   return (
     <ScrollView
- ref={scrollView} innerViewRef={contentView as RefObject<View>}
+      ref={scrollView}
+      innerViewRef={contentView as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[style, styles.scrollContent]}
     >
-<ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext></ScrollView>
+      <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+    </ScrollView>
   );
 }
 

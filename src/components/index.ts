@@ -4,6 +4,8 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button, type Action } from './Button';
 export { Card } from './Card';
+export { CardList } from './CardList';
+export { CardSegment } from './CardSegment';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

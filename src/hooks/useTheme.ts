@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { lightTheme, type AppTheme } from '../config/theme';
+import { memoize } from '../domain/memoize';
 
 /** Holds `lightTheme` or `darkTheme` itself. Paper's context holds a copy, which defeats caching. */
 export const ThemeContext = createContext<AppTheme>(lightTheme);
@@ -14,12 +15,7 @@ export function useAppTheme(): AppTheme {
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: AppTheme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const cache = new Map<AppTheme, Styles>();
-  const getStyles = (theme: AppTheme): Styles => {
-    const styles = cache.get(theme) ?? StyleSheet.create<Styles>(buildStyles(theme));
-    cache.set(theme, styles);
-    return styles;
-  };
+  const getStyles = memoize((theme: AppTheme) => StyleSheet.create<Styles>(buildStyles(theme)));
   return function useStyles() {
     return getStyles(useAppTheme());
   };

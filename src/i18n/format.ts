@@ -1,5 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { memoize } from '../domain/memoize';
+
 const DATE_STYLES = {
   /** 08/01/2027 */
   short: { day: '2-digit', month: '2-digit', year: 'numeric' },
@@ -33,15 +35,6 @@ export interface Format {
   /** Shows exactly `fractionDigits` decimals, or up to two if it is omitted. */
   formatNumber: (value: number, fractionDigits?: number) => string;
   formatFileSize: (byteCount: number) => string;
-}
-
-function memoize<Key, Value>(create: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? create(key);
-    cache.set(key, value);
-    return value;
-  };
 }
 
 const KILOBYTE = 1024;

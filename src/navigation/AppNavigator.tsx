@@ -1,24 +1,23 @@
-import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '../hooks/useIsWide';
+import { useAppSelector } from '../hooks/useStore';
 import { useAppTheme } from '../hooks/useTheme';
+import { selectAccount } from '../store/session';
 import { linking } from './linking';
+import type { NavigationMemory } from './navigationMemory';
 import { PageTitle } from './PageTitle';
 import { RootStack } from './RootStack';
 import { SideRail } from './SideRail';
 
-export interface AppNavigatorProps {
-  /** Takes precedence over the URL. */
-  initialState?: InitialState;
-  onStateChange?: (state: InitialState | undefined) => void;
-}
-
 const DOCUMENT_TITLE = { enabled: false };
 
-export function AppNavigator(props: AppNavigatorProps): ReactElement {
+export function AppNavigator({ memory }: { memory: NavigationMemory }): ReactElement {
+  const uid = useAppSelector(selectAccount)?.uid;
+  const [initialState] = useState(() => memory.resumeState(uid));
   const isWide = useIsWide();
   const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -29,7 +28,13 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
   );
 
   return (
-    <NavigationContainer {...props} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      initialState={initialState}
+      onStateChange={memory.saveState}
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <PageTitle />
       <View style={styles.window}>
         {isWide && <SideRail />}

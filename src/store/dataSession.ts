@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 
 import type { RecordsChangedEvent } from '../storage/recordRepository';
 import type { DataSession } from '../sync/dataSession';
+import { getMaterialFiles } from './materialFiles';
 import type { AppThunk } from './thunk';
 
 /** Every slice that holds user data resets on this action. */
@@ -21,6 +22,8 @@ export class DataSessionHolder {
 export function attachDataSession(session: DataSession): AppThunk {
   return (dispatch, _getState, { dataSession }) => {
     dataSession.current = session;
+    // The files must observe erasures and server restores from the first sync cycle on.
+    dispatch(getMaterialFiles());
     session.records.subscribe((event) => {
       if (dataSession.current === session) dispatch(recordsChanged(event));
     });
@@ -31,6 +34,7 @@ export function attachDataSession(session: DataSession): AppThunk {
 export function detachDataSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { dataSession }) => {
     const session = dataSession.current;
+    if (session) dispatch(getMaterialFiles()).stop();
     dataSession.current = null;
     dispatch(dataSessionClosed());
     await session?.close();

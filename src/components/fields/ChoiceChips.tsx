@@ -1,35 +1,72 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Chip } from './Chip';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import type { ChoiceProps, Option, OptionValue } from './options';
+
+interface ChipGroupProps extends FieldProps {
+  /** Scrolls sideways instead of wrapping. */
+  singleLine?: boolean;
+}
+
+function ChipGroup({
+  role,
+  singleLine = false,
+  children,
+  ...field
+}: ChipGroupProps & { role: 'radiogroup' | 'group'; children: ReactNode }): ReactElement {
+  const isWide = useIsWide();
+  const chips = (
+    <View
+      role={role}
+      aria-label={field.label}
+      style={[styles.chips, !singleLine && styles.wrapping]}
+    >
+      {children}
+    </View>
+  );
+  return (
+    <FieldFrame {...field}>
+      {singleLine ? (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={isWide}
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </FieldFrame>
+  );
+}
 
 export function ChoiceChips<Value extends OptionValue>({
   options,
   value: selectedValue,
   onChange,
   ...field
-}: FieldProps & ChoiceProps<Value>): ReactElement {
+}: ChipGroupProps & ChoiceProps<Value>): ReactElement {
   return (
-    <FieldFrame {...field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.chips}>
-        {options.map(({ value, ...option }) => (
-          <Chip
-            key={String(value)}
-            {...option}
-            role="radio"
-            selected={value === selectedValue}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </View>
-    </FieldFrame>
+    <ChipGroup {...field} role="radiogroup">
+      {options.map(({ value, ...option }) => (
+        <Chip
+          key={String(value)}
+          {...option}
+          role="radio"
+          selected={value === selectedValue}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 
-interface MultiChoiceChipsProps<Value extends OptionValue> extends FieldProps {
+interface MultiChoiceChipsProps<Value extends OptionValue> extends ChipGroupProps {
   options: readonly Option<Value>[];
   value: readonly Value[];
   onChange: (values: NoInfer<Value>[]) => unknown;
@@ -48,22 +85,21 @@ export function MultiChoiceChips<Value extends OptionValue>({
         : [...selectedValues, value],
     );
   return (
-    <FieldFrame {...field}>
-      <View role="group" aria-label={field.label} style={styles.chips}>
-        {options.map(({ value, ...option }) => (
-          <Chip
-            key={String(value)}
-            {...option}
-            role="checkbox"
-            selected={selectedValues.includes(value)}
-            onPress={() => toggleValue(value)}
-          />
-        ))}
-      </View>
-    </FieldFrame>
+    <ChipGroup {...field} role="group">
+      {options.map(({ value, ...option }) => (
+        <Chip
+          key={String(value)}
+          {...option}
+          role="checkbox"
+          selected={selectedValues.includes(value)}
+          onPress={() => toggleValue(value)}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
 });

@@ -25,9 +25,11 @@ interface SheetProps {
   dirty?: boolean;
   /** Turn off when a child, such as a virtualised list, scrolls by itself. */
   scroll?: boolean;
+  /** Makes the dialog wide enough for a picture or a table. */
+  large?: boolean;
 }
 
-const DIALOG_WIDTH = 520;
+const DIALOG_WIDTHS = { regular: 520, large: 960 };
 
 /** A bottom sheet, or a centred dialog in the wide layout. */
 export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
@@ -43,6 +45,7 @@ function OpenSheet({
   footer,
   dirty = false,
   scroll = true,
+  large = false,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -62,7 +65,7 @@ function OpenSheet({
       <ModalFrame
         label={title}
         placement={isWide ? 'center' : 'bottom'}
-        maxWidth={isWide ? DIALOG_WIDTH : WIDE_LAYOUT_MIN_WIDTH}
+        maxWidth={isWide ? DIALOG_WIDTHS[large ? 'large' : 'regular'] : WIDE_LAYOUT_MIN_WIDTH}
         onRequestClose={() => void requestClose()}
         overlay={<FeedbackOutlet />}
       >

@@ -36,7 +36,8 @@ export const common: Translation<'common'> = {
     heading: 'Überschrift',
     bulletList: 'Aufzählung',
     orderedList: 'Nummerierung',
-    tooLong: 'Dieser Text ist zu lang zum Speichern. Kürzen Sie ihn oder legen Sie ihn als Datei in der Bibliothek ab.',
+    tooLong:
+      'Dieser Text ist zu lang zum Speichern. Kürzen Sie ihn oder legen Sie ihn als Datei in der Bibliothek ab.',
   },
   discard: {
     title: 'Änderungen verwerfen?',

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { FilePickerPort, SharePort } from '../../ports/device';
+import type { FilePickerPort, OutputFile, SharePort } from '../../ports/device';
 
 const SHARE_DIRECTORY = 'Share';
 
@@ -38,17 +38,28 @@ export const filePicker: FilePickerPort = {
   },
 };
 
+/** Writes a plaintext copy of `output` for another app, and deletes it afterwards. */
+export async function withTemporaryFile(
+  output: OutputFile,
+  handOver: (file: File) => Promise<unknown>,
+): Promise<void> {
+  const file = new File(
+    Paths.cache,
+    SHARE_DIRECTORY,
+    output.name.replace(/[\\/:*?"<>|#%[\]]/g, '-'),
+  );
+  file.create({ intermediates: true, overwrite: true });
+  try {
+    file.write(output.bytes);
+    await handOver(file);
+  } finally {
+    setTimeout(() => deleteIfPresent(file), SHARED_FILE_LIFETIME_MS);
+  }
+}
+
 export const share: SharePort = {
-  async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, SHARE_DIRECTORY, name.replace(/[\\/:*?"<>|#%[\]]/g, '-'));
-    file.create({ intermediates: true, overwrite: true });
-    try {
-      file.write(bytes);
-      await shareAsync(file.uri, { mimeType });
-    } finally {
-      setTimeout(() => deleteIfPresent(file), SHARED_FILE_LIFETIME_MS);
-    }
-  },
+  shareFile: (output) =>
+    withTemporaryFile(output, ({ uri }) => shareAsync(uri, { mimeType: output.mimeType })),
 
   async removeTemporaryFiles() {
     PLAINTEXT_DIRECTORIES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { FilePickerPort, SharePort } from '../../ports/device';
+import type { FilePickerPort, OutputFile, SharePort } from '../../ports/device';
 import { toPickedFile } from './browserFile';
 
 /** A browser gives no signal when a download has read its blob. */
@@ -20,15 +20,19 @@ export const filePicker: FilePickerPort = {
   },
 };
 
-export const share: SharePort = {
-  async shareFile({ name, mimeType, bytes }) {
-    const url = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mimeType }));
-    objectUrls.add(url);
-    setTimeout(() => revokeObjectUrl(url), OBJECT_URL_LIFETIME_MS);
+/** Returns a blob URL that is revoked after a minute, or when the app locks. */
+export function createTemporaryUrl({ mimeType, bytes }: OutputFile): string {
+  const url = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mimeType }));
+  objectUrls.add(url);
+  setTimeout(() => revokeObjectUrl(url), OBJECT_URL_LIFETIME_MS);
+  return url;
+}
 
+export const share: SharePort = {
+  async shareFile(file) {
     const link = document.createElement('a');
-    link.href = url;
-    link.download = name;
+    link.href = createTemporaryUrl(file);
+    link.download = file.name;
     link.click();
   },
 

@@ -7,7 +7,10 @@ import { limitImageSize } from './imageSize';
 
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
-async function encodeFile(source: File, { format, maxEdge, quality }: ImageEncoding): Promise<File> {
+async function encodeFile(
+  source: File,
+  { format, maxEdge, quality }: ImageEncoding,
+): Promise<File> {
   const context = ImageManipulator.manipulate(source.uri);
   try {
     const original = await context.renderAsync();

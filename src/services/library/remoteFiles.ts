@@ -28,13 +28,23 @@ export function createRemoteFiles(app: FirebaseApp): RemoteFilesPort {
           return snapshot.data().count;
         },
         async getChunk(index) {
-          const snapshot = await callFirestore(app, uid, () => getDoc(getReference(index)), CHUNK_TIMEOUT_MS);
+          const snapshot = await callFirestore(
+            app,
+            uid,
+            () => getDoc(getReference(index)),
+            CHUNK_TIMEOUT_MS,
+          );
           const data: unknown = snapshot.get('data');
           return data instanceof Bytes ? data.toUint8Array() : null;
         },
         createChunk(index, data) {
           const fields = { data: Bytes.fromUint8Array(data) };
-          return callFirestore(app, uid, () => setDoc(getReference(index), fields), CHUNK_TIMEOUT_MS);
+          return callFirestore(
+            app,
+            uid,
+            () => setDoc(getReference(index), fields),
+            CHUNK_TIMEOUT_MS,
+          );
         },
         deleteChunk: (index) => callFirestore(app, uid, () => deleteDoc(getReference(index))),
       };

@@ -6,3 +6,4 @@ export {
   type FileReference,
 } from './chunkCipher';
 export { LocalFiles, deleteLocalFiles } from './localFiles';
+export { RejectedFileError, readPickedFile, type FileRejection } from './readPickedFile';

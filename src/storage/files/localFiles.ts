@@ -37,7 +37,9 @@ export class LocalFiles {
   }
 
   listMissingChunks({ id, sizeBytes }: FileReference): number[] {
-    return listChunkIndexes(sizeBytes).filter((index) => !this.blobNames.has(getBlobName(id, index)));
+    return listChunkIndexes(sizeBytes).filter(
+      (index) => !this.blobNames.has(getBlobName(id, index)),
+    );
   }
 
   hasAllChunks(file: FileReference): boolean {
@@ -48,7 +50,10 @@ export class LocalFiles {
     const file = { id, sizeBytes: bytes.length };
     for (const index of listChunkIndexes(bytes.length)) {
       const plaintext = bytes.slice(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-      await this.writeBlob(getBlobName(id, index), await this.cipher.encryptChunk(file, index, plaintext));
+      await this.writeBlob(
+        getBlobName(id, index),
+        await this.cipher.encryptChunk(file, index, plaintext),
+      );
     }
   }
 

@@ -30,7 +30,12 @@ function ignoreRefusal(error: unknown): void {
 }
 
 /** Uploads the chunks that the server lacks, holding one at a time in memory. */
-export async function uploadChunks({ file, local, remote, beforeChunk }: ChunkTransfer): Promise<void> {
+export async function uploadChunks({
+  file,
+  local,
+  remote,
+  beforeChunk,
+}: ChunkTransfer): Promise<void> {
   const chunkCount = countChunks(file.sizeBytes);
 
   const uploadFrom = async (startIndex: number): Promise<boolean> => {
@@ -49,7 +54,12 @@ export async function uploadChunks({ file, local, remote, beforeChunk }: ChunkTr
 }
 
 /** Downloads the chunks that the device lacks, holding one at a time in memory. */
-export async function downloadChunks({ file, local, remote, beforeChunk }: ChunkTransfer): Promise<void> {
+export async function downloadChunks({
+  file,
+  local,
+  remote,
+  beforeChunk,
+}: ChunkTransfer): Promise<void> {
   for (const index of local.listMissingChunks(file)) {
     await beforeChunk(index / countChunks(file.sizeBytes));
     const chunk = await remote.getChunk(index);

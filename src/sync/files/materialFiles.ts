@@ -160,7 +160,9 @@ export class MaterialFiles {
     // The material may have been deleted during the upload.
     const material = await this.index.findLiveMaterial(id);
     if (!material) return;
-    await this.session.records.saveChanges([buildUpdate('materials', material, { remoteFileId: id })]);
+    await this.session.records.saveChanges([
+      buildUpdate('materials', material, { remoteFileId: id }),
+    ]);
     await local.clearMarker(id, 'upload');
     this.notifyListeners();
   }

@@ -26,7 +26,9 @@ export class MaterialIndex {
   async getMaterials(): Promise<ReadonlyMap<string, Material>> {
     if (this.materials) return this.materials;
     const materials = await this.records.loadPartition({ table: 'materials', classId: null });
-    this.materials ??= new Map(materials.filter(hasFile).map((material) => [material.id, material]));
+    this.materials ??= new Map(
+      materials.filter(hasFile).map((material) => [material.id, material]),
+    );
     return this.materials;
   }
 

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii } from '../config/tokens';
+import { createStyles } from '../hooks/useTheme';
+
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One item of a virtualised list whose items together look like a `RowGroup`. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  segment: {
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+}));

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Hero } from '../../components';
+import { hasFile } from '../../domain/materials';
+import type { Material } from '../../domain/records';
+import { useFormat } from '../../hooks/useFormat';
+
+export function LibrarySummary({ materials }: { materials: readonly Material[] }): ReactElement {
+  const { t } = useTranslation('library');
+  const { formatFileSize, formatNumber } = useFormat();
+  const fileCount = materials.filter(hasFile).length;
+  const byteCount = materials.reduce((sum, material) => sum + material.sizeBytes, 0);
+  return (
+    <Hero
+      figures={[
+        { label: t('summary.files'), value: formatNumber(fileCount) },
+        { label: t('summary.links'), value: formatNumber(materials.length - fileCount) },
+        { label: t('summary.size'), value: formatFileSize(byteCount) },
+      ]}
+    />
+  );
+}

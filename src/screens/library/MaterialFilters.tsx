@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChoiceChips, MultiChoiceChips, type Option } from '../../components';
+import { MATERIAL_TYPES, type MaterialType } from '../../domain/records/material';
+import type { MaterialSearch } from './useMaterialSearch';
+
+export function MaterialFilters({ filter, updateFilter, knownTags }: MaterialSearch): ReactElement {
+  const { t } = useTranslation('library');
+  const typeOptions: Option<MaterialType | null>[] = [
+    { value: null, label: t('allTypes') },
+    ...MATERIAL_TYPES.map((type) => ({ value: type, label: t(`types.${type}`) })),
+  ];
+  return (
+    <View>
+      <ChoiceChips
+        hideLabel
+        singleLine
+        label={t('type')}
+        options={typeOptions}
+        value={filter.type}
+        onChange={(type) => updateFilter({ type })}
+      />
+      {knownTags.length > 0 && (
+        <MultiChoiceChips
+          hideLabel
+          singleLine
+          label={t('tags')}
+          options={knownTags.map((tag) => ({ value: tag, label: tag, icon: 'pricetag-outline' }))}
+          value={filter.tags}
+          onChange={(tags) => updateFilter({ tags })}
+        />
+      )}
+    </View>
+  );
+}
