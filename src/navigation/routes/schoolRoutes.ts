@@ -1,3 +1,7 @@
+import { lazy } from 'react';
+
+import { DeleteAccountScreen } from '../../screens/schools/DeleteAccountScreen';
+import { PrivacyScreen } from '../../screens/schools/PrivacyScreen';
 import type { RouteTable } from './routeTable';
 
 export type SchoolParamList = {
@@ -7,4 +11,13 @@ export type SchoolParamList = {
   Backup: { classId?: string };
 };
 
-export const schoolRoutes: RouteTable<SchoolParamList> = {};
+export const schoolRoutes: RouteTable<SchoolParamList> = {
+  SchoolAdmin: {
+    path: 'settings/school',
+    component: lazy(async () => ({
+      default: (await import('../../screens/schools/admin')).SchoolAdminScreen,
+    })),
+  },
+  DeleteAccount: { path: 'settings/delete-account', component: DeleteAccountScreen },
+  Privacy: { path: 'settings/privacy', component: PrivacyScreen },
+};

@@ -11,6 +11,7 @@ import {
   startSession,
   type SessionPhase,
 } from '../../store/session';
+import { SchoolGate } from '../schools/SchoolGate';
 import { AccountFooter } from './AccountFooter';
 import { AutoLock } from './AutoLock';
 import { ConfirmEmailScreen } from './ConfirmEmailScreen';
@@ -49,9 +50,11 @@ export function SessionGate({ children }: SessionGateProps): ReactElement {
     return <ProgressScreen message={t('link.signingIn')} />;
   if (!isUnlocked && link?.status === 'needsEmail') return <ConfirmEmailScreen link={link} />;
   return (
-    <PhaseScreen key={uid} phase={phase}>
-      {children}
-    </PhaseScreen>
+    <SchoolGate>
+      <PhaseScreen key={uid} phase={phase}>
+        {children}
+      </PhaseScreen>
+    </SchoolGate>
   );
 }
 

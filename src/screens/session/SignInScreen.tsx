@@ -5,7 +5,11 @@ import { Button, Notice, Stack } from '../../components';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch } from '../../hooks/useStore';
 import { preferencesChanged } from '../../store/preferences';
+import { InviteNotice } from '../schools/InviteNotice';
+import { PrivacyButton } from '../schools/PrivacyButton';
+import { SchoolSignInButton } from '../schools/SchoolSignInButton';
 import { EmailLinkForm } from './forms/EmailLinkForm';
+import { LabelledDivider } from './LabelledDivider';
 import { SessionLayout } from './SessionLayout';
 
 export function SignInScreen(): ReactElement {
@@ -20,7 +24,9 @@ export function SignInScreen(): ReactElement {
       title={t('signIn.title')}
       subtitle={t('signIn.subtitle')}
       notice={
-        !isOnline && (
+        isOnline ? (
+          <InviteNotice />
+        ) : (
           <Notice tone="warning" icon="cloud-offline-outline" title={t('signIn.offline')} />
         )
       }
@@ -33,10 +39,13 @@ export function SignInScreen(): ReactElement {
             label={t('signIn.switchLanguage')}
             onPress={() => dispatch(preferencesChanged({ language: otherLanguage }))}
           />
+          <PrivacyButton />
         </Stack>
       }
     >
       <EmailLinkForm hint={t('signIn.emailHint')} />
+      <LabelledDivider label={t('signIn.or')} />
+      <SchoolSignInButton />
     </SessionLayout>
   );
 }

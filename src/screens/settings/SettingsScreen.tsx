@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Screen, Section } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SchoolSection } from '../schools/SchoolSection';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { IdentityCard } from './IdentityCard';
@@ -57,6 +58,7 @@ export function SettingsScreen(): ReactElement {
           ))}
         </RowGroup>
       </Section>
+      <SchoolSection />
       <AccountSection />
     </Screen>
   );

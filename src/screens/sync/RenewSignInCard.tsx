@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../components';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectAccount } from '../../store/session';
+import { SchoolSignInButton } from '../schools/SchoolSignInButton';
 import { EmailLinkForm } from '../session/forms/EmailLinkForm';
 
 /** Signs the active account in again while the app stays unlocked. */
@@ -13,7 +14,11 @@ export function RenewSignInCard(): ReactElement {
   return (
     <Section title={t('status.signInAgain')}>
       <Card>
-        <EmailLinkForm defaultEmail={account?.email ?? ''} />
+        {account?.authProvider === 'sso' ? (
+          <SchoolSignInButton />
+        ) : (
+          <EmailLinkForm defaultEmail={account?.email ?? ''} />
+        )}
       </Card>
     </Section>
   );

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, IconTile, Stack, Text } from '../../components';
+
+const TOPICS = [
+  { key: 'access', icon: 'lock-closed-outline' },
+  { key: 'device', icon: 'phone-portrait-outline' },
+  { key: 'server', icon: 'cloud-outline' },
+  { key: 'signIn', icon: 'globe-outline' },
+  { key: 'school', icon: 'school-outline' },
+  { key: 'retention', icon: 'hourglass-outline' },
+  { key: 'rights', icon: 'document-text-outline' },
+] as const;
+
+export function PrivacyNotice(): ReactElement {
+  const { t } = useTranslation('schools');
+  return (
+    // The text has no control, so it takes the focus itself to be scrollable by keyboard.
+    <Stack tabIndex={0}>
+      {TOPICS.map(({ key, icon }) => (
+        <Card key={key}>
+          <Stack gap="sm">
+            <Stack direction="row">
+              <IconTile icon={icon} />
+              <Stack grow>
+                <Text headingLevel={2} variant="bodyStrong">
+                  {t(`privacy.topics.${key}.title`)}
+                </Text>
+              </Stack>
+            </Stack>
+            <Text variant="caption" color="textSecondary">
+              {t(`privacy.topics.${key}.text`)}
+            </Text>
+          </Stack>
+        </Card>
+      ))}
+    </Stack>
+  );
+}

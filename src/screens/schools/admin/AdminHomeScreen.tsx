@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row, RowGroup, Section, Sheet } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectAccount, signOut } from '../../../store/session';
+import { DeleteAccountForm } from '../DeleteAccountForm';
+import { PrivacyButton } from '../PrivacyButton';
+import { SchoolAdminScreen } from './SchoolAdminScreen';
+
+/** School Admin outside the navigator, with the account actions that Settings otherwise has. */
+export function AdminHomeScreen({ onOpenRegister }: { onOpenRegister: () => void }): ReactElement {
+  const { t } = useTranslation('schools');
+  const dispatch = useAppDispatch();
+  const account = useAppSelector(selectAccount);
+  const [isDeletionOpen, setIsDeletionOpen] = useState(false);
+
+  return (
+    <SchoolAdminScreen>
+      <Section title={t('admin.account')}>
+        <RowGroup>
+          <Row
+            icon="book-outline"
+            title={t('admin.openRegister')}
+            subtitle={t('admin.openRegisterHint')}
+            onPress={onOpenRegister}
+          />
+          <Row
+            icon="log-out-outline"
+            title={t('admin.signOut')}
+            subtitle={account?.displayName ?? undefined}
+            onPress={() => dispatch(signOut())}
+          />
+          <Row
+            icon="trash-outline"
+            tone="error"
+            title={t('deletion.title')}
+            onPress={() => setIsDeletionOpen(true)}
+          />
+        </RowGroup>
+      </Section>
+      <PrivacyButton />
+      {isDeletionOpen && (
+        <Sheet title={t('deletion.title')} onClose={() => setIsDeletionOpen(false)}>
+          <DeleteAccountForm />
+        </Sheet>
+      )}
+    </SchoolAdminScreen>
+  );
+}

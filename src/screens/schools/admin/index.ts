@@ -1,0 +1,2 @@
+export { AdminHomeScreen } from './AdminHomeScreen';
+export { SchoolAdminScreen } from './SchoolAdminScreen';
