@@ -1,9 +1,9 @@
 import { buildAttendanceChanges, getAbsenceStates, type AbsenceState } from './absences';
+import { buildStatusChanges, splitDuplicates, type LessonBlock } from './calendar';
 import type { Absence, Student } from './records';
-import type { RecordChange } from './records/changes';
+import { buildDelete, type RecordChange } from './records/changes';
 import type { EditContext } from './records/ids';
 import { isEnrolledOn } from './students';
-import { buildStatusChanges, type LessonBlock } from './calendar';
 
 export interface AttendanceSources {
   students: readonly Student[];
@@ -35,28 +35,57 @@ export function getLessonAttendance(
   return { roster, states, missingStudents, lateCount };
 }
 
-/** Whether `state` holds no more than one tap enters, so that one tap may also remove it. */
-export function isQuickMark({ kind, excused, reason, records }: AbsenceState): boolean {
-  const isWholeDay = records.some(({ periods }) => periods === 'day');
-  return kind === 'absent' && !excused && !reason && !isWholeDay;
+export function isWholeDay({ records }: AbsenceState): boolean {
+  return records.some(({ periods }) => periods === 'day');
 }
 
-/**
- * Sets `block` to held and removes its quick marks. Entries with more detail stay: a sick note for
- * the whole day, a lateness, a school event. `dayPeriods` are the class's periods on that date.
- */
-export function buildAllPresentChanges(
+/** Whether `state` holds no more than one tap enters, so that one tap may also remove it. */
+export function isQuickMark(state: AbsenceState): boolean {
+  return state.kind === 'absent' && !state.excused && !state.reason && !isWholeDay(state);
+}
+
+/** Marks present those students whose state in `block` matches `isRemoved`. */
+function buildMarkRemovals(
   sources: AttendanceSources,
   block: LessonBlock,
-  dayPeriods: readonly number[],
+  isRemoved: (state: AbsenceState) => boolean,
   context: EditContext,
 ): RecordChange[] {
   const { roster, states } = getLessonAttendance(sources, block);
   const { date, periods } = block;
-  const removals = roster.flatMap((student) => {
+  return roster.flatMap((student) => {
     const state = states.get(student.id);
-    const target = { absences: sources.absences, student, date, periods, dayPeriods };
-    return state && isQuickMark(state) ? buildAttendanceChanges(context, target, null) : [];
+    if (!state || isWholeDay(state) || !isRemoved(state)) return [];
+    // `dayPeriods` matters only for splitting a whole-day entry.
+    const target = { absences: sources.absences, student, date, periods, dayPeriods: periods };
+    return buildAttendanceChanges(context, target, null);
   });
-  return [...buildStatusChanges(block.lessons, 'held', context), ...removals];
+}
+
+/**
+ * Sets `block` to held and removes its quick marks. Entries with more detail stay: a sick note for
+ * the whole day, a lateness, a school event.
+ */
+export function buildAllPresentChanges(
+  sources: AttendanceSources,
+  block: LessonBlock,
+  context: EditContext,
+): RecordChange[] {
+  return [
+    ...buildStatusChanges(block.lessons, 'held', context),
+    ...buildMarkRemovals(sources, block, isQuickMark, context),
+  ];
+}
+
+/** Deletes a lesson outside the timetable, with the absences marked in it. Whole-day entries stay. */
+export function buildLessonDeletion(
+  sources: AttendanceSources,
+  block: LessonBlock,
+  context: EditContext,
+): RecordChange[] {
+  const records = block.lessons.flatMap(splitDuplicates).flatMap(({ record }) => record ?? []);
+  return [
+    ...records.map((record) => buildDelete('lessons', record, context.now)),
+    ...buildMarkRemovals(sources, block, () => true, context),
+  ];
 }

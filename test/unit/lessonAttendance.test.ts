@@ -15,7 +15,7 @@ const getAttendance = (absences, students = [zoe]) =>
 
 function markAllPresent(absences) {
   const records = { ...schedule, students: [zoe], absences };
-  return applyChanges(records, buildAllPresentChanges(records, block, [1, 2], createEditContext()));
+  return applyChanges(records, buildAllPresentChanges(records, block, createEditContext()));
 }
 
 test('a student who joins on 1 February is not in the lesson of 15 January', () => {

@@ -1,9 +1,10 @@
-import { addDaysToDate } from '../dates';
+import { addDaysToDate, getMonday, getWeekday, listDates } from '../dates';
 import type { ClassRecords, DateRange, LocalDate, SchoolClass } from '../records';
-import type { PeriodTimes } from '../records/schedule';
+import type { Holiday, PeriodTimes } from '../records/schedule';
 import type { BellTimes } from './bellTimes';
 import { getBlockTimes, listBlocks, type LessonBlock } from './blocks';
-import { getSchoolYear, type SchoolCalendar } from './schoolYear';
+import type { ExtraLessonDraft } from './lessonRecords';
+import { findHoliday, getCurrentYear, getSchoolYear, WEEKDAYS, type SchoolCalendar } from './schoolYear';
 
 /** The records from which a teacher's lessons over all classes are listed. */
 export interface AgendaSources {
@@ -14,6 +15,17 @@ export interface AgendaSources {
 
 export interface AgendaEntry extends LessonBlock, PeriodTimes {
   schoolClass: SchoolClass;
+}
+
+export interface AgendaDay {
+  date: LocalDate;
+  holiday: Holiday | undefined;
+  entries: AgendaEntry[];
+}
+
+export interface AgendaWeek {
+  year: SchoolCalendar;
+  days: AgendaDay[];
 }
 
 /** Day counts of the searches for the next lesson. The first one almost always finds it. */
@@ -33,7 +45,7 @@ export function listAgenda(
     .sort(compareBlocks);
 }
 
-export function compareBlocks(a: LessonBlock, b: LessonBlock): number {
+function compareBlocks(a: LessonBlock, b: LessonBlock): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
   return a.lessons[0].period - b.lessons[0].period;
 }
@@ -51,4 +63,36 @@ export function findUpcomingEntry(
     if (entry) return entry;
   }
   return undefined;
+}
+
+/** The week of `date`: Monday to Friday, and a weekend day that has a lesson or is `pinnedDate`. */
+export function getAgendaWeek(
+  sources: AgendaSources,
+  date: LocalDate,
+  pinnedDate?: LocalDate,
+): AgendaWeek {
+  const classes = sources.classes.map(({ schoolClass }) => schoolClass);
+  const year = getCurrentYear(classes, sources.storedYears, date);
+  const range = { from: getMonday(date), to: addDaysToDate(getMonday(date), 6) };
+  const entries = listAgenda(sources, range);
+  const days = listDates(range).map((day) => ({
+    date: day,
+    holiday: findHoliday(year, day),
+    entries: entries.filter((entry) => entry.date === day),
+  }));
+  const isListed = (day: AgendaDay): boolean =>
+    WEEKDAYS.includes(getWeekday(day.date)) || day.entries.length > 0 || day.date === pinnedDate;
+  return { year, days: days.filter(isListed) };
+}
+
+/** Finds a lesson that forbids an extra one. The period of a cancelled lesson is free for other classes. */
+export function findBlockingEntry(
+  sources: AgendaSources,
+  { classId, date, periods }: ExtraLessonDraft,
+): AgendaEntry | undefined {
+  return listAgenda(sources, { from: date, to: date }).find(
+    (entry) =>
+      (entry.status !== 'cancelled' || entry.classId === classId) &&
+      entry.periods.some((period) => periods.includes(period)),
+  );
 }

@@ -1,12 +1,11 @@
 import type { FieldsOf, TimetableSlot } from '../records';
 import { buildUpdate, buildUpsert, type RecordChange } from '../records/changes';
 import { deriveRecordId, type EditContext } from '../records/ids';
-import { timeSchema } from '../records/fields';
 import type { PeriodTimes } from '../records/schedule';
 
 /** The times of periods 1 to 12, at indexes 0 to 11. */
 export type BellTimes = readonly PeriodTimes[];
-export type BellTimeError = 'missingTime' | 'endsBeforeStart' | 'overlapsPrevious';
+export type BellTimeError = 'endsBeforeStart' | 'overlapsPrevious';
 
 export const DEFAULT_BELL_TIMES: BellTimes = [
   { startTime: '08:00', endTime: '08:45' },
@@ -70,9 +69,6 @@ export function shiftPeriodTimes(times: PeriodTimes, minuteCount: number): Perio
 export function findBellTimeError(bellTimes: BellTimes, period: number): BellTimeError | undefined {
   const { startTime, endTime } = getPeriodTimes(bellTimes, period);
   const previous = bellTimes[period - 2];
-  if (![startTime, endTime].every((time) => timeSchema.safeParse(time).success)) {
-    return 'missingTime';
-  }
   if (endTime <= startTime) return 'endsBeforeStart';
   return previous && startTime < previous.endTime ? 'overlapsPrevious' : undefined;
 }

@@ -103,3 +103,9 @@ export function buildStatusChanges(
     .flatMap(splitDuplicates)
     .flatMap((lesson) => buildLessonUpdate(lesson, { status }, context));
 }
+
+/** A lesson is from a removed slot if it was edited before its date left the timetable. */
+export function getBlockOrigin({ primary }: LessonBlock): 'timetable' | 'extra' | 'removedSlot' {
+  if (primary.slot) return 'timetable';
+  return primary.record?.slotId ? 'removedSlot' : 'extra';
+}

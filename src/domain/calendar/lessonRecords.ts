@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { FieldsOf, Lesson, LocalDate } from '../records';
 import {
   buildInsert,
@@ -7,6 +9,7 @@ import {
   type RecordPatch,
 } from '../records/changes';
 import { pickEditedFields } from '../records/editedFields';
+import { idSchema, localDateSchema, periodSchema } from '../records/fields';
 import { deriveRecordId, type EditContext } from '../records/ids';
 import type { ScheduledLesson } from './lessons';
 
@@ -58,12 +61,13 @@ export function buildLessonWrite(
   return buildUpsert('lessons', id, { ...INITIAL_FIELDS, ...key, classId, period }, patch);
 }
 
-export interface ExtraLessonDraft {
-  classId: string;
-  date: LocalDate;
-  periods: readonly number[];
-  room: string;
-}
+export const extraLessonSchema = z.object({
+  classId: idSchema,
+  date: localDateSchema,
+  periods: z.array(periodSchema).min(1),
+  room: z.string().trim(),
+});
+export type ExtraLessonDraft = z.infer<typeof extraLessonSchema>;
 
 export function buildExtraLessons(
   { periods, ...fields }: ExtraLessonDraft,

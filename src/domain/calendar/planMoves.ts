@@ -1,3 +1,4 @@
+import type { SchoolClass } from '../records';
 import type { RecordChange } from '../records/changes';
 import type { EditContext } from '../records/ids';
 import type { LessonBlock } from './blocks';
@@ -86,4 +87,31 @@ export function buildPlanCarryOver(
       const source = sources[index];
       return source ? buildPlanCopy(source, target, context) : [];
     });
+}
+
+/** Prefers a candidate with the subject and the grade level ("7" of "7b") of `schoolClass`. */
+export function findParallelClass(
+  schoolClass: SchoolClass,
+  candidates: readonly SchoolClass[],
+): SchoolClass | undefined {
+  const sameSubject = candidates.filter(({ subject }) => subject === schoolClass.subject);
+  const level = parseInt(schoolClass.name, 10);
+  return sameSubject.find(({ name }) => parseInt(name, 10) === level) ?? sameSubject[0] ?? candidates[0];
+}
+
+/** Cancels one period of a double period. If it holds the plan, the plan goes to another period. */
+export function buildPeriodCancellation(
+  block: LessonBlock,
+  lesson: ScheduledLesson,
+  context: EditContext,
+): RecordChange[] {
+  const { primary } = block;
+  const target = block.lessons.find((other) => other !== lesson && !hasPlan(other.record));
+  if (lesson.period !== primary.period || !target) {
+    return buildLessonUpdate(lesson, { status: 'cancelled' }, context);
+  }
+  return [
+    ...buildLessonUpdate(primary, { ...EMPTY_PLAN, status: 'cancelled' }, context),
+    ...buildLessonUpdate(target, getPlan(primary.record), context),
+  ];
 }

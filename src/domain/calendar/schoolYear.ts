@@ -1,4 +1,4 @@
-import { addDaysToDate, getWeekday, isInRange, listDates } from '../dates';
+import { addDaysToDate, getSchoolYearName, getWeekday, isInRange, listDates } from '../dates';
 import type { DateRange, FieldsOf, LocalDate } from '../records';
 import type { Holiday } from '../records/schedule';
 
@@ -71,4 +71,30 @@ export function isSchoolDay(year: SchoolCalendar, date: LocalDate): boolean {
 export function listSchoolDays(year: SchoolCalendar, range: DateRange): LocalDate[] {
   const dates = listDates({ from: clampToYear(year, range.from), to: clampToYear(year, range.to) });
   return dates.filter((date) => isInRange(date, range) && isSchoolDay(year, date));
+}
+
+/** Lists the school years of `classes` in ascending order. */
+export function listYearsOfClasses(
+  classes: readonly { schoolYear: string }[],
+  storedYears: readonly SchoolCalendar[],
+): SchoolCalendar[] {
+  const names = [...new Set(classes.map(({ schoolYear }) => schoolYear))].sort();
+  return names.map((name) => getSchoolYear(name, storedYears));
+}
+
+/**
+ * Returns the first year of `classes` that has not ended on `date`, or else their last one.
+ * Without classes, returns the year that `date` is in.
+ */
+export function getCurrentYear(
+  classes: readonly { schoolYear: string }[],
+  storedYears: readonly SchoolCalendar[],
+  date: LocalDate,
+): SchoolCalendar {
+  const years = listYearsOfClasses(classes, storedYears);
+  return (
+    years.find(({ endDate }) => date <= endDate) ??
+    years.at(-1) ??
+    getSchoolYear(getSchoolYearName(date), storedYears)
+  );
 }

@@ -1,3 +1,49 @@
 import type { Translation } from '../translation';
 
-export const today: Translation<'today'> = {};
+export const today: Translation<'today'> = {
+  greeting: { morning: 'Guten Morgen', afternoon: 'Guten Tag', evening: 'Guten Abend' },
+  hero: {
+    now: 'Jetzt · noch {{count}} Min.',
+    soon: 'Gleich · in {{count}} Min.',
+    laterToday: 'Als Nächstes · um {{time}}',
+    laterDay: 'Als Nächstes · {{date}}',
+    start: 'Beginn',
+    period: 'Stunde',
+    room: 'Raum',
+    students: 'Lernende',
+    present: 'Anwesend',
+    open: 'Stunde öffnen',
+    plan: 'Stunde planen',
+  },
+  days: {
+    label: 'Tag',
+    today: 'Heute',
+    backToToday: 'Zurück zu heute',
+    choose: 'Tag wählen',
+    date: 'Datum',
+    show: 'Diesen Tag anzeigen',
+    lessonCount_one: '{{count}} Stunde',
+    lessonCount_other: '{{count}} Stunden',
+  },
+  noLessons: 'Kein Unterricht an diesem Tag',
+  outsideYear: 'Dieser Tag liegt außerhalb des Schuljahrs Ihrer Klassen ({{year}}).',
+  planning: 'Planung',
+  weekHint: 'Themen für alle Klassen',
+  timetableHint: 'Stunden, Räume und Zeiten',
+  holidaysHint: 'Noch keine Ferien eingetragen',
+  setup: {
+    title: 'Noch kein Stundenplan',
+    hint: 'Legen Sie Ihre Klassen an und tragen Sie ihre Stunden ein. Dann sehen Sie hier jeden Tag Ihren Unterricht.',
+    hintWithClasses:
+      'Tragen Sie die Stunden Ihrer Klassen ein. Dann sehen Sie hier jeden Tag Ihren Unterricht.',
+    createClass: 'Klasse anlegen',
+    buildTimetable: 'Stundenplan erstellen',
+    fromFiles: 'Schneller mit den Dateien der Schule',
+    importTimetable: 'Stundenplan importieren',
+    importTimetableHint: 'Klassen und Stunden aus Untis',
+    importStudents: 'Klassenlisten importieren',
+    importStudentsHint: 'WebUntis, SchILD, IServ, Excel und weitere',
+    emptyClasses_one: '{{count}} Klasse hat noch keine Namensliste.',
+    emptyClasses_other: '{{count}} Klassen haben noch keine Namensliste.',
+  },
+};

@@ -1,12 +1,25 @@
+import { LessonScreen } from '../../screens/lessons/LessonScreen';
+import { BellTimesScreen } from '../../screens/timetable/BellTimesScreen';
+import { TimetableScreen } from '../../screens/timetable/TimetableScreen';
+import { TodayScreen } from '../../screens/today/TodayScreen';
 import type { RouteTable } from './routeTable';
+
+export type LessonTab = 'attendance' | 'oral' | 'plan';
 
 export type LessonParamList = {
   Today: { date?: string };
-  Lesson: { classId: string; date: string; period: string };
+  /** `period` is any period of the lesson. */
+  Lesson: { classId: string; date: string; period: string; tab?: LessonTab };
   Week: { date?: string };
+  ClassLessons: { classId: string };
   Timetable: undefined;
   BellTimes: undefined;
   SchoolYear: undefined;
 };
 
-export const lessonRoutes: RouteTable<LessonParamList> = {};
+export const lessonRoutes: RouteTable<LessonParamList> = {
+  Today: { path: '', component: TodayScreen },
+  Lesson: { path: 'lessons/:classId/:date/:period', component: LessonScreen },
+  Timetable: { path: 'timetable', component: TimetableScreen },
+  BellTimes: { path: 'timetable/bell-times', component: BellTimesScreen },
+};

@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ChoiceChips, Notice, Stack, Text } from '../../components';
+import { getBlockOrigin } from '../../domain/calendar';
+import { lessonStatusSchema } from '../../domain/records/schedule';
+import { formatTimes, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import { STATUS_APPEARANCE } from './StatusBadge';
+import type { OpenLesson } from './useClassAgenda';
+import { useLessonStatus } from './useLessonStatus';
+
+/** When and where the lesson is, and its status. */
+export const LessonSummary = memo(function LessonSummary({ lesson }: { lesson: OpenLesson }): ReactElement {
+  const { entry } = lesson;
+  const { t } = useTranslation('lessons');
+  const { formatRoom } = useLessonFormat();
+  const { setStatus, canPostpone, offerPostponement } = useLessonStatus(lesson);
+  const origin = getBlockOrigin(entry);
+  const isOffTimetable = origin === 'removedSlot' && entry.status === 'planned';
+  const topic = entry.primary.record?.topic;
+
+  return (
+    <Card>
+      <Stack gap={2}>
+        <Text variant="bodyStrong" color={topic ? 'text' : 'textSecondary'} numberOfLines={1}>
+          {topic || t('noTopic')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(formatTimes(entry), formatRoom(entry.room), origin === 'extra' && t('extra.badge'))}
+        </Text>
+      </Stack>
+      <ChoiceChips
+        label={t('statusLabel')}
+        hideLabel
+        options={lessonStatusSchema.options.map((value) => ({
+          value,
+          label: t(`status.${value}`),
+          tone: STATUS_APPEARANCE[value].tone,
+        }))}
+        value={entry.status}
+        onChange={setStatus}
+      />
+      {isOffTimetable && <Notice tone="warning" message={t('offTimetable')} />}
+      {canPostpone && (isOffTimetable || entry.status === 'cancelled') && (
+        <Button compact variant="secondary" icon="arrow-redo-outline" label={t('postpone.confirm')} onPress={offerPostponement} />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
+
+import { coversPeriod, type AbsenceState } from '../../../domain/absences';
+import {
+  getLessonAttendance,
+  isQuickMark,
+  isWholeDay,
+  type AttendanceSources,
+  type LessonAttendance,
+} from '../../../domain/lessonAttendance';
+import type { Student } from '../../../domain/records';
+import { joinDetails, useLessonFormat } from '../../../hooks/useLessonFormat';
+import type { OpenLesson } from '../useClassAgenda';
+import { AttendanceSheet } from './AttendanceSheet';
+import type { StudentStatus } from './StudentControls';
+import { StudentLayout } from './StudentLayout';
+import { useMarkStudent } from './useMarkStudent';
+import { STATE_MARKS, toMark, useStateLabel } from './useStateLabel';
+
+interface RollCallProps {
+  lesson: OpenLesson;
+  records: AttendanceSources;
+  attendance: LessonAttendance;
+}
+
+/** One tap on a student toggles between present and absent. */
+export function RollCall({ lesson, records, attendance }: RollCallProps): ReactElement {
+  const { entry, lastEntry } = lesson;
+  const { roster, states, missingStudents } = attendance;
+  const { t } = useTranslation('lessons');
+  const { formatPeriods } = useLessonFormat();
+  const getStateLabel = useStateLabel();
+  const markStudent = useMarkStudent(lesson, records.absences);
+  const [openStudent, setOpenStudent] = useState<Student | null>(null);
+  const missingLastTime = lastEntry ? getLessonAttendance(records, lastEntry).missingStudents : [];
+
+  const toggleStudent = useLatestCallback((student: Student): void => {
+    const state = states.get(student.id);
+    if (state && !isQuickMark(state)) setOpenStudent(student);
+    else void markStudent(student, state ? STATE_MARKS.present : STATE_MARKS.absent);
+  });
+
+  /** Empty if the entry covers exactly this lesson. */
+  const formatExtent = (state: AbsenceState): string => {
+    if (isWholeDay(state)) return t('attendance.wholeDay');
+    const covered = entry.periods.filter((period) =>
+      state.records.some(({ periods }) => coversPeriod(periods, period)),
+    );
+    return covered.length < entry.periods.length ? formatPeriods(covered) : '';
+  };
+
+  const presentStatus = { ...getStateLabel(STATE_MARKS.present), tone: undefined };
+  const getStatus = (student: Student): StudentStatus => {
+    const state = states.get(student.id);
+    const history = missingLastTime.includes(student) ? t('attendance.missedLast') : '';
+    if (!state) return { ...presentStatus, details: history };
+    const details = joinDetails(formatExtent(state), state.reason) || history;
+    return { ...getStateLabel(toMark(state)), details };
+  };
+
+  return (
+    <>
+      <StudentLayout
+        classId={entry.classId}
+        title={t('attendance.presentCount', {
+          present: roster.length - missingStudents.length,
+          total: roster.length,
+        })}
+        students={roster}
+        getStatus={getStatus}
+        onPress={toggleStudent}
+        onOpenOptions={setOpenStudent}
+      />
+      {openStudent && (
+        <AttendanceSheet
+          block={entry}
+          student={openStudent}
+          state={states.get(openStudent.id)}
+          details={getStatus(openStudent).details}
+          onMark={markStudent}
+          onClose={() => setOpenStudent(null)}
+        />
+      )}
+    </>
+  );
+}

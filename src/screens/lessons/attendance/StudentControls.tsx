@@ -1,0 +1,127 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Badge, Icon, IconButton, Text, Touchable, type IconName, type Tone } from '../../../components';
+import { fonts, radii, sizes, spacing } from '../../../config/tokens';
+import type { Student } from '../../../domain/records';
+import { formatStudentName } from '../../../domain/students';
+import { joinDetails } from '../../../hooks/useLessonFormat';
+import { createStyles, useAppTheme } from '../../../hooks/useTheme';
+
+/** What the list and the seating plan show of a student. The fields are primitives, for `memo`. */
+export interface StudentStatus {
+  label: string;
+  /** Without a tone, the status is the ordinary one and only its icon is shown. */
+  tone?: Tone;
+  icon?: IconName;
+  details: string;
+}
+
+interface StudentControlProps extends StudentStatus {
+  student: Student;
+  onPress: (student: Student) => void;
+  onOpenOptions?: (student: Student) => void;
+}
+
+function getAccessibleName({ student, label, details }: StudentControlProps): string {
+  return `${formatStudentName(student)}: ${joinDetails(label, details)}`;
+}
+
+export const StudentRow = memo(function StudentRow(props: StudentControlProps): ReactElement {
+  const { student, label, tone, icon, details, onPress, onOpenOptions } = props;
+  const { t } = useTranslation('lessons');
+  const styles = useStyles();
+  const name = formatStudentName(student);
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={getAccessibleName(props)}
+        onPress={() => onPress(student)}
+        onLongPress={onOpenOptions && (() => onOpenOptions(student))}
+        style={styles.rowButton}
+      >
+        <Avatar name={name} size={32} />
+        <View style={styles.texts}>
+          <Text style={styles.name}>{name}</Text>
+          {!!details && (
+            <Text variant="label" color="textSecondary">
+              {details}
+            </Text>
+          )}
+        </View>
+        {tone ? <Badge label={label} tone={tone} /> : icon && <Icon name={icon} />}
+      </Touchable>
+      {onOpenOptions && (
+        <IconButton
+          icon="ellipsis-vertical"
+          color="textSecondary"
+          label={t('attendance.options', { name })}
+          onPress={() => onOpenOptions(student)}
+        />
+      )}
+    </View>
+  );
+});
+
+export const StudentSeat = memo(function StudentSeat(props: StudentControlProps): ReactElement {
+  const { student, label, tone, onPress, onOpenOptions } = props;
+  const styles = useStyles();
+  const { colors, tones } = useAppTheme();
+  const color = tone ? tones[tone].text : colors.text;
+  return (
+    <Touchable
+      aria-label={getAccessibleName(props)}
+      onPress={() => onPress(student)}
+      onLongPress={onOpenOptions && (() => onOpenOptions(student))}
+      style={[styles.seat, tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].solid }]}
+    >
+      <Text variant="label" numberOfLines={1} style={[styles.seatName, { color }]}>
+        {student.firstName}
+      </Text>
+      <Text variant="label" color="textSecondary" numberOfLines={1} style={tone && { color }}>
+        {student.lastName}
+      </Text>
+      {tone && (
+        <Text variant="label" numberOfLines={1} style={[styles.seatName, { color }]}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    // The card clips the border of the first row.
+    marginTop: -1,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  rowButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.denseRow,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: 2,
+    outlineOffset: -3,
+  },
+  texts: { flex: 1 },
+  name: { fontFamily: fonts.medium, lineHeight: 20 },
+  seat: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.card,
+  },
+  seatName: { fontFamily: fonts.semiBold },
+}));

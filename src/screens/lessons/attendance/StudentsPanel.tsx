@@ -1,0 +1,31 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Skeleton } from '../../../components';
+import { getLessonAttendance } from '../../../domain/lessonAttendance';
+import { useClassRecords } from '../../../hooks/useRecords';
+import { NoStudents } from '../../absences/NoStudents';
+import type { OpenLesson } from '../useClassAgenda';
+import { RollCall } from './RollCall';
+
+interface StudentsPanelProps {
+  lesson: OpenLesson;
+  /** What a tap on a student enters. */
+  mode: 'attendance' | 'oral';
+}
+
+export function StudentsPanel({ lesson }: StudentsPanelProps): ReactElement {
+  const { entry } = lesson;
+  const { t } = useTranslation('lessons');
+  const records = useClassRecords(entry.classId, ['students', 'absences']);
+  const attendance = useMemo(() => records && getLessonAttendance(records, entry), [records, entry]);
+
+  if (entry.status === 'cancelled') {
+    return (
+      <EmptyState icon="close-circle-outline" tone="neutral" title={t('attendance.cancelledTitle')} hint={t('attendance.cancelledHint')} />
+    );
+  }
+  if (!records || !attendance) return <Skeleton rowCount={8} />;
+  if (attendance.roster.length === 0) return <NoStudents classId={entry.classId} />;
+  return <RollCall lesson={lesson} records={records} attendance={attendance} />;
+}

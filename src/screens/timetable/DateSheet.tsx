@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, DateField, Sheet } from '../../components';
+import type { LocalDate } from '../../domain/records';
+
+interface DateSheetProps {
+  title: string;
+  label: string;
+  hint?: string;
+  confirmLabel: string;
+  initialDate: LocalDate;
+  min?: LocalDate;
+  max?: LocalDate;
+  onConfirm: (date: LocalDate) => void;
+  onClose: () => void;
+}
+
+/** Asks for one date. */
+export function DateSheet({
+  title,
+  confirmLabel,
+  initialDate,
+  onConfirm,
+  onClose,
+  ...field
+}: DateSheetProps): ReactElement {
+  const [date, setDate] = useState(initialDate);
+  const confirmDate = (): void => {
+    onClose();
+    onConfirm(date);
+  };
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label={confirmLabel} onPress={confirmDate} />}>
+      <DateField {...field} value={date} onChange={setDate} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Sheet, TimeField } from '../../components';
+import {
+  findBellTimeError,
+  getPeriodTimes,
+  parseMinutes,
+  PERIODS,
+  shiftBellTimes,
+  shiftPeriodTimes,
+  type BellTimes,
+} from '../../domain/calendar';
+import { formatTimes, useLessonFormat } from '../../hooks/useLessonFormat';
+
+interface PeriodTimesSheetProps {
+  bellTimes: BellTimes;
+  period: number;
+  onSave: (bellTimes: BellTimes) => Promise<boolean>;
+  onClose: () => void;
+}
+
+export function PeriodTimesSheet({ bellTimes, period, onSave, onClose }: PeriodTimesSheetProps): ReactElement {
+  const { t } = useTranslation(['timetable', 'common']);
+  const { formatPeriods } = useLessonFormat();
+  const stored = getPeriodTimes(bellTimes, period);
+  const [startTime, setStartTime] = useState(stored.startTime);
+  const [editedEndTime, setEditedEndTime] = useState<string>();
+
+  // Until the end is edited, it follows the start, so that the period keeps its length.
+  const shifted = shiftPeriodTimes(stored, parseMinutes(startTime) - parseMinutes(stored.startTime));
+  const times = { startTime, endTime: editedEndTime ?? shifted.endTime };
+  const result = shiftBellTimes(bellTimes, period, times);
+  const hasInvalidPeriod = PERIODS.some((each) => findBellTimeError(result, each));
+  const error = findBellTimeError(result, period) ?? (hasInvalidPeriod ? 'pastMidnight' : undefined);
+  const errorMessage = error && t(`bell.errors.${error}`);
+
+  const saveTimes = async (): Promise<void> => {
+    if (await onSave(result)) onClose();
+  };
+
+  return (
+    <Sheet
+      title={formatPeriods([period])}
+      dirty={formatTimes(times) !== formatTimes(stored)}
+      onClose={onClose}
+      footer={<Button label={t('common:save')} disabled={hasInvalidPeriod} onPress={saveTimes} />}
+    >
+      <TimeField
+        label={t('bell.start')}
+        value={times.startTime}
+        onChange={setStartTime}
+        error={error === 'overlapsPrevious' ? errorMessage : undefined}
+      />
+      <TimeField
+        label={t('bell.end')}
+        value={times.endTime}
+        onChange={setEditedEndTime}
+        error={error === 'overlapsPrevious' ? undefined : errorMessage}
+      />
+    </Sheet>
+  );
+}

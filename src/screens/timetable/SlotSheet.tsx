@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Sheet } from '../../components';
+import {
+  buildSlotEdit,
+  findBlockingSlot,
+  slotFormSchema,
+  type SlotFormValues,
+  type Timetable,
+} from '../../domain/calendar';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useSave } from '../../hooks/useSave';
+import { useAppDispatch } from '../../hooks/useStore';
+import { createEditContext } from '../../store/records/thunks';
+import { getClassDefaults, SlotFields } from './SlotFields';
+import { useSlotFormat, type Cell, type SlotView } from './useSlotViews';
+
+interface SlotSheetProps {
+  timetable: Timetable;
+  views: readonly SlotView[];
+  cell: Cell;
+  /** The slot to edit. Without it, the sheet adds one. */
+  edited?: SlotView;
+  /** The class that a new slot starts with. */
+  classId?: string;
+  onClose: () => void;
+}
+
+function getInitialValues({ timetable, cell, edited, classId }: SlotSheetProps): SlotFormValues {
+  if (edited) {
+    const { group, schoolClass } = edited;
+    const subject = group[0].subject ?? schoolClass.subject;
+    return slotFormSchema.parse({ ...group[0], subject, isDouble: group.length > 1 });
+  }
+  const [first, second] = timetable.classes;
+  const id = classId ?? (second ? undefined : first?.schoolClass.id);
+  const defaults = getClassDefaults(timetable, id);
+  return { ...cell, ...defaults, classId: id ?? '', weekPattern: 'all', isDouble: false };
+}
+
+export function SlotSheet(props: SlotSheetProps): ReactElement {
+  const { timetable, views, cell, edited, onClose } = props;
+  const { t } = useTranslation(['timetable', 'common']);
+  const { formatCell, formatWeekPattern } = useSlotFormat(timetable);
+  const dispatch = useAppDispatch();
+  const haptics = useHaptics();
+  const save = useSave();
+  const initialValues = getInitialValues(props);
+  const form = useForm({ resolver: zodResolver(slotFormSchema), defaultValues: initialValues });
+  const { isDirty, isSubmitted, isSubmitting } = form.formState;
+  const replaced = edited?.group ?? [];
+
+  const currentValues = { ...initialValues, ...useWatch({ control: form.control }) };
+  const blockingSlot = findBlockingSlot(timetable, replaced, currentValues);
+  const blocking = views.find(({ slot }) => slot === blockingSlot);
+
+  const saveSlot = async (values: SlotFormValues | null): Promise<void> => {
+    if (values && findBlockingSlot(timetable, replaced, values)) return haptics.rejectInput();
+    const changes = buildSlotEdit(timetable, replaced, values, dispatch(createEditContext()));
+    const message = t(values ? 'slot.saved' : 'slot.removed');
+    const movesPlans = changes.some(({ table }) => table === 'lessons');
+    const undoMessage = movesPlans ? t('slot.plansMoved', { message }) : message;
+    if (changes.length === 0 || (await save(() => changes, { undoMessage }))) onClose();
+  };
+
+  return (
+    <Sheet
+      title={t(edited ? 'slot.edit' : 'slot.add')}
+      subtitle={formatCell(cell)}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          {isSubmitted && !isSubmitting && blocking && (
+            <Notice
+              tone="error"
+              title={t('slot.overlapTitle')}
+              message={t('slot.overlap', {
+                cell: formatCell(blocking.slot),
+                className: blocking.title,
+                weeks: formatWeekPattern(blocking.slot.weekPattern),
+              })}
+            />
+          )}
+          <Button label={t('common:save')} loading={isSubmitting} onPress={form.handleSubmit(saveSlot)} />
+        </>
+      }
+    >
+      <SlotFields form={form} timetable={timetable} isMovable={!!edited} />
+      {edited && <Button variant="danger" label={t('slot.remove')} onPress={() => saveSlot(null)} />}
+    </Sheet>
+  );
+}

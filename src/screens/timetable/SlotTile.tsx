@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Text } from '../../components';
+import { getAccent } from '../../config/palettes';
+import { radii, spacing } from '../../config/tokens';
+import { useIsWide } from '../../hooks/useIsWide';
+import { joinDetails } from '../../hooks/useLessonFormat';
+import { createStyles, useAppTheme } from '../../hooks/useTheme';
+import type { SlotView } from './useSlotViews';
+
+interface SlotTileProps {
+  view: SlotView;
+  /** Set for the slots of other classes in the timetable of one class. */
+  isMuted: boolean;
+}
+
+export function SlotTile({ view, isMuted }: SlotTileProps): ReactElement {
+  const { slot, schoolClass, title, shortWeekPattern, isOverlapping } = view;
+  const styles = useStyles();
+  const theme = useAppTheme();
+  const classColors = isMuted ? theme.tones.neutral : getAccent(theme, schoolClass.id);
+  const { fill, text: color } = isOverlapping ? theme.tones.error : classColors;
+  const [heading, ...lines] = useIsWide()
+    ? [title, joinDetails(slot.room, shortWeekPattern)]
+    : [schoolClass.name, slot.subject ?? schoolClass.subject, shortWeekPattern || slot.room];
+
+  return (
+    <View style={[styles.tile, { backgroundColor: fill }]}>
+      <View style={styles.heading}>
+        {isOverlapping && <Icon name="warning" size={14} color={color} />}
+        <Text variant="captionStrong" numberOfLines={1} style={[styles.name, { color }]}>
+          {heading}
+        </Text>
+      </View>
+      {lines.filter(Boolean).map((line, index) => (
+        <Text key={index} variant="label" numberOfLines={1} style={{ color }}>
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: '7%',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.small,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components';
+import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+/** The step after a timetable import, which creates classes without students. */
+export function EmptyClassesNotice(): ReactElement | null {
+  const { t } = useTranslation('today');
+  const { navigate } = useAppNavigation();
+  const classes = useRecordsOfClasses(useActiveClasses(), ['students']);
+  const count = classes?.filter(({ students }) => students.length === 0).length;
+  if (!count) return null;
+  return (
+    <Notice
+      icon="people-outline"
+      message={t('setup.emptyClasses', { count })}
+      action={{ label: t('setup.importStudents'), onPress: () => navigate('ImportStudents') }}
+    />
+  );
+}
