@@ -10,7 +10,7 @@ import {
 } from '../domain/calendar';
 import { formatClassName } from '../domain/classes';
 import { addDaysToDate } from '../domain/dates';
-import type { DateRange, LocalDate } from '../domain/records';
+import type { LocalDate } from '../domain/records';
 import type { PeriodTimes } from '../domain/records/schedule';
 import { useFormat } from './useFormat';
 
@@ -23,7 +23,6 @@ export interface LessonFormat {
   formatWeekday: (weekday: number, style?: 'weekday' | 'weekdayShort') => string;
   /** "Week 2 · even" or "Week 2 · A" */
   formatWeek: (year: SchoolCalendar, date: LocalDate) => string;
-  formatDateRange: (range: DateRange) => string;
 }
 
 const REFERENCE_MONDAY = '2024-01-01';
@@ -62,8 +61,6 @@ export function useLessonFormat(): LessonFormat {
         const labels = getWeekCycle(year, date).anchorDate ? 'alternatingParity' : 'parity';
         return t(`timetable:${labels}.${getWeekParity(year, date)}`, { week: getWeekNumber(date) });
       },
-      formatDateRange: ({ from, to }) =>
-        [...new Set([from, to])].map((date) => formatDate(date)).join(' – '),
     }),
     [t, formatDate],
   );

@@ -4,7 +4,13 @@ import type { Holiday, PeriodTimes } from '../records/schedule';
 import type { BellTimes } from './bellTimes';
 import { getBlockTimes, listBlocks, type LessonBlock } from './blocks';
 import type { ExtraLessonDraft } from './lessonRecords';
-import { findHoliday, getCurrentYear, getSchoolYear, WEEKDAYS, type SchoolCalendar } from './schoolYear';
+import {
+  findHoliday,
+  getCurrentYear,
+  getSchoolYear,
+  WEEKDAYS,
+  type SchoolCalendar,
+} from './schoolYear';
 
 /** The records from which a teacher's lessons over all classes are listed. */
 export interface AgendaSources {

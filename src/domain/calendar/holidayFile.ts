@@ -8,13 +8,13 @@ import { isHolidayInYear, mergeHolidays } from './schoolYearEdit';
 
 export type HolidayFileError = 'notCalendar' | 'damaged' | 'noHolidaysInYear';
 
-export type HolidayFileResult =
-  | {
-      holidays: Holiday[];
-      /** Events that are cancelled, shorter than a day, or outside the school year. */
-      skippedCount: number;
-    }
-  | { error: HolidayFileError };
+export interface HolidayFile {
+  holidays: Holiday[];
+  /** Events that are cancelled, shorter than a day, or outside the school year. */
+  skippedCount: number;
+}
+
+type HolidayFileResult = HolidayFile | { error: HolidayFileError };
 
 /** Some calendars write a whole day as 00:00 to 23:59, which a clock change shortens further. */
 const MIN_HOLIDAY_SECONDS = 22 * 60 * 60;

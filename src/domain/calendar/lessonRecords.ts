@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { FieldsOf, Lesson, LocalDate } from '../records';
+import type { FieldsOf, Lesson } from '../records';
 import {
   buildInsert,
   buildUpdate,

@@ -96,7 +96,9 @@ export function findParallelClass(
 ): SchoolClass | undefined {
   const sameSubject = candidates.filter(({ subject }) => subject === schoolClass.subject);
   const level = parseInt(schoolClass.name, 10);
-  return sameSubject.find(({ name }) => parseInt(name, 10) === level) ?? sameSubject[0] ?? candidates[0];
+  return (
+    sameSubject.find(({ name }) => parseInt(name, 10) === level) ?? sameSubject[0] ?? candidates[0]
+  );
 }
 
 /** Cancels one period of a double period. If it holds the plan, the plan goes to another period. */

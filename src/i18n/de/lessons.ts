@@ -13,7 +13,12 @@ export const lessons: Translation<'lessons'> = {
     held: 'Stunde als gehalten markiert',
     cancelled: 'Stunde entfällt',
   },
-  tabs: { label: 'Bereich der Stunde', attendance: 'Anwesenheit', oral: 'Mitarbeit', plan: 'Planung' },
+  tabs: {
+    label: 'Bereich der Stunde',
+    attendance: 'Anwesenheit',
+    oral: 'Mitarbeit',
+    plan: 'Planung',
+  },
   missing: {
     title: 'Kein Unterricht in dieser Stunde',
     hint: 'Die Stunde wurde entfernt, oder der Stundenplan hat sich geändert.',
@@ -79,7 +84,8 @@ export const lessons: Translation<'lessons'> = {
     title: 'Planung in andere Klasse kopieren',
     class: 'Klasse',
     target: 'In die Stunde am',
-    noLessons: 'Diese Klasse hat keine kommenden Stunden. Tragen Sie sie zuerst in den Stundenplan ein.',
+    noLessons:
+      'Diese Klasse hat keine kommenden Stunden. Tragen Sie sie zuerst in den Stundenplan ein.',
     showMore: 'Spätere Stunden',
     replaceTitle: 'Planung ersetzen?',
     replaceMessage: 'Die Stunde am {{date}} ist schon geplant.',

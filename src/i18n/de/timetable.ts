@@ -112,7 +112,8 @@ export const timetable: Translation<'timetable'> = {
     addSelected_one: '{{count}} Eintrag übernehmen',
     addSelected_other: '{{count}} Einträge übernehmen',
     errors: {
-      tooLarge: 'Diese Datei ist größer als 2 MB. Wählen Sie einen Kalender, der nur die Ferien enthält.',
+      tooLarge:
+        'Diese Datei ist größer als 2 MB. Wählen Sie einen Kalender, der nur die Ferien enthält.',
       unreadable: 'Die Datei ließ sich nicht öffnen. Versuchen Sie es noch einmal.',
       notCalendar: 'Das ist keine Kalenderdatei. Wählen Sie eine Datei mit der Endung .ics.',
       damaged:
@@ -129,6 +130,6 @@ export const timetable: Translation<'timetable'> = {
     skipsHolidays: 'In den Ferien aussetzen',
     skipsHolidaysHint: 'Wochen ohne Schultag zählen nicht mit.',
     validFrom: 'Gilt ab',
-    preview: 'Die ersten Wochen',
+    preview: 'Die nächsten Schulwochen',
   },
 };

@@ -10,7 +10,8 @@ export const timetable = {
   cell: '{{weekday}}, period {{period}}',
   free: 'free',
   overlapFlag: 'Overlap',
-  overlapNotice_one: '{{count}} lesson overlaps another. Tap the marked period to move or remove it.',
+  overlapNotice_one:
+    '{{count}} lesson overlaps another. Tap the marked period to move or remove it.',
   overlapNotice_other: '{{count}} lessons overlap. Tap a marked period to move or remove one.',
   weekPattern: { all: 'Every week', odd: 'Odd weeks', even: 'Even weeks' },
   alternatingPattern: { all: 'Every week', odd: 'A weeks', even: 'B weeks' },
@@ -43,7 +44,8 @@ export const timetable = {
     period: 'Period',
     double: 'Double period',
     overlapTitle: 'Lessons overlap',
-    overlap: '{{cell}} is already taken by {{className}} ({{weeks}}). Choose other weeks or another period.',
+    overlap:
+      '{{cell}} is already taken by {{className}} ({{weeks}}). Choose other weeks or another period.',
     remove: 'Remove from timetable',
     saved: 'Timetable saved',
     removed: 'Removed from the timetable',
@@ -100,7 +102,8 @@ export const timetable = {
     import: 'Read from .ics file',
     previewTitle: 'Holidays in this file',
     known: 'Already entered',
-    skipped_one: '{{count}} event was left out: cancelled, shorter than a day or in another school year.',
+    skipped_one:
+      '{{count}} event was left out: cancelled, shorter than a day or in another school year.',
     skipped_other:
       '{{count}} events were left out: cancelled, shorter than a day or in another school year.',
     addSelected_one: 'Add {{count}} entry',
@@ -109,7 +112,8 @@ export const timetable = {
       tooLarge: 'This file is larger than 2 MB. Choose a calendar that holds only the holidays.',
       unreadable: 'The file could not be opened. Try again.',
       notCalendar: 'This is not a calendar file. Choose a file that ends in .ics.',
-      damaged: 'This calendar file is incomplete or has an event without a valid date. Download it again.',
+      damaged:
+        'This calendar file is incomplete or has an event without a valid date. Download it again.',
       noHolidaysInYear: 'This file has no whole-day events in the school year {{year}}.',
     },
   },
@@ -122,6 +126,6 @@ export const timetable = {
     skipsHolidays: 'Pause in holidays',
     skipsHolidaysHint: 'Weeks without a school day do not count.',
     validFrom: 'Applies from',
-    preview: 'The first weeks',
+    preview: 'The next school weeks',
   },
 } as const;

@@ -14,7 +14,9 @@ export function AddExtraLessonButton(props: { date: LocalDate; classId?: string 
   return (
     <>
       <Button compact variant="add" label={t('extra.add')} onPress={() => setIsOpen(true)} />
-      {isOpen && sources && <ExtraLessonSheet {...props} sources={sources} onClose={() => setIsOpen(false)} />}
+      {isOpen && sources && (
+        <ExtraLessonSheet {...props} sources={sources} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -22,7 +22,12 @@ interface CopyPlanSheetProps {
 
 const PAGE_SIZE = 12;
 
-export function CopyPlanSheet({ source, classes, initialClassId, onClose }: CopyPlanSheetProps): ReactElement {
+export function CopyPlanSheet({
+  source,
+  classes,
+  initialClassId,
+  onClose,
+}: CopyPlanSheetProps): ReactElement {
   const { t } = useTranslation('lessons');
   const { formatDate } = useFormat();
   const { formatPeriods } = useLessonFormat();
@@ -67,14 +72,21 @@ export function CopyPlanSheet({ source, classes, initialClassId, onClose }: Copy
               <Row
                 key={getBlockKey(target)}
                 dense
-                title={joinDetails(formatDate(target.date, 'weekdayDayMonth'), formatPeriods(target.periods))}
+                title={joinDetails(
+                  formatDate(target.date, 'weekdayDayMonth'),
+                  formatPeriods(target.periods),
+                )}
                 subtitle={target.primary.record?.topic || t('noTopic')}
                 onPress={() => copyPlan(target)}
               />
             ))}
           </RowGroup>
           {targets.length > visibleCount && (
-            <Button variant="text" label={t('copy.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+            <Button
+              variant="text"
+              label={t('copy.showMore')}
+              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+            />
           )}
         </Section>
       )}

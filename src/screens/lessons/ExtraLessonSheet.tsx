@@ -3,7 +3,14 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DateField, FormTextField, MultiChoiceChips, Picker, Sheet } from '../../components';
+import {
+  Button,
+  DateField,
+  FormTextField,
+  MultiChoiceChips,
+  Picker,
+  Sheet,
+} from '../../components';
 import {
   buildExtraLessons,
   extraLessonSchema,
@@ -28,7 +35,11 @@ interface ExtraLessonSheetProps {
   onClose: () => void;
 }
 
-export function ExtraLessonSheet({ sources, onClose, ...initial }: ExtraLessonSheetProps): ReactElement {
+export function ExtraLessonSheet({
+  sources,
+  onClose,
+  ...initial
+}: ExtraLessonSheetProps): ReactElement {
   const { t } = useTranslation(['lessons', 'common']);
   const { formatDate } = useFormat();
   const { formatPeriods } = useLessonFormat();
@@ -37,7 +48,12 @@ export function ExtraLessonSheet({ sources, onClose, ...initial }: ExtraLessonSh
   const onlyClassId = classes.length === 1 ? classes[0]?.id : undefined;
   const { control, handleSubmit, setError, formState } = useForm<ExtraLessonDraft>({
     resolver: zodResolver(extraLessonSchema),
-    defaultValues: { date: initial.date, classId: initial.classId ?? onlyClassId ?? '', periods: [], room: '' },
+    defaultValues: {
+      date: initial.date,
+      classId: initial.classId ?? onlyClassId ?? '',
+      periods: [],
+      room: '',
+    },
   });
   const { errors, isDirty, isSubmitting } = formState;
   const { field: classId } = useController({ control, name: 'classId' });
@@ -53,20 +69,30 @@ export function ExtraLessonSheet({ sources, onClose, ...initial }: ExtraLessonSh
     }
     const blocking = findBlockingEntry(sources, draft);
     if (blocking) {
-      const names = { className: formatLessonName(blocking), periods: formatPeriods(blocking.periods) };
+      const names = {
+        className: formatLessonName(blocking),
+        periods: formatPeriods(blocking.periods),
+      };
       return setError('periods', { type: 'overlap', message: t('extra.overlap', names) });
     }
     const undoMessage = t('extra.saved', { date: formatDate(draft.date, 'weekdayDayMonth') });
     if (await save((context) => buildExtraLessons(draft, context), { undoMessage })) onClose();
   };
 
-  const periodsMessage = errors.periods?.type === 'overlap' ? errors.periods.message : t('extra.missingPeriods');
+  const periodsMessage =
+    errors.periods?.type === 'overlap' ? errors.periods.message : t('extra.missingPeriods');
   return (
     <Sheet
       title={t('extra.add')}
       dirty={isDirty}
       onClose={onClose}
-      footer={<Button label={t('common:save')} loading={isSubmitting} onPress={handleSubmit(saveLesson)} />}
+      footer={
+        <Button
+          label={t('common:save')}
+          loading={isSubmitting}
+          onPress={handleSubmit(saveLesson)}
+        />
+      }
     >
       <Picker
         label={t('extra.class')}
@@ -75,10 +101,19 @@ export function ExtraLessonSheet({ sources, onClose, ...initial }: ExtraLessonSh
         onChange={classId.onChange}
         error={errors.classId && t('extra.missingClass')}
       />
-      <DateField label={t('extra.date')} value={date.value} onChange={date.onChange} error={errors.date?.message} />
+      <DateField
+        label={t('extra.date')}
+        value={date.value}
+        onChange={date.onChange}
+        error={errors.date?.message}
+      />
       <MultiChoiceChips
         label={t('extra.periods')}
-        options={PERIODS.map((value) => ({ value, label: String(value), accessibilityLabel: formatPeriods([value]) }))}
+        options={PERIODS.map((value) => ({
+          value,
+          label: String(value),
+          accessibilityLabel: formatPeriods([value]),
+        }))}
         value={periods.value}
         onChange={periods.onChange}
         error={errors.periods && periodsMessage}

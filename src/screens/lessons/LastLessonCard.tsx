@@ -21,7 +21,10 @@ export function LastLessonCard({ block }: { block: LessonBlock }): ReactElement 
     <Section
       testID="lesson-last"
       title={t('last.title', { date: formatDate(block.date, 'weekdayDayMonth') })}
-      action={{ label: t('last.open'), onPress: () => push('Lesson', getLessonParams(block, 'plan')) }}
+      action={{
+        label: t('last.open'),
+        onPress: () => push('Lesson', getLessonParams(block, 'plan')),
+      }}
     >
       <Card stripe="primary">
         <Stack gap="xs">

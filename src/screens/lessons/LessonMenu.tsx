@@ -2,7 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Sheet } from '../../components';
-import { buildPeriodCancellation, findParallelClass, hasPlan, type LessonBlock, type ScheduledLesson } from '../../domain/calendar';
+import {
+  buildPeriodCancellation,
+  findParallelClass,
+  hasPlan,
+  type LessonBlock,
+  type ScheduledLesson,
+} from '../../domain/calendar';
 import { buildLessonDeletion } from '../../domain/lessonAttendance';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
@@ -35,7 +41,14 @@ export function LessonMenu({ lesson, tab, onClose }: LessonMenuProps): ReactElem
   const [isCopying, setIsCopying] = useState(false);
 
   if (isCopying && parallelClass) {
-    return <CopyPlanSheet source={entry} classes={otherClasses} initialClassId={parallelClass.id} onClose={onClose} />;
+    return (
+      <CopyPlanSheet
+        source={entry}
+        classes={otherClasses}
+        initialClassId={parallelClass.id}
+        onClose={onClose}
+      />
+    );
   }
 
   const closeAndRun = (action: () => unknown) => (): void => {
@@ -63,17 +76,37 @@ export function LessonMenu({ lesson, tab, onClose }: LessonMenuProps): ReactElem
     });
     if (isDeleted) goBack();
   };
-  const cancellableHalves = entry.lessons.length > 1 && entry.status !== 'cancelled' ? entry.lessons : [];
+  const cancellableHalves =
+    entry.lessons.length > 1 && entry.status !== 'cancelled' ? entry.lessons : [];
 
   return (
     <Sheet title={t('menu.title')} onClose={onClose}>
       <RowGroup>
-        {lastEntry && <Row dense icon="arrow-back" title={t('menu.previous')} {...getLinkProps(lastEntry)} />}
-        {nextEntry && <Row dense icon="arrow-forward" title={t('menu.next')} {...getLinkProps(nextEntry)} />}
-        <Row dense icon="list-outline" title={t('run.title')} onPress={closeAndRun(() => navigate('ClassLessons', { classId }))} />
-        <Row dense icon="people-outline" title={t('menu.openClass')} onPress={closeAndRun(() => navigate('Class', { classId }))} />
+        {lastEntry && (
+          <Row dense icon="arrow-back" title={t('menu.previous')} {...getLinkProps(lastEntry)} />
+        )}
+        {nextEntry && (
+          <Row dense icon="arrow-forward" title={t('menu.next')} {...getLinkProps(nextEntry)} />
+        )}
+        <Row
+          dense
+          icon="list-outline"
+          title={t('run.title')}
+          onPress={closeAndRun(() => navigate('ClassLessons', { classId }))}
+        />
+        <Row
+          dense
+          icon="people-outline"
+          title={t('menu.openClass')}
+          onPress={closeAndRun(() => navigate('Class', { classId }))}
+        />
         {parallelClass && hasPlan(entry.primary.record) && (
-          <Row dense icon="copy-outline" title={t('copy.title')} onPress={() => setIsCopying(true)} />
+          <Row
+            dense
+            icon="copy-outline"
+            title={t('copy.title')}
+            onPress={() => setIsCopying(true)}
+          />
         )}
         {cancellableHalves.map((half) => (
           <Row
@@ -86,7 +119,13 @@ export function LessonMenu({ lesson, tab, onClose }: LessonMenuProps): ReactElem
           />
         ))}
         {!entry.primary.slot && (
-          <Row dense icon="trash-outline" tone="error" title={t('menu.delete')} onPress={deleteLesson} />
+          <Row
+            dense
+            icon="trash-outline"
+            tone="error"
+            title={t('menu.delete')}
+            onPress={deleteLesson}
+          />
         )}
       </RowGroup>
     </Sheet>

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AutoSaveField, Card } from '../../components';
-import { buildLessonWrite, getPlan, type LessonPatch, type ScheduledLesson } from '../../domain/calendar';
+import {
+  buildLessonWrite,
+  getPlan,
+  type LessonPatch,
+  type ScheduledLesson,
+} from '../../domain/calendar';
 import { MAX_TOPIC_LENGTH } from '../../domain/records/schedule';
 import { useSave } from '../../hooks/useSave';
 

@@ -19,12 +19,18 @@ import { useOpenLesson, type OpenLesson } from './useClassAgenda';
 
 const TWO_COLUMN_MIN_WIDTH = 1100;
 
-export function LessonScreen({ classId, date, period, tab }: LessonParamList['Lesson']): ReactElement {
+export function LessonScreen({
+  classId,
+  date,
+  period,
+  tab,
+}: LessonParamList['Lesson']): ReactElement {
   const { t } = useTranslation('lessons');
   const { navigate } = useAppNavigation();
   const lesson = useOpenLesson(classId, date, Number(period));
 
-  if (lesson) return <LessonView key={getBlockKey(lesson.entry)} lesson={lesson} requestedTab={tab} />;
+  if (lesson)
+    return <LessonView key={getBlockKey(lesson.entry)} lesson={lesson} requestedTab={tab} />;
   return (
     <Screen title={t('title')}>
       {lesson === undefined ? (
@@ -74,7 +80,13 @@ function LessonView({ lesson, requestedTab }: LessonViewProps): ReactElement {
       testID="lesson-screen"
       title={formatLessonName(entry)}
       subtitle={joinDetails(formatDate(entry.date, 'long'), formatPeriods(entry.periods))}
-      action={<IconButton icon="ellipsis-horizontal" label={t('menu.title')} onPress={() => setIsMenuOpen(true)} />}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('menu.title')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
       toolbar={!hasTwoColumns && pills}
       scroll={false}
       padded={false}

@@ -10,7 +10,11 @@ import type { OpenLesson } from './useClassAgenda';
 import { useLessonStatus } from './useLessonStatus';
 
 /** When and where the lesson is, and its status. */
-export const LessonSummary = memo(function LessonSummary({ lesson }: { lesson: OpenLesson }): ReactElement {
+export const LessonSummary = memo(function LessonSummary({
+  lesson,
+}: {
+  lesson: OpenLesson;
+}): ReactElement {
   const { entry } = lesson;
   const { t } = useTranslation('lessons');
   const { formatRoom } = useLessonFormat();
@@ -26,7 +30,11 @@ export const LessonSummary = memo(function LessonSummary({ lesson }: { lesson: O
           {topic || t('noTopic')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(formatTimes(entry), formatRoom(entry.room), origin === 'extra' && t('extra.badge'))}
+          {joinDetails(
+            formatTimes(entry),
+            formatRoom(entry.room),
+            origin === 'extra' && t('extra.badge'),
+          )}
         </Text>
       </Stack>
       <ChoiceChips
@@ -42,7 +50,13 @@ export const LessonSummary = memo(function LessonSummary({ lesson }: { lesson: O
       />
       {isOffTimetable && <Notice tone="warning" message={t('offTimetable')} />}
       {canPostpone && (isOffTimetable || entry.status === 'cancelled') && (
-        <Button compact variant="secondary" icon="arrow-redo-outline" label={t('postpone.confirm')} onPress={offerPostponement} />
+        <Button
+          compact
+          variant="secondary"
+          icon="arrow-redo-outline"
+          label={t('postpone.confirm')}
+          onPress={offerPostponement}
+        />
       )}
     </Card>
   );

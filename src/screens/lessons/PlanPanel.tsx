@@ -14,7 +14,10 @@ export const PlanPanel = memo(function PlanPanel({ lesson }: { lesson: OpenLesso
       {lastEntry && <LastLessonCard block={lastEntry} />}
       <LessonPlanCard lesson={entry.primary} />
       {entry.secondaries.map((secondary) => (
-        <Section key={secondary.record?.id} title={t('plan.secondary', { period: secondary.period })}>
+        <Section
+          key={secondary.record?.id}
+          title={t('plan.secondary', { period: secondary.period })}
+        >
           <LessonPlanCard lesson={secondary} />
         </Section>
       ))}

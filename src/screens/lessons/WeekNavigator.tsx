@@ -32,9 +32,24 @@ export function WeekNavigator({ year, date, onChange }: WeekNavigatorProps): Rea
           {formatWeek(year, date)}
         </Text>
       </Stack>
-      <IconButton icon="chevron-back" color="primary" label={t('week.previous')} onPress={() => onChange(addDaysToDate(date, -7))} />
-      <IconButton icon="calendar-outline" color="primary" label={t('today:days.choose')} onPress={() => setIsAskingForDate(true)} />
-      <IconButton icon="chevron-forward" color="primary" label={t('week.next')} onPress={() => onChange(addDaysToDate(date, 7))} />
+      <IconButton
+        icon="chevron-back"
+        color="primary"
+        label={t('week.previous')}
+        onPress={() => onChange(addDaysToDate(date, -7))}
+      />
+      <IconButton
+        icon="calendar-outline"
+        color="primary"
+        label={t('today:days.choose')}
+        onPress={() => setIsAskingForDate(true)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        color="primary"
+        label={t('week.next')}
+        onPress={() => onChange(addDaysToDate(date, 7))}
+      />
       {isAskingForDate && (
         <DateSheet
           title={t('today:days.choose')}

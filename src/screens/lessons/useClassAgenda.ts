@@ -33,7 +33,11 @@ export interface OpenLesson {
 }
 
 /** The lesson of a class in `period` of `date`. Undefined while loading, null if there is none. */
-export function useOpenLesson(classId: string, date: string, period: number): OpenLesson | null | undefined {
+export function useOpenLesson(
+  classId: string,
+  date: string,
+  period: number,
+): OpenLesson | null | undefined {
   const entries = useClassAgenda(classId);
   return useMemo(() => {
     if (!entries) return undefined;
@@ -44,7 +48,10 @@ export function useOpenLesson(classId: string, date: string, period: number): Op
     return {
       entry,
       laterEntries: entries.slice(index + 1),
-      lastEntry: entries.slice(0, index).filter(({ status }) => status !== 'cancelled').at(-1),
+      lastEntry: entries
+        .slice(0, index)
+        .filter(({ status }) => status !== 'cancelled')
+        .at(-1),
       dayPeriods: dayEntries.flatMap(({ periods }) => periods),
     };
   }, [entries, date, period]);

@@ -13,7 +13,10 @@ export function useLessonAttendance(block: LessonBlock): LessonAttendance | unde
   return useMemo(() => records && getLessonAttendance(records, block), [records, block]);
 }
 
-type CompleteAttendance = (missingCount: number, buildChanges?: Parameters<Save>[0]) => Promise<void>;
+type CompleteAttendance = (
+  missingCount: number,
+  buildChanges?: Parameters<Save>[0],
+) => Promise<void>;
 
 /** Returns the action that ends a roll call. Without `buildChanges`, it only sets `block` to held. */
 export function useCompleteAttendance(block: LessonBlock): CompleteAttendance {

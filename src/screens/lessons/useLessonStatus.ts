@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
-import {
-  buildPostponeChanges,
-  buildStatusChanges,
-  listPostponeMoves,
-} from '../../domain/calendar';
+import { buildPostponeChanges, buildStatusChanges, listPostponeMoves } from '../../domain/calendar';
 import type { LessonStatus } from '../../domain/records/schedule';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';

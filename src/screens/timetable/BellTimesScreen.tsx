@@ -27,7 +27,9 @@ export function BellTimesScreen(): ReactElement {
 
   const slots = classes.flatMap((records) => records.slots);
   const saveBellTimes = (times: BellTimes): Promise<boolean> =>
-    save((context) => buildBellTimeChanges(times, slots, context), { undoMessage: t('bell.saved') });
+    save((context) => buildBellTimeChanges(times, slots, context), {
+      undoMessage: t('bell.saved'),
+    });
 
   return (
     <Screen title={t('bell.title')}>
@@ -51,7 +53,12 @@ export function BellTimesScreen(): ReactElement {
         })}
       </RowGroup>
       {editedPeriod !== null && (
-        <PeriodTimesSheet bellTimes={bellTimes} period={editedPeriod} onSave={saveBellTimes} onClose={() => setEditedPeriod(null)} />
+        <PeriodTimesSheet
+          bellTimes={bellTimes}
+          period={editedPeriod}
+          onSave={saveBellTimes}
+          onClose={() => setEditedPeriod(null)}
+        />
       )}
     </Screen>
   );

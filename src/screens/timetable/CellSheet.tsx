@@ -15,7 +15,11 @@ interface CellSheetProps {
   onClose: () => void;
 }
 
-type Step = { name: 'list' } | { name: 'form'; slotId?: string };
+interface Step {
+  name: 'list' | 'form';
+  /** The slot that the form edits. */
+  slotId?: string;
+}
 
 /** Lists the slots of a cell. A cell without a slot of the shown classes opens the form at once. */
 export function CellSheet(props: CellSheetProps): ReactElement {
@@ -43,7 +47,11 @@ export function CellSheet(props: CellSheetProps): ReactElement {
           />
         ))}
       </RowGroup>
-      <Button variant="add" label={t('slot.addAnother')} onPress={() => setStep({ name: 'form' })} />
+      <Button
+        variant="add"
+        label={t('slot.addAnother')}
+        onPress={() => setStep({ name: 'form' })}
+      />
     </Sheet>
   );
 }

@@ -30,7 +30,11 @@ export function DateSheet({
     onConfirm(date);
   };
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={confirmLabel} onPress={confirmDate} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={confirmLabel} onPress={confirmDate} />}
+    >
       <DateField {...field} value={date} onChange={setDate} />
     </Sheet>
   );

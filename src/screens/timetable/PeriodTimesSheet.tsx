@@ -20,7 +20,12 @@ interface PeriodTimesSheetProps {
   onClose: () => void;
 }
 
-export function PeriodTimesSheet({ bellTimes, period, onSave, onClose }: PeriodTimesSheetProps): ReactElement {
+export function PeriodTimesSheet({
+  bellTimes,
+  period,
+  onSave,
+  onClose,
+}: PeriodTimesSheetProps): ReactElement {
   const { t } = useTranslation(['timetable', 'common']);
   const { formatPeriods } = useLessonFormat();
   const stored = getPeriodTimes(bellTimes, period);
@@ -28,11 +33,15 @@ export function PeriodTimesSheet({ bellTimes, period, onSave, onClose }: PeriodT
   const [editedEndTime, setEditedEndTime] = useState<string>();
 
   // Until the end is edited, it follows the start, so that the period keeps its length.
-  const shifted = shiftPeriodTimes(stored, parseMinutes(startTime) - parseMinutes(stored.startTime));
+  const shifted = shiftPeriodTimes(
+    stored,
+    parseMinutes(startTime) - parseMinutes(stored.startTime),
+  );
   const times = { startTime, endTime: editedEndTime ?? shifted.endTime };
   const result = shiftBellTimes(bellTimes, period, times);
   const hasInvalidPeriod = PERIODS.some((each) => findBellTimeError(result, each));
-  const error = findBellTimeError(result, period) ?? (hasInvalidPeriod ? 'pastMidnight' : undefined);
+  const error =
+    findBellTimeError(result, period) ?? (hasInvalidPeriod ? 'pastMidnight' : undefined);
   const errorMessage = error && t(`bell.errors.${error}`);
 
   const saveTimes = async (): Promise<void> => {

@@ -46,12 +46,25 @@ export function SlotFields({ form, timetable, isMovable }: SlotFieldsProps): Rea
         error={classState.error && t('slot.missingClass')}
       />
       <Stack direction="row" align="flex-start">
-        <FormTextField control={control} name="subject" label={t('slot.subject')} containerStyle={styles.half} />
-        <FormTextField control={control} name="room" label={t('slot.room')} containerStyle={styles.half} />
+        <FormTextField
+          control={control}
+          name="subject"
+          label={t('slot.subject')}
+          containerStyle={styles.half}
+        />
+        <FormTextField
+          control={control}
+          name="room"
+          label={t('slot.room')}
+          containerStyle={styles.half}
+        />
       </Stack>
       <ChoiceChips
         label={t('slot.weeks')}
-        options={weekPatternSchema.options.map((value) => ({ value, label: formatWeekPattern(value) }))}
+        options={weekPatternSchema.options.map((value) => ({
+          value,
+          label: formatWeekPattern(value),
+        }))}
         value={weekPattern.value}
         onChange={weekPattern.onChange}
       />

@@ -12,10 +12,8 @@ import {
   type Timetable,
 } from '../../domain/calendar';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useSave } from '../../hooks/useSave';
-import { useAppDispatch } from '../../hooks/useStore';
-import { createEditContext } from '../../store/records/thunks';
 import { getClassDefaults, SlotFields } from './SlotFields';
+import { useSaveSchedule } from './useSaveSchedule';
 import { useSlotFormat, type Cell, type SlotView } from './useSlotViews';
 
 interface SlotSheetProps {
@@ -45,9 +43,8 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
   const { timetable, views, cell, edited, onClose } = props;
   const { t } = useTranslation(['timetable', 'common']);
   const { formatCell, formatWeekPattern } = useSlotFormat(timetable);
-  const dispatch = useAppDispatch();
   const haptics = useHaptics();
-  const save = useSave();
+  const saveSchedule = useSaveSchedule();
   const initialValues = getInitialValues(props);
   const form = useForm({ resolver: zodResolver(slotFormSchema), defaultValues: initialValues });
   const { isDirty, isSubmitted, isSubmitting } = form.formState;
@@ -59,11 +56,11 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
 
   const saveSlot = async (values: SlotFormValues | null): Promise<void> => {
     if (values && findBlockingSlot(timetable, replaced, values)) return haptics.rejectInput();
-    const changes = buildSlotEdit(timetable, replaced, values, dispatch(createEditContext()));
-    const message = t(values ? 'slot.saved' : 'slot.removed');
-    const movesPlans = changes.some(({ table }) => table === 'lessons');
-    const undoMessage = movesPlans ? t('slot.plansMoved', { message }) : message;
-    if (changes.length === 0 || (await save(() => changes, { undoMessage }))) onClose();
+    const isSaved = await saveSchedule(
+      (context) => buildSlotEdit(timetable, replaced, values, context),
+      t(values ? 'slot.saved' : 'slot.removed'),
+    );
+    if (isSaved) onClose();
   };
 
   return (
@@ -85,12 +82,18 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
               })}
             />
           )}
-          <Button label={t('common:save')} loading={isSubmitting} onPress={form.handleSubmit(saveSlot)} />
+          <Button
+            label={t('common:save')}
+            loading={isSubmitting}
+            onPress={form.handleSubmit(saveSlot)}
+          />
         </>
       }
     >
       <SlotFields form={form} timetable={timetable} isMovable={!!edited} />
-      {edited && <Button variant="danger" label={t('slot.remove')} onPress={() => saveSlot(null)} />}
+      {edited && (
+        <Button variant="danger" label={t('slot.remove')} onPress={() => saveSlot(null)} />
+      )}
     </Sheet>
   );
 }

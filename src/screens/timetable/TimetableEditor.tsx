@@ -41,13 +41,23 @@ export function TimetableEditor({ yearName, classId }: TimetableEditorProps): Re
       <RowGroup>
         <Row icon="alarm-outline" title={t('bell.title')} onPress={() => navigate('BellTimes')} />
         <Row icon="sunny-outline" title={t('year.link')} onPress={() => navigate('SchoolYear')} />
-        <Row icon="download-outline" title={t('importUntis')} onPress={() => navigate('ImportTimetable')} />
+        <Row
+          icon="download-outline"
+          title={t('importUntis')}
+          onPress={() => navigate('ImportTimetable')}
+        />
       </RowGroup>
     </>
   );
 }
 
-function EditableGrid({ timetable, classId }: { timetable: Timetable; classId?: string }): ReactElement {
+function EditableGrid({
+  timetable,
+  classId,
+}: {
+  timetable: Timetable;
+  classId?: string;
+}): ReactElement {
   const { t } = useTranslation('timetable');
   const views = useSlotViews(timetable);
   const [openCell, setOpenCell] = useState<Cell | null>(null);
@@ -56,15 +66,28 @@ function EditableGrid({ timetable, classId }: { timetable: Timetable; classId?: 
 
   return (
     <>
-      {overlapCount > 0 && <Notice tone="warning" message={t('overlapNotice', { count: overlapCount })} />}
+      {overlapCount > 0 && (
+        <Notice tone="warning" message={t('overlapNotice', { count: overlapCount })} />
+      )}
       {isEmpty && (
         <Text variant="caption" color="textSecondary">
           {t('gridHint')}
         </Text>
       )}
-      <TimetableGrid timetable={timetable} views={views} highlightedClassId={classId} onPressCell={setOpenCell} />
+      <TimetableGrid
+        timetable={timetable}
+        views={views}
+        highlightedClassId={classId}
+        onPressCell={setOpenCell}
+      />
       {openCell && (
-        <CellSheet timetable={timetable} views={views} cell={openCell} classId={classId} onClose={() => setOpenCell(null)} />
+        <CellSheet
+          timetable={timetable}
+          views={views}
+          cell={openCell}
+          classId={classId}
+          onClose={() => setOpenCell(null)}
+        />
       )}
     </>
   );

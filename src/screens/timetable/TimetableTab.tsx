@@ -14,7 +14,12 @@ export function TimetableTab({ classId }: { classId: string }): ReactElement {
   return (
     <ScreenBody width="full">
       <RowGroup>
-        <Row dense icon="list-outline" title={t('run.title')} onPress={() => navigate('ClassLessons', { classId })} />
+        <Row
+          dense
+          icon="list-outline"
+          title={t('run.title')}
+          onPress={() => navigate('ClassLessons', { classId })}
+        />
       </RowGroup>
       <TimetableEditor key={classId} yearName={records?.schoolClass.schoolYear} classId={classId} />
     </ScreenBody>

@@ -25,9 +25,20 @@ export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): 
 
   return (
     <Stack gap="sm">
-      <Stack direction="row" gap="sm" wrap role="group" aria-label={t('version.label')} style={{ rowGap: 0 }}>
+      <Stack
+        direction="row"
+        gap="sm"
+        wrap
+        role="group"
+        aria-label={t('version.label')}
+        style={{ rowGap: 0 }}
+      >
         {startDates.length > 0 && (
-          <Chip label={t('version.current')} selected={!isDateChosen} onPress={() => onChooseDate(null)} />
+          <Chip
+            label={t('version.current')}
+            selected={!isDateChosen}
+            onPress={() => onChooseDate(null)}
+          />
         )}
         {startDates.map((startDate) => (
           <Chip
@@ -37,12 +48,18 @@ export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): 
             onPress={() => onChooseDate(startDate)}
           />
         ))}
-        <Chip icon="calendar-outline" label={t('version.create')} onPress={() => setIsAskingForDate(true)} />
+        <Chip
+          icon="calendar-outline"
+          label={t('version.create')}
+          onPress={() => setIsAskingForDate(true)}
+        />
       </Stack>
       {isDateChosen && (
         <Notice
           tone={date < today ? 'warning' : 'primary'}
-          message={t(date < today ? 'version.pastNotice' : 'version.notice', { date: formatDate(date) })}
+          message={t(date < today ? 'version.pastNotice' : 'version.notice', {
+            date: formatDate(date),
+          })}
         />
       )}
       {isAskingForDate && (

@@ -40,17 +40,33 @@ export function DayPills({ days, selectedDate, today, onSelect }: DayPillsProps)
               t('days.lessonCount', { count: entries.length }),
             )}
             onPress={() => onSelect(date)}
-            style={[styles.pill, date === today && styles.todayPill, isSelected && styles.selectedPill]}
+            style={[
+              styles.pill,
+              date === today && styles.todayPill,
+              isSelected && styles.selectedPill,
+            ]}
           >
-            <Text variant="label" color={isSelected ? 'onPrimary' : 'textSecondary'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
               {formatDate(date, 'weekdayShort')}
             </Text>
-            <Text variant="subheading" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="subheading"
+              color={isSelected ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={1.4}
+            >
               {Number(date.slice(8))}
             </Text>
             <View style={styles.dots}>
               {entries.slice(0, MAX_DOT_COUNT).map((entry) => (
-                <View key={getBlockKey(entry)} style={[styles.dot, isSelected && styles.selectedDot]} />
+                <View
+                  key={getBlockKey(entry)}
+                  style={[styles.dot, isSelected && styles.selectedDot]}
+                />
               ))}
             </View>
           </Touchable>

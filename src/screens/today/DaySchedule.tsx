@@ -2,12 +2,17 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Row, RowGroup, Section, Stack } from '../../components';
-import { getAgendaWeek, getBlockKey, getYearRange, type AgendaSources } from '../../domain/calendar';
+import {
+  getAgendaWeek,
+  getBlockKey,
+  getYearRange,
+  type AgendaSources,
+} from '../../domain/calendar';
 import { isInRange } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
-import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatDateRange } from '../absences/absenceFormat';
 import { AddExtraLessonButton } from '../lessons/AddExtraLessonButton';
 import { WeekNavigator } from '../lessons/WeekNavigator';
 import { DayPills } from './DayPills';
@@ -20,15 +25,19 @@ interface DayScheduleProps {
 }
 
 /** The day picker, and the lessons of the chosen day. */
-export const DaySchedule = memo(function DaySchedule({ sources, date, today }: DayScheduleProps): ReactElement {
+export const DaySchedule = memo(function DaySchedule({
+  sources,
+  date,
+  today,
+}: DayScheduleProps): ReactElement {
   const { t } = useTranslation(['today', 'timetable']);
-  const { formatDate } = useFormat();
-  const { formatDateRange } = useLessonFormat();
+  const format = useFormat();
   const { navigate, setParams } = useAppNavigation();
   const { year, days } = useMemo(() => getAgendaWeek(sources, date, date), [sources, date]);
   const { entries = [], holiday } = days.find((day) => day.date === date) ?? {};
   // Today is stored as no date, so that the screen follows the clock past midnight.
-  const selectDate = (value: LocalDate): void => setParams({ date: value === today ? undefined : value });
+  const selectDate = (value: LocalDate): void =>
+    setParams({ date: value === today ? undefined : value });
 
   return (
     <Stack>
@@ -38,8 +47,10 @@ export const DaySchedule = memo(function DaySchedule({ sources, date, today }: D
       </Stack>
       <Section
         testID="today-lessons"
-        title={formatDate(date, 'long')}
-        action={date !== today && { label: t('days.backToToday'), onPress: () => selectDate(today) }}
+        title={format.formatDate(date, 'long')}
+        action={
+          date !== today && { label: t('days.backToToday'), onPress: () => selectDate(today) }
+        }
       >
         {entries.map((entry) => (
           <LessonCard key={getBlockKey(entry)} entry={entry} isDue={date <= today} />
@@ -47,7 +58,12 @@ export const DaySchedule = memo(function DaySchedule({ sources, date, today }: D
         {entries.length === 0 && (
           <RowGroup>
             {holiday ? (
-              <Row icon="sunny-outline" tone="warning" title={holiday.name} subtitle={formatDateRange(holiday)} />
+              <Row
+                icon="sunny-outline"
+                tone="warning"
+                title={holiday.name}
+                subtitle={formatDateRange(format, holiday)}
+              />
             ) : (
               <Row icon="cafe-outline" tone="neutral" title={t('noLessons')} />
             )}

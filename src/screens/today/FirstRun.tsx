@@ -22,8 +22,18 @@ export function FirstRun({ hasClasses }: { hasClasses: boolean }): ReactElement 
       />
       <Section title={t('setup.fromFiles')}>
         <RowGroup>
-          <Row icon="grid-outline" title={t('setup.importTimetable')} subtitle={t('setup.importTimetableHint')} onPress={() => navigate('ImportTimetable')} />
-          <Row icon="people-outline" title={t('setup.importStudents')} subtitle={t('setup.importStudentsHint')} onPress={() => navigate('ImportStudents')} />
+          <Row
+            icon="grid-outline"
+            title={t('setup.importTimetable')}
+            subtitle={t('setup.importTimetableHint')}
+            onPress={() => navigate('ImportTimetable')}
+          />
+          <Row
+            icon="people-outline"
+            title={t('setup.importStudents')}
+            subtitle={t('setup.importStudentsHint')}
+            onPress={() => navigate('ImportStudents')}
+          />
         </RowGroup>
       </Section>
     </>

@@ -6,7 +6,13 @@ import { Badge, Card, Icon, IconButton, Text, Touchable } from '../../components
 import { getAccent } from '../../config/palettes';
 import { radii, spacing } from '../../config/tokens';
 import { getBlockOrigin, type AgendaEntry } from '../../domain/calendar';
-import { formatLessonName, formatPeriodRange, formatTimes, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import {
+  formatLessonName,
+  formatPeriodRange,
+  formatTimes,
+  joinDetails,
+  useLessonFormat,
+} from '../../hooks/useLessonFormat';
 import { useAppTheme } from '../../hooks/useTheme';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from '../lessons/lessonParams';
@@ -19,7 +25,10 @@ interface LessonCardProps {
   isDue: boolean;
 }
 
-export const LessonCard = memo(function LessonCard({ entry, isDue }: LessonCardProps): ReactElement {
+export const LessonCard = memo(function LessonCard({
+  entry,
+  isDue,
+}: LessonCardProps): ReactElement {
   const { t } = useTranslation('lessons');
   const { formatPeriods, formatRoom } = useLessonFormat();
   const { navigate } = useAppNavigation();
@@ -31,7 +40,8 @@ export const LessonCard = memo(function LessonCard({ entry, isDue }: LessonCardP
   const attendance = isCancelled ? undefined : recordedAttendance;
   const missingCount = attendance?.missingStudents.length ?? 0;
   const absentLabel = missingCount > 0 && t('attendance.absentCount', { count: missingCount });
-  const lateLabel = !!attendance?.lateCount && t('attendance.lateCount', { count: attendance.lateCount });
+  const lateLabel =
+    !!attendance?.lateCount && t('attendance.lateCount', { count: attendance.lateCount });
   const { fill, text: color } = isCancelled ? theme.tones.neutral : getAccent(theme, entry.classId);
   const topic = entry.primary.record?.topic;
   const name = joinDetails(formatLessonName(entry), formatPeriods(entry.periods));
@@ -45,7 +55,14 @@ export const LessonCard = memo(function LessonCard({ entry, isDue }: LessonCardP
   return (
     <Card padded={false} testID="today-lesson" style={styles.card}>
       <Touchable
-        aria-label={joinDetails(name, details, topic, t(`status.${entry.status}`), absentLabel, lateLabel)}
+        aria-label={joinDetails(
+          name,
+          details,
+          topic,
+          t(`status.${entry.status}`),
+          absentLabel,
+          lateLabel,
+        )}
         onPress={() => navigate('Lesson', getLessonParams(entry))}
         style={styles.link}
       >
@@ -78,7 +95,9 @@ export const LessonCard = memo(function LessonCard({ entry, isDue }: LessonCardP
         <IconButton
           tinted
           icon="checkmark-done"
-          label={t(missingCount > 0 ? 'attendance.quickMarkRest' : 'attendance.quickMark', { lesson: name })}
+          label={t(missingCount > 0 ? 'attendance.quickMarkRest' : 'attendance.quickMark', {
+            lesson: name,
+          })}
           onPress={() => completeAttendance(missingCount)}
           style={styles.quickMark}
         />

@@ -12,8 +12,18 @@ export const PlanningLinks = memo(function PlanningLinks(): ReactElement {
   return (
     <Section title={t('planning')}>
       <RowGroup>
-        <Row icon="calendar-number-outline" title={t('lessons:week.title')} subtitle={t('weekHint')} onPress={() => navigate('Week')} />
-        <Row icon="grid-outline" title={t('timetable:title')} subtitle={t('timetableHint')} onPress={() => navigate('Timetable')} />
+        <Row
+          icon="calendar-number-outline"
+          title={t('lessons:week.title')}
+          subtitle={t('weekHint')}
+          onPress={() => navigate('Week')}
+        />
+        <Row
+          icon="grid-outline"
+          title={t('timetable:title')}
+          subtitle={t('timetableHint')}
+          onPress={() => navigate('Timetable')}
+        />
         <Row
           icon="sunny-outline"
           title={t('timetable:year.link')}

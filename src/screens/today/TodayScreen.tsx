@@ -38,15 +38,21 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
   const today = useToday();
   const timeOfDay = useClockValue(getTimeOfDay);
   const sources = useAgendaSources();
-  const isDownloading = useAppSelector((state) => selectFirstDownload(state)?.hasTodayTables === false);
-  const hasTimetable = !!sources?.classes.some(({ slots, lessons }) => slots.length + lessons.length > 0);
+  const isDownloading = useAppSelector(
+    (state) => selectFirstDownload(state)?.hasTodayTables === false,
+  );
+  const hasTimetable = !!sources?.classes.some(
+    ({ slots, lessons }) => slots.length + lessons.length > 0,
+  );
   const hasTwoColumns = useIsWide(TWO_COLUMN_MIN_WIDTH) && hasTimetable;
 
   const renderContent = (): ReactElement => {
     if (!sources || isDownloading) return <Skeleton rowCount={5} />;
     if (!hasTimetable) return <FirstRun hasClasses={sources.classes.length > 0} />;
     const hero = <UpcomingLesson sources={sources} today={today} />;
-    const schedule = <DaySchedule sources={sources} date={parseDateParam(date) ?? today} today={today} />;
+    const schedule = (
+      <DaySchedule sources={sources} date={parseDateParam(date) ?? today} today={today} />
+    );
     return (
       <Stack direction="row" align="flex-start" gap="xxl">
         <Stack grow gap="lg">
@@ -78,7 +84,13 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
   );
 }
 
-function UpcomingLesson({ sources, today }: { sources: AgendaSources; today: LocalDate }): ReactElement | null {
+function UpcomingLesson({
+  sources,
+  today,
+}: {
+  sources: AgendaSources;
+  today: LocalDate;
+}): ReactElement | null {
   const time = useClockValue(toLocalTime);
   const entry = useMemo(() => findUpcomingEntry(sources, today, time), [sources, today, time]);
   return entry ? <LessonHero entry={entry} today={today} time={time} /> : null;

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar, Button } from '../../../components';
 import { spacing } from '../../../config/tokens';
 import type { LessonBlock } from '../../../domain/calendar';
-import { buildAllPresentChanges, getLessonAttendance, isQuickMark } from '../../../domain/lessonAttendance';
+import {
+  buildAllPresentChanges,
+  getLessonAttendance,
+  isQuickMark,
+} from '../../../domain/lessonAttendance';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { createStyles } from '../../../hooks/useTheme';
 import { useCompleteAttendance } from '../useLessonAttendance';

@@ -24,7 +24,14 @@ const STATE_CHOICES = ['present', 'absent', 'excused', 'schoolEvent'] as const;
 const LATE_MINUTE_CHOICES = [5, 10, 15, 20, 30];
 
 /** All states of one student in a lesson. One tap saves and closes. */
-export function AttendanceSheet({ block, student, state, details, onMark, onClose }: AttendanceSheetProps): ReactElement {
+export function AttendanceSheet({
+  block,
+  student,
+  state,
+  details,
+  onMark,
+  onClose,
+}: AttendanceSheetProps): ReactElement {
   const { classId, date, periods } = block;
   const { t } = useTranslation('lessons');
   const { navigate } = useAppNavigation();
@@ -67,7 +74,12 @@ export function AttendanceSheet({ block, student, state, details, onMark, onClos
         onChange={(lateMinutes) => chooseMark({ lateMinutes, schoolEvent: false })}
       />
       <RowGroup>
-        <Row dense icon="create-outline" title={t('attendance.details')} onPress={() => setIsEditingDetails(true)} />
+        <Row
+          dense
+          icon="create-outline"
+          title={t('attendance.details')}
+          onPress={() => setIsEditingDetails(true)}
+        />
         <Row dense icon="person-outline" title={t('attendance.profile')} onPress={openProfile} />
       </RowGroup>
     </Sheet>

@@ -2,7 +2,16 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, Icon, IconButton, Text, Touchable, type IconName, type Tone } from '../../../components';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  IconButton,
+  Text,
+  Touchable,
+  type IconName,
+  type Tone,
+} from '../../../components';
 import { fonts, radii, sizes, spacing } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
@@ -74,7 +83,10 @@ export const StudentSeat = memo(function StudentSeat(props: StudentControlProps)
       aria-label={getAccessibleName(props)}
       onPress={() => onPress(student)}
       onLongPress={onOpenOptions && (() => onOpenOptions(student))}
-      style={[styles.seat, tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].solid }]}
+      style={[
+        styles.seat,
+        tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].solid },
+      ]}
     >
       <Text variant="label" numberOfLines={1} style={[styles.seatName, { color }]}>
         {student.firstName}

@@ -13,7 +13,13 @@ interface StudentLayoutProps {
   onOpenOptions?: (student: Student) => void;
 }
 
-export function StudentLayout({ classId, title, students, getStatus, ...handlers }: StudentLayoutProps): ReactElement {
+export function StudentLayout({
+  classId,
+  title,
+  students,
+  getStatus,
+  ...handlers
+}: StudentLayoutProps): ReactElement {
   return (
     <Section testID="lesson-students" title={title}>
       <Card padded={false}>

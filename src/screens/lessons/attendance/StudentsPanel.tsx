@@ -18,11 +18,19 @@ export function StudentsPanel({ lesson }: StudentsPanelProps): ReactElement {
   const { entry } = lesson;
   const { t } = useTranslation('lessons');
   const records = useClassRecords(entry.classId, ['students', 'absences']);
-  const attendance = useMemo(() => records && getLessonAttendance(records, entry), [records, entry]);
+  const attendance = useMemo(
+    () => records && getLessonAttendance(records, entry),
+    [records, entry],
+  );
 
   if (entry.status === 'cancelled') {
     return (
-      <EmptyState icon="close-circle-outline" tone="neutral" title={t('attendance.cancelledTitle')} hint={t('attendance.cancelledHint')} />
+      <EmptyState
+        icon="close-circle-outline"
+        tone="neutral"
+        title={t('attendance.cancelledTitle')}
+        hint={t('attendance.cancelledHint')}
+      />
     );
   }
   if (!records || !attendance) return <Skeleton rowCount={8} />;

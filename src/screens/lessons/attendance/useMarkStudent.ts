@@ -11,7 +11,10 @@ import { useStateLabel } from './useStateLabel';
 /** Sets the state of a student in all periods of the lesson. A null `mark` means present. */
 export type MarkStudent = (student: Student, mark: AttendanceMark | null) => Promise<void>;
 
-export function useMarkStudent({ entry, dayPeriods }: OpenLesson, absences: readonly Absence[]): MarkStudent {
+export function useMarkStudent(
+  { entry, dayPeriods }: OpenLesson,
+  absences: readonly Absence[],
+): MarkStudent {
   const getStateLabel = useStateLabel();
   const { confirmMark } = useHaptics();
   const save = useSave();

@@ -45,7 +45,9 @@ export function useStateLabel(): (mark: AttendanceMark | null) => StateLabel {
   return (mark) => {
     const name = getStateName(mark);
     const label =
-      name === 'late' ? t('attendance.late', { count: mark?.lateMinutes ?? 0 }) : t(`attendance.state.${name}`);
+      name === 'late'
+        ? t('attendance.late', { count: mark?.lateMinutes ?? 0 })
+        : t(`attendance.state.${name}`);
     return { label, ...STATE_APPEARANCE[name] };
   };
 }

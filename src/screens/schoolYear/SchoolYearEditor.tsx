@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Row, RowGroup, Section } from '../../components';
+import {
+  getTermRange,
+  getWeekCycle,
+  hasEntriesBefore,
+  type ClassSchedule,
+  type SchoolCalendar,
+} from '../../domain/calendar';
+import type { HolidayFile } from '../../domain/calendar/holidayFile';
+import type { Holiday } from '../../domain/records/schedule';
+import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../hooks/useLessonFormat';
+import { useToday } from '../../hooks/useToday';
+import { formatDateRange } from '../absences/absenceFormat';
+import { HolidayImportSheet } from './HolidayImportSheet';
+import { HolidaySheet } from './HolidaySheet';
+import { TermDatesSheet } from './TermDatesSheet';
+import { useHolidayFile } from './useHolidayFile';
+import { useSaveSchoolYear, type SchoolYearSheetProps } from './useSaveSchoolYear';
+import { WeekCycleSheet } from './WeekCycleSheet';
+
+interface SchoolYearEditorProps {
+  year: SchoolCalendar;
+  classes: readonly ClassSchedule[];
+}
+
+type OpenSheet =
+  | { name: 'terms' | 'cycle' }
+  | { name: 'holiday'; edited?: Holiday }
+  | { name: 'import'; file: HolidayFile };
+
+const TERMS = [1, 2] as const;
+
+export function SchoolYearEditor({ year, classes }: SchoolYearEditorProps): ReactElement {
+  const { t } = useTranslation('timetable');
+  const format = useFormat();
+  const today = useToday();
+  const saveSchoolYear = useSaveSchoolYear(year, classes);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const { pickFile, isReading, errorMessage } = useHolidayFile(year, (file) =>
+    setSheet({ name: 'import', file }),
+  );
+
+  const cycles = [...new Set([getWeekCycle(year, year.startDate), ...(year.weekCycles ?? [])])];
+  const sheetProps: SchoolYearSheetProps = {
+    year,
+    onClose: () => setSheet(null),
+    onSave: async (patch) => {
+      if (await saveSchoolYear(patch)) setSheet(null);
+    },
+  };
+
+  return (
+    <>
+      <Section title={t('year.terms')}>
+        <RowGroup>
+          {TERMS.map((term) => (
+            <Row
+              key={term}
+              icon="calendar-outline"
+              title={t(`year.term${term}`)}
+              subtitle={formatDateRange(format, getTermRange(year, term))}
+              onPress={() => setSheet({ name: 'terms' })}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section title={t('holidays.title')}>
+        {year.holidays.length === 0 ? (
+          <Notice tone="neutral" icon="sunny-outline" message={t('holidays.empty')} />
+        ) : (
+          <RowGroup>
+            {year.holidays.map((holiday) => (
+              <Row
+                key={holiday.from + holiday.to}
+                icon="sunny-outline"
+                tone={holiday.to < today ? 'neutral' : 'warning'}
+                title={holiday.name}
+                subtitle={formatDateRange(format, holiday)}
+                onPress={() => setSheet({ name: 'holiday', edited: holiday })}
+              />
+            ))}
+          </RowGroup>
+        )}
+        <Button
+          variant="add"
+          label={t('holidays.add')}
+          onPress={() => setSheet({ name: 'holiday' })}
+        />
+        {errorMessage && <Notice tone="error" message={errorMessage} />}
+        <Button
+          variant="secondary"
+          icon="document-outline"
+          label={t('holidays.import')}
+          loading={isReading}
+          onPress={pickFile}
+        />
+      </Section>
+      <Section title={t('cycle.title')}>
+        <RowGroup>
+          {cycles.map(({ validFrom, anchorDate, skipsHolidays }) => (
+            <Row
+              key={String(validFrom)}
+              icon="repeat-outline"
+              title={t(anchorDate ? 'cycle.alternating' : 'cycle.iso')}
+              subtitle={joinDetails(
+                t('version.from', { date: format.formatDate(validFrom ?? year.startDate) }),
+                anchorDate && skipsHolidays && t('cycle.skipsHolidays'),
+              )}
+              onPress={() => setSheet({ name: 'cycle' })}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      {sheet?.name === 'terms' && <TermDatesSheet {...sheetProps} />}
+      {sheet?.name === 'holiday' && <HolidaySheet {...sheetProps} edited={sheet.edited} />}
+      {sheet?.name === 'import' && <HolidayImportSheet {...sheetProps} file={sheet.file} />}
+      {sheet?.name === 'cycle' && (
+        <WeekCycleSheet
+          {...sheetProps}
+          hasPastEntries={classes.some((records) => hasEntriesBefore(records, today))}
+        />
+      )}
+    </>
+  );
+}

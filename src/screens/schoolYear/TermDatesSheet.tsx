@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Sheet } from '../../components';
+import { createTermDatesSchema, type TermDates } from '../../domain/calendar';
+import { pickEditedFields } from '../../domain/records/editedFields';
+import { FormDateField } from './FormDateField';
+import type { SchoolYearSheetProps } from './useSaveSchoolYear';
+
+const FIELD_NAMES = ['startDate', 'secondTermStartDate', 'endDate'] as const;
+
+export function TermDatesSheet({ year, onSave, onClose }: SchoolYearSheetProps): ReactElement {
+  const { t } = useTranslation(['timetable', 'common']);
+  const { startDate, secondTermStartDate, endDate } = year;
+  const { control, handleSubmit, formState } = useForm<TermDates>({
+    resolver: zodResolver(createTermDatesSchema(year.name)),
+    defaultValues: { startDate, secondTermStartDate, endDate },
+  });
+  const saveDates = handleSubmit((dates) => onSave(pickEditedFields(year, dates)));
+
+  return (
+    <Sheet
+      title={t('year.terms')}
+      subtitle={year.name}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button label={t('common:save')} loading={formState.isSubmitting} onPress={saveDates} />
+      }
+    >
+      {FIELD_NAMES.map((name) => (
+        <FormDateField key={name} control={control} name={name} label={t(`year.${name}`)} />
+      ))}
+    </Sheet>
+  );
+}
