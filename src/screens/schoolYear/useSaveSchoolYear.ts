@@ -40,7 +40,11 @@ export function useSaveSchoolYear(
       (await confirm({
         icon: 'time-outline',
         title: t('year.pastTitle'),
-        message: t('year.pastMessage', { count: dates.length, from: dates[0] ?? '', to: dates.at(-1) ?? '' }),
+        message: t('year.pastMessage', {
+          count: dates.length,
+          from: dates[0] ?? '',
+          to: dates.at(-1) ?? '',
+        }),
         confirmLabel: t('year.pastConfirm'),
       }));
     if (!isConfirmed) return false;
