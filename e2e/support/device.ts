@@ -86,6 +86,8 @@ export class Device {
         })
         .toBe('activated');
     } else {
+      // Chromium treats a page served this way as public, so it needs this to call the emulators.
+      await this.context.grantPermissions(['local-network-access']);
       await this.context.route(SITE_URL_PATTERN, async (route) =>
         route.fulfill({ response: await route.fetch({ maxRetries: 3 }) }),
       );

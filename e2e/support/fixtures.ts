@@ -43,7 +43,7 @@ export const test = base.extend<Options & Fixtures>({
   account: async ({}, use) => use(createAccount()),
 
   prepareContext: async ({ startTime, expectedErrors }, use) => {
-    const errors: string[] = [];
+    const errors = new Set<string>();
     const clockOffsetMs = Date.parse(startTime) - Date.now();
     await use(async (context) => {
       collectPageErrors(context, errors);
@@ -51,7 +51,7 @@ export const test = base.extend<Options & Fixtures>({
       // Without Metro's sockets, editing a file does not reload a running test.
       if (USES_DEV_SERVER) await context.routeWebSocket(/\/(hot|message)/, () => {});
     });
-    expect(errors.filter((error) => !expectedErrors?.test(error))).toEqual([]);
+    expect([...errors].filter((error) => !expectedErrors?.test(error))).toEqual([]);
   },
 
   context: async ({ context, prepareContext }, use) => {

@@ -4,11 +4,11 @@ import { LOOPBACK_HOST } from '../../dev/addresses';
 
 const ALLOWED_HOSTS = ['localhost', LOOPBACK_HOST];
 
-/** Appends every console error, uncaught error and request to another host to `errors`. */
-export function collectPageErrors(context: BrowserContext, errors: string[]): void {
+/** Adds every console error, uncaught error and request to another host to `errors`. */
+export function collectPageErrors(context: BrowserContext, errors: Set<string>): void {
   context.on('weberror', (webError) => {
     const { message, stack } = webError.error();
-    errors.push(`Uncaught error: ${stack || message}`);
+    errors.add(`Uncaught error: ${stack || message}`);
   });
   context.on('console', (message) => {
     const { url } = message.location();
@@ -17,13 +17,13 @@ export function collectPageErrors(context: BrowserContext, errors: string[]): vo
       message.text().startsWith('Failed to load resource') &&
       url.startsWith(`http://${LOOPBACK_HOST}:`);
     if (message.type() === 'error' && !isFailedEmulatorRequest) {
-      errors.push(`Console error: ${message.text()} (${url})`);
+      errors.add(`Console error: ${message.text()} (${url})`);
     }
   });
   context.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith('http') && !ALLOWED_HOSTS.includes(hostname)) {
-      errors.push(`Request to another host: ${request.url()}`);
+      errors.add(`Request to another host: ${request.url()}`);
     }
   });
 }
