@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AutoSaveField, Card } from '../../components';
+import { RichTextEditor } from '../../components/richText/RichTextEditor';
+import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import {
   buildLessonWrite,
   getPlan,
@@ -10,6 +12,7 @@ import {
 } from '../../domain/calendar';
 import { MAX_TOPIC_LENGTH } from '../../domain/records/schedule';
 import { useSave } from '../../hooks/useSave';
+import { LessonMaterials } from '../library/LessonMaterials';
 
 /** The texts and materials of a lesson. Each is saved as it is edited. */
 export function LessonPlanCard({ lesson }: { lesson: ScheduledLesson }): ReactElement {
@@ -21,12 +24,15 @@ export function LessonPlanCard({ lesson }: { lesson: ScheduledLesson }): ReactEl
 
   return (
     <Card>
+      <ConflictEntries table="lessons" record={lesson.record} />
       <AutoSaveField
         label={t('plan.topic')}
         maxLength={MAX_TOPIC_LENGTH}
         value={plan.topic}
         onSave={(topic) => savePatch({ topic })}
       />
+      <RichTextEditor label={t('plan.content')} value={plan.content} onSave={(content) => savePatch({ content })} />
+      <LessonMaterials materialIds={plan.materialIds} onChange={(materialIds) => savePatch({ materialIds })} />
       <AutoSaveField
         label={t('plan.homework')}
         multiline
