@@ -43,6 +43,8 @@ export type EvaluationRecords = ClassRecords<(typeof EVALUATION_TABLES)[number]>
 export const EVALUATION_TOPICS = ['grades', 'absences', 'notes'] as const;
 /** The topics that a view or an export includes. */
 export type EvaluationScope = readonly (typeof EVALUATION_TOPICS)[number][];
+/** Everything but the teacher's notes. */
+export const FIGURES_SCOPE: EvaluationScope = ['grades', 'absences'];
 
 export interface EvaluationQuery {
   /** Null evaluates the whole class. */

@@ -2,3 +2,4 @@ export * from './attention';
 export * from './evaluate';
 export * from './notes';
 export * from './ranges';
+export * from './studentData';

@@ -1,4 +1,5 @@
 import { isInRange } from '../dates';
+import { groupBy } from '../groupBy';
 import type { ClassRecords, DateRange, LocalDate, Student } from '../records';
 
 export interface EvaluationNote {
@@ -11,7 +12,8 @@ export interface EvaluationNote {
   text: string;
 }
 
-type NoteSources = ClassRecords<'students' | 'notes' | 'assessments' | 'grades' | 'lessons'>;
+export const NOTE_TABLES = ['students', 'notes', 'assessments', 'grades', 'lessons'] as const;
+type NoteSources = ClassRecords<(typeof NOTE_TABLES)[number]>;
 
 /**
  * Lists the teacher's notes in `range`: standing notes first, then the newest.
@@ -24,6 +26,8 @@ export function listEvaluationNotes(
 ): EvaluationNote[] {
   const studentsById = new Map(students.map((student) => [student.id, student]));
   const assessmentsById = new Map(assessments.map((assessment) => [assessment.id, assessment]));
+  // Both records of a double period hold the same note.
+  const lessonsByNote = groupBy(lessons, ({ date, note }) => date + note);
 
   const allNotes: EvaluationNote[] = [
     ...students.map((student) => ({ id: student.id, date: null, student, text: student.notes })),
@@ -44,7 +48,12 @@ export function listEvaluationNotes(
           : [];
       }),
     ...assessments.map(({ id, date, title, note }) => ({ id, date, topic: title, text: note })),
-    ...lessons.map(({ id, date, topic, note }) => ({ id, date, topic, text: note })),
+    ...[...lessonsByNote.values()].map(([{ id, date, topic, note }]) => ({
+      id,
+      date,
+      topic,
+      text: note,
+    })),
   ];
 
   const getSortKey = ({ date, id }: EvaluationNote): string => `${date ?? '9999'}/${id}`;

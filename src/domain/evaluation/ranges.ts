@@ -2,12 +2,8 @@ import { getTermRange, getYearRange, type SchoolCalendar, type Term } from '../c
 import { addDaysToDate, getMonthRange } from '../dates';
 import type { DateRange, LocalDate } from '../records';
 
-export const RANGE_PRESETS = ['schoolYear', 'firstTerm', 'secondTerm', 'month', 'custom'] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
-
 export type RangeSelection =
   | { preset: 'schoolYear' | 'firstTerm' | 'secondTerm' }
-  /** `date` is any date of the month. */
   | { preset: 'month'; date: LocalDate }
   | { preset: 'custom'; range: DateRange };
 
@@ -43,12 +39,4 @@ export function listTermsInRange(year: SchoolCalendar, range: DateRange): Term[]
     const termRange = getTermRange(year, term);
     return termRange.from <= range.to && range.from <= termRange.to;
   });
-}
-
-/** Returns the smallest range that contains `range` and all `dates`. */
-export function extendRange(range: DateRange, dates: readonly LocalDate[]): DateRange {
-  return dates.reduce(
-    ({ from, to }, date) => ({ from: date < from ? date : from, to: date > to ? date : to }),
-    range,
-  );
 }

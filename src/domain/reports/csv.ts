@@ -5,7 +5,7 @@ import type { ReportCell, ReportDocument } from './document';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Text that a spreadsheet would run as a formula or convert to a number or a date. */
-const CONVERTIBLE_TEXT = /^\s*[=+\-@＝＋－＠]|^[\d\s.,:/%-]+$/;
+const CONVERTIBLE_TEXT = /^[\s"]*[=+\-@＝＋－＠]|^[\d\s.,:/%-]+$/;
 /** A spreadsheet in another language splits at another delimiter, even inside quotes. */
 const FORMULA_AFTER_DELIMITER = /([,;\t\r\n])(?="*[=+\-@])/g;
 
@@ -16,9 +16,10 @@ function toField(cell: ReportCell): string {
 }
 
 /** Encodes `document` as UTF-8 with the delimiter that Excel expects in the document's language. */
-export function renderCsv({ title, facts, tables, language }: ReportDocument): Uint8Array {
+export function renderCsv(document: ReportDocument): Uint8Array {
+  const { title, subject, facts, tables, language } = document;
   const rows: (readonly ReportCell[])[] = [
-    [title],
+    [title, subject],
     ...facts.map(({ label, value }) => [label, value]),
     ...tables.flatMap((table) => [
       [],

@@ -1,7 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Sheet, Text } from '../../components';
+import { ConflictEntries } from '../../components/sync/ConflictEntries';
+import { RecordHistory } from '../../components/sync/RecordHistory';
 import {
   findAbsenceEntry,
   listAbsenceEntries,
@@ -67,6 +69,9 @@ function LoadedAbsenceSheet({
     },
   );
 
+  const storedRecords = records.absences.filter(({ id }) =>
+    editedEntry?.records.some((record) => record.id === id),
+  );
   const overlapLines = listAbsenceEntries(overlaps).map(
     (entry) => `${formatDate(entry.date, 'weekdayDayMonth')} · ${formatPeriods(t, entry.periods)}`,
   );
@@ -106,6 +111,12 @@ function LoadedAbsenceSheet({
         getTeachingDay={teachingDays.getTeachingDay}
         onSubmit={submit}
       />
+      {storedRecords.map((record) => (
+        <Fragment key={record.id}>
+          <ConflictEntries table="absences" record={record} />
+          <RecordHistory table="absences" record={record} />
+        </Fragment>
+      ))}
       {editedEntry && (
         <Button
           variant="danger"

@@ -7,6 +7,7 @@ import { useAccountRecords } from '../../hooks/useRecords';
 import type { ClassParamList, ClassTab } from '../../navigation/routes/classRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AbsencesTab } from '../absences/AbsencesTab';
+import { EvaluationTab } from '../evaluation/EvaluationTab';
 import { TimetableTab } from '../timetable/TimetableTab';
 import { ClassListPane, SPLIT_MIN_WIDTH } from './ClassListPane';
 import { ClassMenu } from './ClassMenu';
@@ -22,6 +23,7 @@ const TABS: readonly [TabDefinition, ...TabDefinition[]] = [
   { name: 'students', Content: StudentsTab },
   { name: 'timetable', Content: TimetableTab, isFullWidth: true },
   { name: 'absences', Content: AbsencesTab },
+  { name: 'evaluation', Content: EvaluationTab },
 ];
 
 const loadingPlaceholder = (

@@ -1,6 +1,6 @@
 import type { ExportPorts } from '../../ports/exportPorts';
 
-export function createExportPorts(_app?: unknown): ExportPorts {
+export function createExportPorts(): ExportPorts {
   return {
     pdf: {
       async renderDocument(document) {

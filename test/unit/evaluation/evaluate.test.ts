@@ -106,6 +106,11 @@ describe('computeEvaluation', () => {
     expect(notes.map(({ text }) => text).join()).toBe('standing,lesson,2027-03-03,comment,exam');
   });
 
+  test('the note on a double period is listed once', () => {
+    const lessons = [1, 2].map((period) => createRecord('lessons', { period, note: 'Fire drill' }));
+    expect(evaluateRecords({ lessons }).notes).toHaveLength(1);
+  });
+
   test('every average equals the exact fraction of its grades, rounded half up', () => {
     const gradeArbitrary = fc.record({
       student: fc.constantFrom(jan, zoe),

@@ -9,6 +9,11 @@ const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
 const NON_ASCII_CHARACTER = /[^\n -~]/gu;
 
+/** Splits `text` after each space and hyphen, which are where a line may break. */
+export function splitWords(text: string): string[] {
+  return text.match(/[^ -]+[ -]*|[ -]/g) ?? [];
+}
+
 /** An embedded font that measures, wraps and shapes text. Widths are in points. */
 export class Typeface {
   readonly missingCharacters = new Set<string>();
@@ -34,7 +39,7 @@ export class Typeface {
   );
 
   measureLine(line: string, size: number): number {
-    return line.split(/( )/).reduce((sum, word) => sum + this.measureUnitWidth(word), 0) * size;
+    return splitWords(line).reduce((sum, word) => sum + this.measureUnitWidth(word), 0) * size;
   }
 
   /** Splits `text` at its line breaks into lines that hold only characters of this font. */
@@ -49,38 +54,27 @@ export class Typeface {
   }
 
   wrapText(text: string, size: number, maxWidth: number): string[] {
+    const maxUnitWidth = maxWidth / size;
     return this.splitParagraphs(text).flatMap((paragraph) => {
-      const words = paragraph
-        .split(' ')
-        .flatMap((word) =>
-          this.measureLine(word, size) > maxWidth
-            ? this.joinToWidth([...word], '', size, maxWidth)
-            : word,
-        );
-      return this.joinToWidth(words, ' ', size, maxWidth);
+      const parts = splitWords(paragraph).flatMap((word) =>
+        this.measureUnitWidth(word.trimEnd()) > maxUnitWidth ? [...word] : word,
+      );
+      return this.fillLines(parts, maxUnitWidth);
     });
   }
 
-  /** Joins `parts` with `separator` into as few lines of at most `maxWidth` as possible. */
-  private joinToWidth(
-    parts: string[],
-    separator: string,
-    size: number,
-    maxWidth: number,
-  ): string[] {
-    const lines: string[] = [];
-    let lineWidth = Infinity;
+  private fillLines(parts: readonly string[], maxUnitWidth: number): string[] {
+    const lines = [''];
+    let lineWidth = 0;
     for (const part of parts) {
-      const partWidth = this.measureUnitWidth(part) * size;
-      lineWidth += this.measureUnitWidth(separator) * size + partWidth;
-      if (lineWidth <= maxWidth) {
-        lines[lines.length - 1] += separator + part;
-      } else {
-        lines.push(part);
-        lineWidth = partWidth;
+      if (lineWidth > 0 && lineWidth + this.measureUnitWidth(part.trimEnd()) > maxUnitWidth) {
+        lines.push('');
+        lineWidth = 0;
       }
+      lines[lines.length - 1] += part;
+      lineWidth += this.measureUnitWidth(part);
     }
-    return lines;
+    return lines.map((line) => line.trimEnd());
   }
 
   private substituteCharacter(character: string): string {

@@ -9,21 +9,29 @@ function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Divides `tableWidth` among the columns. Narrow columns reach their full width first. */
-export function distributeWidth(extents: readonly ColumnExtent[], tableWidth: number): number[] {
-  const columns = extents.map(({ minWidth, maxWidth }) => ({
-    width: minWidth,
-    shortfall: Math.max(0, maxWidth - minWidth),
-  }));
-  let spareWidth = Math.max(0, tableWidth - sumValues(columns.map(({ width }) => width)));
-  [...columns]
-    .sort((left, right) => left.shortfall - right.shortfall)
-    .forEach((column, index) => {
-      const extraWidth = Math.min(column.shortfall, spareWidth / (columns.length - index));
-      column.width += extraWidth;
-      spareWidth -= extraWidth;
+/** Grants the smallest demands in full and gives the others equal shares of what is left. */
+function allocateWidth(demands: readonly number[], availableWidth: number): number[] {
+  const grants = demands.map((demand) => ({ width: Math.max(0, demand) }));
+  let remainingWidth = availableWidth;
+  [...grants]
+    .sort((left, right) => left.width - right.width)
+    .forEach((grant, index) => {
+      grant.width = Math.min(grant.width, remainingWidth / (grants.length - index));
+      remainingWidth -= grant.width;
     });
+  return grants.map((grant) => grant.width);
+}
 
-  const widths = columns.map(({ width }) => width);
+/** Divides `tableWidth` among the columns, so that the widest ones wrap first. */
+export function distributeWidth(extents: readonly ColumnExtent[], tableWidth: number): number[] {
+  const baseWidths = allocateWidth(
+    extents.map(({ minWidth }) => minWidth),
+    tableWidth,
+  );
+  const extraWidths = allocateWidth(
+    extents.map(({ minWidth, maxWidth }) => maxWidth - minWidth),
+    tableWidth - sumValues(baseWidths),
+  );
+  const widths = baseWidths.map((width, index) => width + (extraWidths[index] ?? 0));
   return widths.map((width) => (width * tableWidth) / sumValues(widths));
 }

@@ -2,6 +2,7 @@ import { getCellText, type ReportTable } from '../../../domain/reports/document'
 import { distributeWidth, type ColumnExtent } from './columnWidths';
 import { getLineHeight, PAGE_MARGIN, type PageWriter, type TextStyle } from './PageWriter';
 import { PRINT_COLORS, TEXT_STYLES } from './styles';
+import { splitWords } from './Typeface';
 
 interface RowLayout {
   style: TextStyle;
@@ -40,7 +41,7 @@ function measureTexts(writer: PageWriter, texts: string[], style: TextStyle): Co
   const getMaxWidth = (lines: string[]): number =>
     lines.reduce((max, line) => Math.max(max, typeface.measureLine(line, style.size)), 0);
   const paragraphs = texts.flatMap((text) => typeface.splitParagraphs(text));
-  const words = paragraphs.flatMap((paragraph) => paragraph.split(' '));
+  const words = paragraphs.flatMap(splitWords).map((word) => word.trimEnd());
   const padding = 2 * CELL_PADDING_X + WIDTH_TOLERANCE;
   return {
     minWidth: Math.min(getMaxWidth(words), MAX_WORD_WIDTH) + padding,

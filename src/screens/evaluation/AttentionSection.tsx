@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { Notice, Row, Section } from '../../components';
+import type { AttentionReason, Evaluation, StudentFigures } from '../../domain/evaluation';
+import { formatStudentName } from '../../domain/students';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatMissedTime, formatUnexcusedTime } from '../absences/absenceFormat';
+import type { ReportFormat } from './documents/reportFormat';
+import { ExpandableRows } from './ExpandableRows';
+import { useReportFormat } from './useReportFormat';
+
+function formatReason(
+  { t, tAbsences, formatAverage }: ReportFormat,
+  reason: AttentionReason,
+): string {
+  switch (reason.kind) {
+    case 'failingAverage':
+      return t('attention.failingAverage', { average: formatAverage(reason.average) });
+    case 'fallingTrend':
+      return t('attention.fallingTrend', {
+        earlier: formatAverage(reason.earlierAverage),
+        recent: formatAverage(reason.recentAverage),
+      });
+    case 'fewGrades':
+      return t('attention.fewGrades', reason);
+    case 'missedLessons':
+      // Without a timetable, or with absences entered ahead, there is no total to compare with.
+      return reason.missedCount <= reason.lessonCount
+        ? t('attention.missedLessons', reason)
+        : t('attention.missed', { amount: formatMissedTime(tAbsences, reason.missedCount, 0) });
+    case 'missedDays':
+      return t('attention.missed', { amount: formatMissedTime(tAbsences, 0, reason.dayCount) });
+    case 'unexcusedAbsences':
+      return t('attention.unexcused', { amount: formatUnexcusedTime(tAbsences, reason.totals) });
+  }
+}
+
+export function AttentionSection({ evaluation }: { evaluation: Evaluation }): ReactElement {
+  const format = useReportFormat();
+  const navigation = useAppNavigation();
+  const rows = evaluation.rows
+    .filter((row) => row.attentionReasons.length > 0)
+    .sort((left, right) => right.attentionReasons.length - left.attentionReasons.length);
+
+  const renderRow = ({ student, attentionReasons }: StudentFigures): ReactElement => (
+    <Row
+      key={student.id}
+      avatarName={formatStudentName(student)}
+      title={formatStudentName(student)}
+      subtitle={attentionReasons.map((reason) => formatReason(format, reason)).join('\n')}
+      onPress={() =>
+        navigation.navigate('Student', { classId: student.classId, studentId: student.id })
+      }
+    />
+  );
+
+  return (
+    <Section title={format.t('attention.title')} testID="evaluation-attention">
+      {rows.length > 0 ? (
+        <ExpandableRows items={rows} renderItem={renderRow} />
+      ) : (
+        <Notice tone="success" message={format.t('attention.none')} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+
+import { Card, Row, RowGroup, Section, Text } from '../../components';
+import { DistributionChart } from '../../components/grades/DistributionChart';
+import { TrendChart } from '../../components/grades/TrendChart';
+import type { Evaluation } from '../../domain/evaluation';
+import type { GradeEntry } from '../../domain/grading/entries';
+import { listAverageLines, listReportGradeLines } from './documents/figures';
+import { ExpandableRows } from './ExpandableRows';
+import { useAverageSheet } from './useAverageSheet';
+import { useReportFormat } from './useReportFormat';
+
+export function GradeSections({ evaluation }: { evaluation: Evaluation }): ReactElement {
+  const format = useReportFormat();
+  const { t, tGrades } = format;
+  const { showAverage, averageSheet } = useAverageSheet();
+  const { entries, schoolClass, student } = evaluation;
+  const scale = schoolClass.gradeScale;
+
+  const renderGrade = ({ assessment, value, weight }: GradeEntry): ReactElement => (
+    <Row
+      key={assessment.id}
+      title={assessment.title}
+      subtitle={[
+        format.formatDate(assessment.date),
+        tGrades(`types.${assessment.type}`),
+        tGrades('assessment.weightValue', { weight: format.formatDecimal(weight) }),
+      ].join(' · ')}
+      trailing={<Text variant="bodyStrong">{format.formatGrade(value, scale)}</Text>}
+    />
+  );
+
+  return (
+    <>
+      <Section title={t('sections.averages')} testID="evaluation-averages">
+        <RowGroup>
+          {listAverageLines(format, evaluation).map(({ label, average, gradeCount }) => (
+            <Row
+              key={label}
+              dense={average !== evaluation.average}
+              title={label}
+              subtitle={
+                average === evaluation.average
+                  ? format.formatMethod(schoolClass)
+                  : t('gradeCount', { count: gradeCount })
+              }
+              trailing={
+                <Text variant="bodyStrong" color="primary">
+                  {format.formatAverage(average.value)}
+                </Text>
+              }
+              onPress={() => showAverage(label, average)}
+            />
+          ))}
+          {listReportGradeLines(format, evaluation).map(({ label, value }) => (
+            <Row
+              key={label}
+              dense
+              title={label}
+              trailing={<Text variant="bodyStrong">{value.text}</Text>}
+            />
+          ))}
+        </RowGroup>
+        {averageSheet}
+      </Section>
+      {entries.length > 0 && (
+        <>
+          <Section title={t('sections.trend')}>
+            <Card>
+              <TrendChart entries={entries} scale={scale} />
+            </Card>
+          </Section>
+          <Section title={t('sections.distribution')}>
+            <Card>
+              <DistributionChart entries={entries} scale={scale} />
+            </Card>
+          </Section>
+          {student && (
+            <Section title={t('sections.grades')}>
+              <ExpandableRows items={[...entries].reverse()} renderItem={renderGrade} />
+            </Section>
+          )}
+        </>
+      )}
+    </>
+  );
+}

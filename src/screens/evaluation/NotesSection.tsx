@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice, Section, Text } from '../../components';
+import { spacing } from '../../config/tokens';
+import type { Evaluation, EvaluationNote } from '../../domain/evaluation';
+import { formatNoteSubject } from './documents/figures';
+import { ExpandableRows } from './ExpandableRows';
+import { useReportFormat } from './useReportFormat';
+
+export function NotesSection({ evaluation }: { evaluation: Evaluation }): ReactElement {
+  const { t, formatDate } = useReportFormat();
+
+  const renderNote = (note: EvaluationNote): ReactElement => {
+    const date = note.date ? formatDate(note.date) : t('standingNote');
+    return (
+      <View key={note.id} style={styles.note}>
+        <Text variant="label" color="textSecondary">
+          {[date, formatNoteSubject(note, evaluation)].filter(Boolean).join(' · ')}
+        </Text>
+        <Text>{note.text}</Text>
+      </View>
+    );
+  };
+
+  return (
+    <Section title={t('sections.notes')}>
+      {evaluation.notes.length > 0 ? (
+        <ExpandableRows items={evaluation.notes} renderItem={renderNote} />
+      ) : (
+        <Notice tone="neutral" message={t('noNotes')} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Stack, Text } from '../../../components';
+import { CardList } from '../../../components/CardList';
+import { ReportGradeControl } from '../../../components/grades/ReportGradeControl';
+import { spacing } from '../../../config/tokens';
+import {
+  countMissedDays,
+  countMissedLessons,
+  countUnexcused,
+  type AbsenceTotals,
+} from '../../../domain/absences';
+import type { StudentFigures } from '../../../domain/evaluation';
+import { formatStudentName } from '../../../domain/students';
+import { formatMissedTime, formatUnexcusedTime } from '../../absences/absenceFormat';
+import type { ReportFormat } from '../documents/reportFormat';
+import { useReportFormat } from '../useReportFormat';
+import { AverageButton } from './AverageButton';
+import type { ConferenceLayoutProps } from './layoutProps';
+
+function formatTypeAverages(format: ReportFormat, { typeAverages }: StudentFigures): string {
+  const parts = typeAverages
+    .filter(({ average }) => average.value !== null)
+    .map(
+      ({ type, average }) =>
+        `${format.tGrades(`types.${type}`)}\u00A0${format.formatAverage(average.value)}`,
+    );
+  return parts.join(' · ') || format.t('gradeCount', { count: 0 });
+}
+
+function formatAbsences({ t, tAbsences }: ReportFormat, totals: AbsenceTotals): string {
+  const lessonCount = countMissedLessons(totals);
+  const dayCount = countMissedDays(totals);
+  const parts = [
+    lessonCount + dayCount > 0 &&
+      t('attention.missed', { amount: formatMissedTime(tAbsences, lessonCount, dayCount) }),
+    countUnexcused(totals) > 0 &&
+      t('attention.unexcused', { amount: formatUnexcusedTime(tAbsences, totals) }),
+    totals.lateCount > 0 &&
+      t('conference.lateness', { count: totals.lateCount, minutes: totals.lateMinutes }),
+  ];
+  return parts.filter(Boolean).join(' · ') || t('conference.noAbsences');
+}
+
+/** The conference sheet for narrow windows: each row wraps instead of scrolling sideways. */
+export function ConferenceList({
+  evaluation,
+  header,
+  showAverage,
+}: ConferenceLayoutProps): ReactElement {
+  const format = useReportFormat();
+
+  const renderRow = (row: StudentFigures): ReactElement => {
+    const { student } = row;
+    const name = formatStudentName(student);
+    return (
+      <Card style={styles.card}>
+        <Stack direction="row" gap="sm" justify="flex-end" wrap>
+          <Text variant="bodyStrong" align="left" style={styles.name}>
+            {name}
+          </Text>
+          <AverageButton
+            format={format}
+            name={name}
+            label={format.t('columns.average')}
+            average={row.average}
+            isOverall
+            showAverage={showAverage}
+          />
+          {evaluation.terms.map((term) => (
+            <ReportGradeControl
+              key={term}
+              classId={student.classId}
+              student={student}
+              term={term}
+            />
+          ))}
+        </Stack>
+        <Text variant="caption">{formatTypeAverages(format, row)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatAbsences(format, row.absences)}
+        </Text>
+      </Card>
+    );
+  };
+
+  const columnLabels = [
+    format.t('columns.average'),
+    ...evaluation.terms.map((term) => format.t(`reportGrade${term}`)),
+  ];
+  return (
+    <CardList
+      data={evaluation.rows}
+      keyExtractor={(row) => row.student.id}
+      initialNumToRender={6}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          <Text variant="label" color="textSecondary" align="right">
+            {columnLabels.join(' · ')}
+          </Text>
+        </Stack>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  name: { flexGrow: 1, flexBasis: 100 },
+});
