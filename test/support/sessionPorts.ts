@@ -89,6 +89,7 @@ function createTestAuth() {
       void Promise.resolve().then(() => userListeners.has(listener) && listener(currentUser));
       return () => userListeners.delete(listener);
     },
+    getRole: async () => 'teacher',
     async sendSignInLink(email) {
       const link = `https://kladde.test/?mode=signIn&oobCode=${sentLinks.length}`;
       recipientByLink.set(link, email);

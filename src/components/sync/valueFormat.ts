@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatDecimal, formatGrade } from '../../domain/grading/format';
 import type { Absence, Grade, ReportGrade, TableRecord } from '../../domain/records';
+import { getPlainText } from '../../domain/richText';
 
 export interface FormatContext {
   t: TFunction<['sync', 'absences']>;
@@ -57,5 +58,5 @@ export function formatFieldValue(
     return formatGradeValue(context, { value, scale: 'scale' in record ? record.scale : null });
   }
   const text = typeof value === 'string' ? value : '';
-  return text || t('values.empty');
+  return (field === 'content' ? getPlainText(text) : text) || t('values.empty');
 }

@@ -1,6 +1,7 @@
 import type { UnlockedKeys } from '../unlockedKeys';
 import { disableBiometrics } from './biometricKey';
 import { getDeviceKeysItem, hasDeviceKeys, saveDeviceKeys, unlockWithUserKey } from './deviceKeys';
+import { KeyError } from './keyError';
 import type { KeyPorts } from './keyPorts';
 import { KEY_BYTE_COUNT } from './keyWrapping';
 import { getLockSettingsItem } from './lockSettings';
@@ -82,10 +83,8 @@ export async function unlockWithRecoveryCode(
   uid: string,
   recoveryCode: string,
 ): Promise<UnlockedKeys | null> {
-  const documents = await Promise.all([
-    fetchServerKey(ports, uid).catch(() => null),
-    getCachedKeyItem(ports, uid).read(),
-  ]);
+  const serverDocument = await fetchServerKey(ports, uid).catch(() => undefined);
+  const documents = [serverDocument ?? null, await getCachedKeyItem(ports, uid).read()];
   for (const document of documents) {
     const userKey =
       document && (await openRecoveryDocument(ports.crypto, uid, document, recoveryCode));
@@ -94,6 +93,7 @@ export async function unlockWithRecoveryCode(
     if (documents.some((other) => getVerifiedGeneration(other, userKey) > generation)) continue;
     return unlockWithUserKey(ports, uid, userKey);
   }
+  if (serverDocument === undefined) throw new KeyError('unverifiedRecoveryCode');
   return null;
 }
 

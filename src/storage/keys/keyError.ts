@@ -3,6 +3,8 @@ export type KeyErrorCode =
   /** The delay after too many wrong PINs has not elapsed. */
   | 'throttled'
   | 'wrongRecoveryCode'
+  /** The code does not open the cached key, and the server could not be asked for a newer one. */
+  | 'unverifiedRecoveryCode'
   /** The server holds a key with another key id. */
   | 'keyConflict'
   | 'serverUnavailable'

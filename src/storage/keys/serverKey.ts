@@ -71,8 +71,11 @@ export async function reconcileServerKey(
   if (stored && stored.keyId !== keyId) throw new KeyError('keyConflict');
 
   const cached = await cachedItem.read();
+  // The keys were removed from this device during the request.
+  if (!cached) return;
+
   const storedGeneration = getVerifiedGeneration(stored, userKey);
-  if (cached && getVerifiedGeneration(cached, userKey) > storedGeneration) {
+  if (getVerifiedGeneration(cached, userKey) > storedGeneration) {
     await uploadServerKey(ports, uid, cached);
   } else if (stored && storedGeneration > 0) {
     await cachedItem.write(stored);
