@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { fetchEmailLink } from '.';
+import { SAMPLE_TEACHER } from '../../dev/sampleTeacher';
 
-export const DEFAULT_PIN = 'chalk and slate';
+export const DEFAULT_PIN = SAMPLE_TEACHER.pin;
 
 /** Starts on the sign-in screen and returns the link that was sent. */
 export async function requestSignInLink(page: Page, email: string): Promise<string> {

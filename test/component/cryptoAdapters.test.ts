@@ -1,7 +1,6 @@
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { cryptoAdapter as phoneCrypto } from '../../src/services/session/crypto';
-import { cryptoAdapter as browserCrypto } from '../../src/services/session/crypto.web';
+import { cryptoAdapter as phoneCrypto , cryptoAdapter as browserCrypto } from '../../src/services/session/crypto';
 import { nodeCrypto } from '../support/sessionPorts';
 
 // Native code cannot run here. The phone adapter calls expo-crypto's JavaScript API, backed by

@@ -119,7 +119,8 @@ export const session: Translation<'session'> = {
     wrongPin: 'Falsche PIN.',
     throttled: 'Zu viele falsche PINs. Warten Sie einen Moment.',
     wrongRecoveryCode: 'Das ist nicht der aktuelle Notfallcode dieses Kontos.',
-    unverifiedRecoveryCode: 'Dieses Gerät kennt den Code nicht. Falls Sie ihn kürzlich auf einem anderen Gerät erstellt haben, gehen Sie online und melden Sie sich neu an.',
+    unverifiedRecoveryCode:
+      'Dieses Gerät kennt den Code nicht. Falls Sie ihn kürzlich auf einem anderen Gerät erstellt haben, gehen Sie online und melden Sie sich neu an.',
     keyConflict: 'Auf dem Server liegt ein anderer Schlüssel für dieses Konto.',
     serverUnavailable:
       'Kladde erreicht den Server nicht. Prüfen Sie die Verbindung und versuchen Sie es erneut.',

@@ -115,7 +115,8 @@ export const session = {
     wrongPin: 'Wrong PIN.',
     throttled: 'Too many wrong PINs. Wait a moment.',
     wrongRecoveryCode: 'This is not the current recovery code of this account.',
-    unverifiedRecoveryCode: 'This device does not know this code. If you created it recently on another device, go online and sign in again.',
+    unverifiedRecoveryCode:
+      'This device does not know this code. If you created it recently on another device, go online and sign in again.',
     keyConflict: 'The server holds a different key for this account.',
     serverUnavailable: 'Kladde cannot reach the server. Check your connection and try again.',
     biometricsFailed: 'Your fingerprint or face was not confirmed.',

@@ -1,3 +1,4 @@
+import { deleteLocalFiles } from '../../storage/files';
 import { reconcileServerKey } from '../../storage/keys';
 import type { UnlockedKeys } from '../../storage/unlockedKeys';
 import { deleteLocalDatabase, openDataSession } from '../../sync/dataSession';
@@ -32,5 +33,6 @@ export function closeLocalData(): AppThunk<Promise<void>> {
 export function deleteLocalData(uid: string): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { ports }) => {
     await deleteLocalDatabase(ports, uid);
+    await deleteLocalFiles(ports, uid);
   };
 }

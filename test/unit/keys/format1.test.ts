@@ -26,12 +26,17 @@ const serverDocument = {
   wrapped: hexToBytes(fixture.serverDocument.wrapped),
 };
 
-const createPorts = () => ({ ...createTestDevicePorts(), ...createTestSessionPorts(), crypto: nodeCrypto });
+const createPorts = () => ({
+  ...createTestDevicePorts(),
+  ...createTestSessionPorts(),
+  crypto: nodeCrypto,
+});
 
 function createFixtureDevice() {
   const ports = createPorts();
   for (const storage of ['secureStorage', 'biometricStorage']) {
-    for (const [name, value] of Object.entries(fixture[storage])) ports[storage].items.set(name, value);
+    for (const [name, value] of Object.entries(fixture[storage]))
+      ports[storage].items.set(name, value);
   }
   return ports;
 }
@@ -65,6 +70,9 @@ describe('keys stored in format 1', () => {
     const ports = createFixtureDevice();
     expect(await getActiveAccountItem(ports).read()).toMatchObject({ uid, role: 'teacher' });
     expect(await listStoredUids(ports)).toEqual([uid]);
-    expect(await readLockSettings(ports, uid)).toEqual({ autoLockMinutes: 5, usesBiometrics: true });
+    expect(await readLockSettings(ports, uid)).toEqual({
+      autoLockMinutes: 5,
+      usesBiometrics: true,
+    });
   });
 });

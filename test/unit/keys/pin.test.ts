@@ -123,7 +123,9 @@ describe('unlocking with biometrics', () => {
     const { ports, keys } = await setUpDevice();
     await enableBiometrics(ports, keys, 'Unlock');
     ports.biometricStorage.getItem = () => Promise.reject(new Error('cancelled'));
-    await expect(unlockWithBiometrics(ports, UID, 'Unlock')).rejects.toMatchObject({ code: 'biometricsFailed' });
+    await expect(unlockWithBiometrics(ports, UID, 'Unlock')).rejects.toMatchObject({
+      code: 'biometricsFailed',
+    });
     expect((await readLockSettings(ports, UID)).usesBiometrics).toBe(true);
   });
 
@@ -131,7 +133,9 @@ describe('unlocking with biometrics', () => {
     const { ports, keys } = await setUpDevice();
     await enableBiometrics(ports, keys, 'Unlock');
     ports.biometricStorage.items.clear();
-    await expect(unlockWithBiometrics(ports, UID, 'Unlock')).rejects.toMatchObject({ code: 'biometricsInvalidated' });
+    await expect(unlockWithBiometrics(ports, UID, 'Unlock')).rejects.toMatchObject({
+      code: 'biometricsInvalidated',
+    });
     expect((await readLockSettings(ports, UID)).usesBiometrics).toBe(false);
   });
 });
@@ -140,7 +144,9 @@ describe('secure storage', () => {
   it('holds no key, PIN or recovery code in the clear', async () => {
     const { ports, keys } = await setUpDevice();
     const storedText = [...ports.secureStorage.items.values()].join();
-    const encodedKeys = [keys.userKey, keys.databaseKey].map((key) => Buffer.from(key).toString('base64'));
+    const encodedKeys = [keys.userKey, keys.databaseKey].map((key) =>
+      Buffer.from(key).toString('base64'),
+    );
     for (const secret of [...encodedKeys, `"${PIN}"`, RECOVERY_CODE]) {
       expect(storedText).not.toContain(secret);
     }

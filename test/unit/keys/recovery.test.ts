@@ -12,7 +12,8 @@ import { createTestKeyServer } from '../../support/sessionPorts';
 import { createDevice, OTHER_CODE, PIN, RECOVERY_CODE, setUpDevice, UID } from './keyDevice';
 
 const credentials = { uid: UID, pin: PIN, recoveryCode: RECOVERY_CODE };
-const canEnrol = async (keyServer, code) => (await downloadKeys(createDevice(keyServer), UID, code)) !== null;
+const canEnrol = async (keyServer, code) =>
+  (await downloadKeys(createDevice(keyServer), UID, code)) !== null;
 
 /** Applies the next write and then fails it, optionally taking the server offline. */
 function loseNextAcknowledgement(keyServer, { staysReachable }) {
@@ -28,7 +29,9 @@ describe('creating the first key', () => {
   it('stores nothing until the server has accepted it', async () => {
     const ports = createDevice();
     ports.keyServer.writeKey = () => Promise.reject(new Error('unavailable'));
-    await expect(createAccountKeys(ports, credentials)).rejects.toMatchObject({ code: 'serverUnavailable' });
+    await expect(createAccountKeys(ports, credentials)).rejects.toMatchObject({
+      code: 'serverUnavailable',
+    });
     expect(ports.secureStorage.items.size).toBe(0);
   });
 
@@ -53,7 +56,9 @@ describe('creating the first key', () => {
   it('takes up its own key on a retry after an unconfirmed upload', async () => {
     const ports = createDevice();
     loseNextAcknowledgement(ports.keyServer, { staysReachable: false });
-    await expect(createAccountKeys(ports, credentials)).rejects.toMatchObject({ code: 'serverUnavailable' });
+    await expect(createAccountKeys(ports, credentials)).rejects.toMatchObject({
+      code: 'serverUnavailable',
+    });
     ports.keyServer.isReachable = true;
     const keys = await createAccountKeys(ports, credentials);
     expect(ports.keyServer.documents.get(UID).keyId).toBe(keys.keyId);
@@ -124,7 +129,9 @@ describe('a new recovery code', () => {
   it('leaves the old one valid if its upload fails', async () => {
     const { ports, keys } = await setUpDevice();
     ports.keyServer.writeKey = () => Promise.reject(new Error('unavailable'));
-    await expect(replaceRecoveryCode(ports, keys, OTHER_CODE)).rejects.toMatchObject({ code: 'serverUnavailable' });
+    await expect(replaceRecoveryCode(ports, keys, OTHER_CODE)).rejects.toMatchObject({
+      code: 'serverUnavailable',
+    });
     expect(await unlockWithRecoveryCode(ports, UID, RECOVERY_CODE)).toEqual(keys);
   });
 

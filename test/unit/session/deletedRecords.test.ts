@@ -1,4 +1,8 @@
-import { listDeletedEntries, listErasedRecords, wouldOverlapAbsence } from '../../../src/domain/deletedRecords';
+import {
+  listDeletedEntries,
+  listErasedRecords,
+  wouldOverlapAbsence,
+} from '../../../src/domain/deletedRecords';
 import { createRecord } from '../../support/records';
 
 const MONDAY = '2027-01-04T09:00:00.000Z';
@@ -16,7 +20,9 @@ describe('listDeletedEntries', () => {
 
   it('lists a deleted student without their grades', () => {
     const student = createEntry('students', { deletedAt: TUESDAY });
-    const grades = [MONDAY, TUESDAY].map((deletedAt) => createEntry('grades', { studentId: student.record.id, deletedAt }));
+    const grades = [MONDAY, TUESDAY].map((deletedAt) =>
+      createEntry('grades', { studentId: student.record.id, deletedAt }),
+    );
     expect(listEntries([student, ...grades])).toEqual([student]);
   });
 
@@ -28,20 +34,29 @@ describe('listDeletedEntries', () => {
 describe('listErasedRecords', () => {
   it('takes every child of a student, whenever it was deleted', () => {
     const student = createEntry('students', { deletedAt: TUESDAY });
-    const children = [MONDAY, TUESDAY, null].map((deletedAt) => createEntry('notes', { studentId: student.record.id, deletedAt }));
+    const children = [MONDAY, TUESDAY, null].map((deletedAt) =>
+      createEntry('notes', { studentId: student.record.id, deletedAt }),
+    );
     const otherNote = createEntry('notes');
-    expect(listErasedRecords([student], [student, ...children, otherNote])).toEqual([...children, student]);
+    expect(listErasedRecords([student], [student, ...children, otherNote])).toEqual([
+      ...children,
+      student,
+    ]);
   });
 
   it('lists a grade once when its student and its assessment are both erased', () => {
     const [student, assessment] = [createEntry('students'), createEntry('assessments')];
-    const grade = createEntry('grades', { studentId: student.record.id, assessmentId: assessment.record.id });
+    const grade = createEntry('grades', {
+      studentId: student.record.id,
+      assessmentId: assessment.record.id,
+    });
     expect(listErasedRecords([student, assessment], [grade])).toHaveLength(3);
   });
 });
 
 describe('wouldOverlapAbsence', () => {
-  const createAbsence = (periods, deletedAt = null) => createEntry('absences', { studentId: 'student', periods, deletedAt });
+  const createAbsence = (periods, deletedAt = null) =>
+    createEntry('absences', { studentId: 'student', periods, deletedAt });
 
   it.each([
     [[2, 3], true],
@@ -49,6 +64,8 @@ describe('wouldOverlapAbsence', () => {
     [[3], false],
   ])('is, for periods 1 and 2 beside an absence in %j, %s', (periods, expected) => {
     const deletedAbsence = createAbsence([1, 2], MONDAY);
-    expect(wouldOverlapAbsence(deletedAbsence, [deletedAbsence, createAbsence(periods)])).toBe(expected);
+    expect(wouldOverlapAbsence(deletedAbsence, [deletedAbsence, createAbsence(periods)])).toBe(
+      expected,
+    );
   });
 });

@@ -10,7 +10,14 @@ import {
 import { syncNow } from '../../../src/store/sync/thunks';
 import { createTestPorts } from '../../support/ports';
 import { OTHER_CODE } from '../keys/keyDevice';
-import { CREDENTIALS, EMAIL, OTHER_EMAIL, startApp, startOtherDevice, startUnlockedApp } from './sessionDevice';
+import {
+  CREDENTIALS,
+  EMAIL,
+  OTHER_EMAIL,
+  startApp,
+  startOtherDevice,
+  startUnlockedApp,
+} from './sessionDevice';
 
 async function openLink(app, link) {
   app.ports.auth.openLink(link);
@@ -69,7 +76,9 @@ describe('a sign-in link', () => {
   it('cannot be requested offline', async () => {
     const app = startApp();
     app.ports.network.setOnline(false);
-    await expect(app.dispatch(sendSignInLink(EMAIL, 'en'))).rejects.toMatchObject({ code: 'offline' });
+    await expect(app.dispatch(sendSignInLink(EMAIL, 'en'))).rejects.toMatchObject({
+      code: 'offline',
+    });
   });
 });
 
