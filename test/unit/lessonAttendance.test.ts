@@ -1,5 +1,9 @@
 import { listBlocks } from '../../src/domain/calendar';
-import { buildAllPresentChanges, getLessonAttendance } from '../../src/domain/lessonAttendance';
+import {
+  buildAllPresentChanges,
+  buildLessonDeletion,
+  getLessonAttendance,
+} from '../../src/domain/lessonAttendance';
 import { applyChanges, createSchedule, createSlot, YEAR } from '../support/calendar';
 import { createEditContext, createRecord } from '../support/records';
 
@@ -57,3 +61,16 @@ test.each([{ periods: 'day' }, { excused: true }, { reason: 'Dentist' }, { lateM
     expect(markAllPresent(absences).absences).toEqual(absences);
   },
 );
+
+test('deleting an extra lesson deletes its marks and keeps a whole-day absence', () => {
+  const ben = createRecord('students', { firstName: 'Ben' });
+  const wholeDay = createAbsence({ studentId: ben.id, periods: 'day' });
+  const records = createSchedule({
+    students: [ben, zoe],
+    lessons: [createRecord('lessons', { date: DATE, period: 7 })],
+    absences: [wholeDay, createAbsence({ periods: [7] })],
+  });
+  const [extra] = listBlocks(records, YEAR, { from: DATE, to: DATE });
+  const changes = buildLessonDeletion(records, extra, createEditContext());
+  expect(applyChanges(records, changes)).toMatchObject({ lessons: [], absences: [wholeDay] });
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Screen, Skeleton, Stack } from '../../components';
+import { StudentSearchButton } from '../../components/StudentSearchButton';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { FirstDownloadProgress } from '../../components/sync/FirstDownloadProgress';
 import { SyncBadge } from '../../components/sync/SyncBadge';
@@ -72,6 +73,7 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
       testID="today-screen"
       title={t(`greeting.${timeOfDay}`)}
       subtitle={formatDate(today, 'long')}
+      leading={<StudentSearchButton />}
       action={<SyncBadge />}
       width={hasTwoColumns ? 'full' : 'readable'}
     >

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   buildNewTimetable,
+  buildPeriodCancellation,
   buildPlanCarryOver,
   buildPlanCopy,
   buildPostponeChanges,
@@ -128,6 +129,17 @@ describe('moving the plans on after a cancellation', () => {
     const result = postponeFirstLesson(createPlannedClass(['A', '', 'B']), lastThreeLessons);
     expect(listTopics(result)).toEqual(['01-13 A', '01-18 B']);
   });
+});
+
+test('cancelling the first half of a double period hands its plan to the second', () => {
+  const lessons = [createLesson(monday, '2027-01-11', { topic: 'A' })];
+  const records = createSchedule({ slots: [monday, createSlot(1, 2)], lessons });
+  const [block] = listBlocks(records, YEAR, AHEAD);
+  const result = applyChanges(records, buildPeriodCancellation(block, block.lessons[0], context));
+  expect(result.lessons).toMatchObject([
+    { period: 1, status: 'cancelled', topic: '' },
+    { period: 2, status: 'planned', topic: 'A' },
+  ]);
 });
 
 describe('copying plans', () => {
