@@ -33,6 +33,11 @@ export interface SumTerm {
 
 type AverageSettings = Pick<SchoolClass, 'gradeGroups'>;
 
+export const DEFAULT_GRADE_GROUPS: readonly GradeGroup[] = [
+  { types: ['exam'], share: 50 },
+  { types: ['oral', 'homework', 'other'], share: 50 },
+];
+
 const ALL_TYPES_GROUP: GradeGroup = { types: [...ASSESSMENT_TYPES], share: 100 };
 
 export function getAverageMethod({ gradeGroups }: AverageSettings): AverageMethod {

@@ -59,7 +59,10 @@ export const gradingKeyFormSchema = z.object({
     }),
 });
 
-/** Each assessment type must be in exactly one group. Shares are a ratio, such as 2 to 1. */
+/**
+ * Each assessment type must be in exactly one group. Shares are a ratio, such as 2 to 1.
+ * An empty list stands for the plain weighted average.
+ */
 export const gradeGroupsFormSchema = z.object({
   groups: z
     .array(
@@ -68,9 +71,11 @@ export const gradeGroupsFormSchema = z.object({
         share: createDecimalField(percentSchema),
       }),
     )
-    .refine((groups) =>
-      ASSESSMENT_TYPES.every(
-        (type) => groups.filter(({ types }) => types.includes(type)).length === 1,
-      ),
+    .refine(
+      (groups) =>
+        groups.length === 0 ||
+        ASSESSMENT_TYPES.every(
+          (type) => groups.filter(({ types }) => types.includes(type)).length === 1,
+        ),
     ),
 });

@@ -1,5 +1,5 @@
 import { parseGrade } from '../grades';
-import type { Assessment, Grade, GradeScale, SchoolClass } from '../records';
+import type { Assessment, ClassRecords, Grade, GradeScale, SchoolClass } from '../records';
 import { buildDelete, buildUpsert, type RecordChange } from '../records/changes';
 import { deriveRecordId, type EditContext } from '../records/ids';
 import { parseDecimal } from './decimals';
@@ -28,13 +28,12 @@ export interface GradeTarget extends GradeKey {
   grade?: Grade;
 }
 
-export function findGrade(
-  grades: readonly Grade[],
-  { assessmentId, studentId }: GradeKey,
-): Grade | undefined {
-  return grades.find(
-    (grade) => grade.assessmentId === assessmentId && grade.studentId === studentId,
-  );
+export function isSameGradeKey(left: GradeKey, right: GradeKey): boolean {
+  return left.assessmentId === right.assessmentId && left.studentId === right.studentId;
+}
+
+export function findGrade(grades: readonly Grade[], key: GradeKey): Grade | undefined {
+  return grades.find((grade) => isSameGradeKey(grade, key));
 }
 
 /** Parses `text` as points or as a grade, whichever `assessment` takes. Null if it is invalid. */
@@ -80,4 +79,14 @@ export function buildGradeChanges(
       { value, points, scale },
     ),
   ];
+}
+
+export function buildGradeEdits(
+  { schoolClass, grades }: ClassRecords<'grades'>,
+  edits: readonly GradeEdit[],
+  context: EditContext,
+): RecordChange[] {
+  return edits.flatMap(({ input, ...key }) =>
+    buildGradeChanges({ ...key, schoolClass, grade: findGrade(grades, key) }, input, context),
+  );
 }

@@ -10,6 +10,7 @@ import {
   listGradeEntries,
   resolveGradeValue,
   sortAssessments,
+  type GradeEntry,
 } from './entries';
 
 export const GRADE_TABLE_SOURCES = ['students', 'assessments', 'grades', 'absences'] as const;
@@ -25,6 +26,9 @@ export interface GradeTable {
   schoolClass: SchoolClass;
   students: readonly Student[];
   assessments: readonly Assessment[];
+  grades: readonly Grade[];
+  getStudentEntries: (student: Student) => GradeEntry[];
+  getAssessmentEntries: (assessment: Assessment) => GradeEntry[];
   getCell: (student: Student, assessment: Assessment) => GradeCell;
   getAverage: (student: Student) => Average;
   getMean: (assessment: Assessment) => number | null;
@@ -43,12 +47,16 @@ function collectMissedExamDays({ assessments, absences }: GradeTableRecords): Se
 }
 
 export function buildGradeTable(records: GradeTableRecords): GradeTable {
-  const { schoolClass, students } = records;
+  const { schoolClass, students, grades } = records;
   const entries = listGradeEntries(records);
   const entriesByStudent = groupEntriesByStudent(entries);
   const entriesByAssessment = groupEntriesByAssessment(entries);
-  const gradesByAssessment = groupBy(records.grades, (grade) => grade.assessmentId);
+  const gradesByAssessment = groupBy(grades, (grade) => grade.assessmentId);
   const missedExamDays = collectMissedExamDays(records);
+
+  const getStudentEntries = ({ id }: Student): GradeEntry[] => entriesByStudent.get(id) ?? [];
+  const getAssessmentEntries = ({ id }: Assessment): GradeEntry[] =>
+    entriesByAssessment.get(id) ?? [];
 
   function getCell(student: Student, assessment: Assessment): GradeCell {
     const grade = gradesByAssessment
@@ -71,8 +79,11 @@ export function buildGradeTable(records: GradeTableRecords): GradeTable {
     schoolClass,
     students,
     assessments: sortAssessments(records.assessments),
+    grades,
+    getStudentEntries,
+    getAssessmentEntries,
     getCell,
-    getAverage: ({ id }) => computeAverage(entriesByStudent.get(id) ?? [], schoolClass),
-    getMean: ({ id }) => weightedAverage(entriesByAssessment.get(id) ?? []),
+    getAverage: (student) => computeAverage(getStudentEntries(student), schoolClass),
+    getMean: (assessment) => weightedAverage(getAssessmentEntries(assessment)),
   };
 }

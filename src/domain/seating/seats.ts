@@ -55,13 +55,14 @@ export function listUnseatedStudents(
 /**
  * Moves a student to `target`, or unseats them if `target` is null.
  * The occupant of `target` takes the student's previous seat, or is unseated if there was none.
+ * Returns `seats` itself if the student is already there.
  */
-export function moveStudent(
-  seats: readonly Seat[],
-  studentId: string,
-  target: Desk | null,
-): Seat[] {
+export function moveStudent(seats: Seat[], studentId: string, target: Desk | null): Seat[] {
   const sourceSeat = seats.find((seat) => seat.studentId === studentId);
+  const isUnchanged =
+    sourceSeat && target ? isSameDesk(sourceSeat, target) : !sourceSeat && !target;
+  if (isUnchanged) return seats;
+
   const otherSeats = seats.filter((seat) => seat !== sourceSeat);
   if (!target) return otherSeats;
 

@@ -60,14 +60,10 @@ export const grades: Translation<'grades'> = {
     label: 'Noten',
     student: 'Name',
     mean: 'Schnitt',
-    averageOf: 'Durchschnitt von {{name}}: {{average}}',
     hasComment: 'mit Kommentar',
     toWrite: 'offen',
     import: 'Noten importieren',
     settings: 'Skala und Durchschnitt',
-    noStudents: 'Die Klasse ist noch leer',
-    noStudentsHint: 'Tragen Sie zuerst die Schülerinnen und Schüler ein.',
-    addStudents: 'Zur Klassenliste',
     empty: 'Noch keine Leistungen',
     emptyHint:
       'Legen Sie eine Klassenarbeit, mündliche Note oder Hausaufgabe an und tragen Sie die Noten ein.',
@@ -81,6 +77,8 @@ export const grades: Translation<'grades'> = {
     next: 'Nächster Name',
     backspace: 'Letzte Ziffer löschen',
     keyboardHint: 'Weiter mit Enter und den Pfeiltasten. Sie können eine Spalte einfügen.',
+    unsaved_one: '{{count}} Note ist nicht gespeichert.',
+    unsaved_other: '{{count}} Noten sind nicht gespeichert.',
     pasted_one: '{{count}} Note eingefügt',
     pasted_other: '{{count}} Noten eingefügt',
     outsideScale:
@@ -91,6 +89,8 @@ export const grades: Translation<'grades'> = {
   },
   details: {
     comment: 'Kommentar',
+    saved: 'Note gespeichert',
+    cleared: 'Note entfernt',
     commentNeedsGrade: 'Ein Kommentar braucht eine Note. Anderes notieren Sie im Profil.',
     otherScale:
       'Die Note {{value}} wurde auf der Skala {{scale}} eingetragen und zählt nicht. Tragen Sie sie neu ein.',
@@ -103,6 +103,7 @@ export const grades: Translation<'grades'> = {
     title: 'Titel',
     type: 'Art',
     date: 'Datum',
+    dateInvalid: 'Wählen Sie ein Datum',
     weight: 'Gewicht',
     weightValue: 'Gewicht {{weight}}',
     weightInvalid: 'Geben Sie ein Gewicht von 0,1 bis 10 ein',

@@ -1,1 +1,23 @@
-export const students = {} as const;
+export const students = {
+  title: 'Student profile',
+  edit: 'Edit student',
+  missing: 'This student was deleted',
+  missingHint: 'You can restore them from Recently deleted in Settings.',
+  parentsMeeting: 'Parents’ meeting',
+  figures: { average: 'Average', grades: 'Grades', missedLessons: 'Missed lessons' },
+  absences: 'Absences',
+  grades: 'Grades',
+  showAll: 'Show all {{count}}',
+  notes: {
+    title: 'Notes',
+    general: 'General',
+    add: 'Add note',
+    edit: 'Edit note',
+    text: 'Note',
+    textMissing: 'Write the note first',
+    date: 'Date',
+    dateInvalid: 'Choose a date',
+    delete: 'Delete note',
+    deleted: 'Note deleted',
+  },
+} as const;

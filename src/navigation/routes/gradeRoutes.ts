@@ -1,3 +1,6 @@
+import { AssessmentScreen } from '../../screens/grades/assessment/AssessmentScreen';
+import { GradeScalesScreen } from '../../screens/grades/settings/GradeScalesScreen';
+import { StudentScreen } from '../../screens/student/StudentScreen';
 import type { RouteTable } from './routeTable';
 
 export type GradeParamList = {
@@ -6,4 +9,8 @@ export type GradeParamList = {
   GradeScales: undefined;
 };
 
-export const gradeRoutes: RouteTable<GradeParamList> = {};
+export const gradeRoutes: RouteTable<GradeParamList> = {
+  Student: { path: 'classes/:classId/students/:studentId', component: StudentScreen },
+  Assessment: { path: 'classes/:classId/assessments/:assessmentId', component: AssessmentScreen },
+  GradeScales: { path: 'settings/grade-scales', component: GradeScalesScreen },
+};

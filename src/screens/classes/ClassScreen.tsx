@@ -1,4 +1,4 @@
-import { Suspense, type ComponentType, type ReactElement } from 'react';
+import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListDetail, Pills, Screen, ScreenBody, Skeleton } from '../../components';
@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AbsencesTab } from '../absences/AbsencesTab';
 import { EvaluationTab } from '../evaluation/EvaluationTab';
 import { TimetableTab } from '../timetable/TimetableTab';
+import { GradesTab } from '../grades/GradesTab';
 import { ClassListPane, SPLIT_MIN_WIDTH } from './ClassListPane';
 import { ClassMenu } from './ClassMenu';
 import { StudentsTab } from './StudentsTab';
@@ -19,9 +20,13 @@ interface TabDefinition {
   isFullWidth?: boolean;
 }
 
+const SeatingTab = lazy(async () => ({ default: (await import('../seating/SeatingTab')).SeatingTab }));
+
 const TABS: readonly [TabDefinition, ...TabDefinition[]] = [
   { name: 'students', Content: StudentsTab },
   { name: 'timetable', Content: TimetableTab, isFullWidth: true },
+  { name: 'seating', Content: SeatingTab },
+  { name: 'grades', Content: GradesTab, isFullWidth: true },
   { name: 'absences', Content: AbsencesTab },
   { name: 'evaluation', Content: EvaluationTab },
 ];

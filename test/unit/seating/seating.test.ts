@@ -7,7 +7,7 @@ import {
 } from '../../../src/domain/seating/geometry';
 import { buildPlanActivation, getActivePlan } from '../../../src/domain/seating/plans';
 import { moveStudent, resolveSeats, shuffleSeats } from '../../../src/domain/seating/seats';
-import { createEditContext, createRecord } from '../../support/records';
+import { createRecord } from '../../support/records';
 
 const students = ['Mia', 'Ben', 'Zoe'].map((firstName) => createRecord('students', { firstName }));
 const [mia, ben, zoe] = students;
@@ -97,7 +97,7 @@ describe('the active plan', () => {
   it('can be changed on a device whose clock is behind', () => {
     const plans = [earlierPlan, laterPlan];
 
-    const changes = buildPlanActivation(plans, earlierPlan, createEditContext('2027-01-01'));
+    const changes = buildPlanActivation(plans, earlierPlan, '2027-01-01T08:00:00.000Z');
     const changedPlans = plans.map((plan) => ({
       ...plan,
       ...changes.find(({ id }) => id === plan.id).patch,

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { buildAssessmentUpdate } from '../../../domain/grading/assessmentChanges';
+import {
+  createAssessmentFormSchema,
+  getHighestPoints,
+  type AssessmentFields,
+  type AssessmentFormValues,
+} from '../../../domain/grading/forms';
+import type { GradeTable } from '../../../domain/grading/gradeTable';
+import type { Assessment } from '../../../domain/records';
+import { buildInsert } from '../../../domain/records/changes';
+import { pickEditedFields } from '../../../domain/records/editedFields';
+import { useGradeFormat } from '../../../hooks/useGradeFormat';
+import { usePorts } from '../../../hooks/usePorts';
+import { useSave } from '../../../hooks/useSave';
+import { useToday } from '../../../hooks/useToday';
+
+export interface AssessmentFormOptions {
+  table: GradeTable;
+  /** Absent to create an assessment. */
+  assessment?: Assessment;
+  onCreated?: (assessmentId: string) => void;
+  onClose: () => void;
+}
+
+interface AssessmentForm {
+  form: UseFormReturn<AssessmentFormValues, unknown, AssessmentFields>;
+  highestPoints: number;
+  submitForm: () => Promise<unknown>;
+}
+
+export function useAssessmentForm({
+  table,
+  assessment,
+  onCreated,
+  onClose,
+}: AssessmentFormOptions): AssessmentForm {
+  const { t } = useTranslation('grades');
+  const { formatDecimal } = useGradeFormat();
+  const { crypto } = usePorts();
+  const save = useSave();
+  const today = useToday();
+  // Edits are measured against this snapshot, so that fields synced in the meantime are kept.
+  const [initialAssessment] = useState(assessment);
+  const {
+    title = '',
+    type = 'exam',
+    date = today,
+    weight = 1,
+    note = '',
+    maxPoints,
+  } = initialAssessment ?? {};
+
+  const highestPoints = getHighestPoints(
+    table.grades.filter(({ assessmentId }) => assessmentId === assessment?.id),
+  );
+  const form = useForm({
+    resolver: zodResolver(createAssessmentFormSchema(highestPoints)),
+    defaultValues: {
+      title,
+      type,
+      date,
+      note,
+      weight: formatDecimal(weight),
+      maxPoints: maxPoints ? formatDecimal(maxPoints) : null,
+    },
+  });
+
+  const createAssessment = (fields: AssessmentFields): Promise<boolean> => {
+    const id = crypto.createUuid();
+    const change = buildInsert('assessments', id, { ...fields, classId: table.schoolClass.id });
+    return save(() => [change], { onSaved: () => onCreated?.(id) });
+  };
+
+  const saveFields = async (values: AssessmentFields): Promise<void> => {
+    const fields = { ...values, title: values.title || t(`types.${values.type}`) };
+    const isSaved = assessment
+      ? await save(() =>
+          buildAssessmentUpdate(
+            table,
+            assessment,
+            pickEditedFields(initialAssessment ?? {}, fields),
+          ),
+        )
+      : await createAssessment(fields);
+    if (isSaved) onClose();
+  };
+
+  return { form, highestPoints, submitForm: form.handleSubmit(saveFields) };
+}

@@ -1,0 +1,3 @@
+export function hasTouchInput(): boolean {
+  return true;
+}

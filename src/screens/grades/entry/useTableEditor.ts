@@ -1,0 +1,140 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import {
+  parseGradeInput,
+  type GradeInput,
+  type GradeKey,
+} from '../../../domain/grading/gradeChanges';
+import type { GradeTable } from '../../../domain/grading/gradeTable';
+import { parsePastedGrades } from '../../../domain/grading/paste';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useHaptics } from '../../../hooks/useHaptics';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { hasTouchInput } from './hasTouchInput';
+import { getKeyAt, resolveSelection, type CellSelection } from './selection';
+import { useGradeWriter } from './useGradeWriter';
+
+export interface TableEditor {
+  selection: CellSelection | null;
+  /** Text typed into the selected cell that is not saved yet. */
+  draft: string;
+  isDraftRefused: boolean;
+  hasKeypad: boolean;
+  canUndo: boolean;
+  failedEditCount: number;
+  setDraft: (text: string) => void;
+  /** Saves the draft. Returns false and keeps it if it is outside the scale. */
+  commitDraft: () => boolean;
+  /** Keeps its identity across renders. */
+  selectCell: (key: GradeKey | null) => void;
+  selectLatestColumn: () => void;
+  moveSelection: (rowOffset: number, columnOffset: number) => void;
+  /** Saves `value` and selects the next student. Keeps its identity across renders. */
+  enterValue: (value: number) => void;
+  /** Saves the draft and selects the next student. Keeps its identity across renders. */
+  selectNextStudent: () => void;
+  clearCell: () => void;
+  pasteText: (text: string) => Promise<void>;
+  undoLastWrite: () => Promise<void>;
+  retryFailedEdits: () => void;
+}
+
+/** The input state of the grade table, shared by the keypad and the keyboard. */
+export function useTableEditor(table: GradeTable): TableEditor {
+  const { t } = useTranslation('grades');
+  const { showError, showMessage } = useFeedback();
+  const haptics = useHaptics();
+  const isWide = useIsWide();
+  const writer = useGradeWriter(table.schoolClass.id);
+  const [selectedKey, setSelectedKey] = useState<GradeKey | null>(null);
+  const [draft, setDraftText] = useState('');
+  const [isDraftRefused, setIsDraftRefused] = useState(false);
+  const selection = resolveSelection(table, selectedKey);
+
+  const setDraft = (text: string): void => {
+    setDraftText(text);
+    setIsDraftRefused(false);
+  };
+
+  const writeSelectedCell = (input: GradeInput | null): void => {
+    if (!selection) return;
+    setDraft('');
+    haptics.confirmMark();
+    void writer.writeEdits([{ ...selection.key, input }]);
+  };
+
+  // A refused draft stays in its cell. Dropping it would shift the following grades up one student.
+  const commitDraft = (): boolean => {
+    if (!selection || draft === '') return true;
+    const input = parseGradeInput(draft, selection.assessment, table.schoolClass.gradeScale);
+    if (input) {
+      writeSelectedCell(input);
+    } else {
+      setIsDraftRefused(true);
+      haptics.rejectInput();
+    }
+    return input !== null;
+  };
+
+  const flushDraft = useLatestCallback((): void => {
+    if (!commitDraft()) showError(t('entry.discarded', { text: draft }));
+    setDraft('');
+  });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', flushDraft);
+    return () => {
+      subscription.remove();
+      flushDraft();
+    };
+  }, [flushDraft]);
+
+  const getAdjacentKey = (rowOffset: number, columnOffset: number): GradeKey | null =>
+    selection &&
+    getKeyAt(table, selection.rowIndex + rowOffset, selection.columnIndex + columnOffset);
+
+  return {
+    selection,
+    draft,
+    isDraftRefused,
+    hasKeypad: !isWide || hasTouchInput(),
+    canUndo: writer.canUndo,
+    failedEditCount: writer.failedEdits.length,
+    setDraft,
+    commitDraft,
+    selectCell: useLatestCallback((key: GradeKey | null) => {
+      flushDraft();
+      setSelectedKey(key);
+    }),
+    selectLatestColumn: () => setSelectedKey(getKeyAt(table, 0, table.assessments.length - 1)),
+    moveSelection: (rowOffset, columnOffset) => {
+      if (commitDraft()) setSelectedKey(getAdjacentKey(rowOffset, columnOffset) ?? selectedKey);
+    },
+    enterValue: useLatestCallback((value: number) => {
+      writeSelectedCell({ value });
+      setSelectedKey(getAdjacentKey(1, 0));
+    }),
+    selectNextStudent: useLatestCallback(() => {
+      if (commitDraft()) setSelectedKey(getAdjacentKey(1, 0));
+    }),
+    clearCell: () => writeSelectedCell(null),
+    pasteText: async (text) => {
+      if (!selection) return;
+      const result = parsePastedGrades(text, table, selection);
+      if (result.error) return showError(t(`entry.${result.error}`, result));
+      setDraft('');
+      if (await writer.writeEdits(result.edits)) {
+        showMessage(t('entry.pasted', { count: result.edits.length }));
+      }
+    },
+    undoLastWrite: async () => {
+      if (draft !== '') return setDraft('');
+      const key = await writer.undoLastWrite();
+      if (key) setSelectedKey(key);
+    },
+    retryFailedEdits: () => void writer.writeEdits(writer.failedEdits),
+  };
+}

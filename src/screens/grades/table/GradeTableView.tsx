@@ -1,0 +1,129 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { GradeTable } from '../../../domain/grading/gradeTable';
+import type { Assessment, Student } from '../../../domain/records';
+import { useGradeFormat } from '../../../hooks/useGradeFormat';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { createStyles } from '../../../hooks/useTheme';
+import { CellCursor } from '../entry/CellCursor';
+import type { TableEditor } from '../entry/useTableEditor';
+import { TableBody } from './TableBody';
+import { ColumnHeader, MeanRowHeader, RowHeader, TableCorner } from './TableHeaders';
+import { NARROW_COLUMN_WIDTHS, ROW_HEIGHT, WIDE_COLUMN_WIDTHS } from './tableMetrics';
+import { TableViewport } from './TableViewport';
+import { useVisibleColumns } from './useVisibleColumns';
+
+/** The callbacks must keep their identity, or every header is rendered again. */
+interface GradeTableViewProps {
+  table: GradeTable;
+  editor: TableEditor;
+  onOpenStudent: (student: Student) => void;
+  onOpenAverage: (student: Student) => void;
+  onOpenAssessment: (assessment: Assessment) => void;
+}
+
+export function GradeTableView({
+  table,
+  editor,
+  onOpenStudent,
+  onOpenAverage,
+  onOpenAssessment,
+}: GradeTableViewProps): ReactElement {
+  const { t } = useTranslation('grades');
+  const styles = useStyles();
+  const { formatAverage } = useGradeFormat();
+  const widths = useIsWide() ? WIDE_COLUMN_WIDTHS : NARROW_COLUMN_WIDTHS;
+  const columnCount = table.assessments.length;
+  const { startIndex, endIndex, onHorizontalScroll } = useVisibleColumns(columnCount, widths);
+  const rows = useMemo(
+    () => table.students.map((student) => ({ student, average: table.getAverage(student).value })),
+    [table],
+  );
+
+  const { selection } = editor;
+  const cursorX = (selection?.columnIndex ?? columnCount - 1) * widths.assessment;
+  const cursorY = (selection?.rowIndex ?? 0) * ROW_HEIGHT;
+  const hasSelection = selection !== null;
+  // Two rows high, so that the next student is visible too.
+  const revealedRectangle = useMemo(
+    () =>
+      hasSelection
+        ? { x: cursorX, y: cursorY, width: widths.assessment, height: 2 * ROW_HEIGHT }
+        : null,
+    [hasSelection, cursorX, cursorY, widths],
+  );
+
+  const averageLabel = t('average.label');
+  const visibleColumnsStyle = {
+    marginLeft: startIndex * widths.assessment,
+    width: (endIndex - startIndex) * widths.assessment,
+  };
+
+  return (
+    <View style={styles.frame}>
+      <TableViewport
+        rowHeaderWidth={widths.name + widths.average}
+        bodyWidth={columnCount * widths.assessment}
+        revealedRectangle={revealedRectangle}
+        onHorizontalScroll={onHorizontalScroll}
+        corner={<TableCorner widths={widths} />}
+        columnHeaders={
+          <View style={[styles.columnHeaders, visibleColumnsStyle]}>
+            {table.assessments.slice(startIndex, endIndex).map((assessment) => (
+              <ColumnHeader
+                key={assessment.id}
+                assessment={assessment}
+                isSelected={assessment === selection?.assessment}
+                onOpen={onOpenAssessment}
+              />
+            ))}
+          </View>
+        }
+        rowHeaders={
+          <>
+            {rows.map(({ student, average }) => (
+              <RowHeader
+                key={student.id}
+                student={student}
+                average={average}
+                averageText={formatAverage(average)}
+                averageLabel={averageLabel}
+                scale={table.schoolClass.gradeScale}
+                widths={widths}
+                isSelected={student === selection?.student}
+                onOpenStudent={onOpenStudent}
+                onOpenAverage={onOpenAverage}
+              />
+            ))}
+            <MeanRowHeader />
+          </>
+        }
+      >
+        <View style={visibleColumnsStyle}>
+          <TableBody
+            table={table}
+            startIndex={startIndex}
+            endIndex={endIndex}
+            onSelect={editor.selectCell}
+          />
+        </View>
+        <View style={[styles.cursor, { left: cursorX, top: cursorY, width: widths.assessment }]}>
+          <CellCursor editor={editor} />
+        </View>
+      </TableViewport>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    flex: 1,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  columnHeaders: { flexDirection: 'row' },
+  cursor: { position: 'absolute', height: ROW_HEIGHT, pointerEvents: 'none' },
+}));

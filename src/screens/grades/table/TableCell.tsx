@@ -1,0 +1,89 @@
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import { fonts, typography } from '../../../config/tokens';
+import type { GradeKey } from '../../../domain/grading/gradeChanges';
+import { createStyles } from '../../../hooks/useTheme';
+import type { CellDescription } from '../useCellDescription';
+import { FONT_SCALE, ROW_HEIGHT } from './tableMetrics';
+
+interface TableCellProps extends CellDescription, GradeKey {
+  onSelect: (key: GradeKey) => void;
+}
+
+// A cell is a single text node, because hundreds are mounted while scrolling.
+export const TableCell = memo(function TableCell({
+  assessmentId,
+  studentId,
+  appearance,
+  text,
+  pointsText,
+  label,
+  hasComment,
+  onSelect,
+}: TableCellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text
+      role="cell"
+      aria-label={label}
+      allowFontScaling={false}
+      numberOfLines={1}
+      onPress={() => onSelect({ assessmentId, studentId })}
+      style={[styles.cell, styles[appearance]]}
+    >
+      {pointsText !== '' && <Text style={styles.points}>{pointsText} · </Text>}
+      {text || ' '}
+      {hasComment && <Text style={styles.commentMarker}> •</Text>}
+    </Text>
+  );
+});
+
+export const MeanCell = memo(function MeanCell({
+  text,
+  label,
+}: Pick<CellDescription, 'text' | 'label'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text
+      role="cell"
+      aria-label={label}
+      allowFontScaling={false}
+      style={[styles.cell, styles.mean]}
+    >
+      {text}
+    </Text>
+  );
+});
+
+const SMALL_FONT_SIZE = typography.label.fontSize * FONT_SCALE;
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  cell: {
+    flex: 1,
+    height: ROW_HEIGHT,
+    lineHeight: ROW_HEIGHT - 1,
+    fontFamily: fonts.medium,
+    fontSize: typography.body.fontSize * FONT_SCALE,
+    textAlign: 'center',
+    userSelect: 'none',
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  normal: { color: colors.text },
+  failing: { color: tones.error.text, backgroundColor: tones.error.fill, fontFamily: fonts.bold },
+  warning: {
+    color: tones.warning.text,
+    backgroundColor: tones.warning.fill,
+    fontSize: SMALL_FONT_SIZE,
+  },
+  muted: { backgroundColor: tones.neutral.fill },
+  mean: {
+    color: colors.textSecondary,
+    backgroundColor: colors.inputFill,
+    fontSize: typography.caption.fontSize * FONT_SCALE,
+  },
+  points: { fontFamily: fonts.regular, fontSize: SMALL_FONT_SIZE },
+  commentMarker: { color: colors.primary },
+}));

@@ -1,0 +1,186 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text, Touchable } from '../../../components';
+import { fonts, spacing } from '../../../config/tokens';
+import { isFailing } from '../../../domain/grading/scales';
+import type { Assessment, GradeScale, Student } from '../../../domain/records';
+import { formatStudentName } from '../../../domain/students';
+import { useFormat } from '../../../hooks/useFormat';
+import { useGradeFormat } from '../../../hooks/useGradeFormat';
+import { createStyles } from '../../../hooks/useTheme';
+import { HEADER_HEIGHT, MAX_FONT_SCALE, ROW_HEIGHT, type ColumnWidths } from './tableMetrics';
+
+interface RowHeaderProps {
+  student: Student;
+  average: number | null;
+  averageText: string;
+  /** The translated word "Average". */
+  averageLabel: string;
+  scale: GradeScale;
+  widths: ColumnWidths;
+  isSelected: boolean;
+  onOpenStudent: (student: Student) => void;
+  onOpenAverage: (student: Student) => void;
+}
+
+interface ColumnHeaderProps {
+  assessment: Assessment;
+  isSelected: boolean;
+  onOpen: (assessment: Assessment) => void;
+}
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+export function TableCorner({ widths }: { widths: ColumnWidths }): ReactElement {
+  const { t } = useTranslation('grades');
+  const styles = useStyles();
+  return (
+    <View style={[styles.rowHeader, styles.corner]}>
+      <Text {...LINE_PROPS} variant="label" color="textSecondary" style={styles.name}>
+        {t('table.student')}
+      </Text>
+      <Text
+        {...LINE_PROPS}
+        aria-hidden
+        variant="label"
+        color="textSecondary"
+        align="center"
+        style={{ width: widths.average }}
+      >
+        Ø
+      </Text>
+    </View>
+  );
+}
+
+export function MeanRowHeader(): ReactElement {
+  const { t } = useTranslation('grades');
+  const styles = useStyles();
+  return (
+    <View style={[styles.rowHeader, styles.meanRowHeader]}>
+      <Text {...LINE_PROPS} variant="label" color="textSecondary" style={styles.name}>
+        {t('table.mean')}
+      </Text>
+    </View>
+  );
+}
+
+export const RowHeader = memo(function RowHeader({
+  student,
+  average,
+  averageText,
+  averageLabel,
+  scale,
+  widths,
+  isSelected,
+  onOpenStudent,
+  onOpenAverage,
+}: RowHeaderProps): ReactElement {
+  const styles = useStyles();
+  const name = formatStudentName(student);
+  return (
+    <View style={[styles.rowHeader, isSelected && styles.selected]}>
+      <Touchable
+        aria-label={name}
+        onPress={() => onOpenStudent(student)}
+        style={[styles.target, styles.name]}
+      >
+        <Text {...LINE_PROPS} variant="caption" style={styles.lastName}>
+          {student.lastName || student.firstName}
+        </Text>
+        {Boolean(student.lastName && student.firstName) && (
+          <Text {...LINE_PROPS} variant="label" color="textSecondary">
+            {student.firstName}
+          </Text>
+        )}
+      </Touchable>
+      <Touchable
+        aria-label={`${averageLabel}, ${name}: ${averageText}`}
+        onPress={() => onOpenAverage(student)}
+        style={[styles.target, { width: widths.average }]}
+      >
+        <Text
+          {...LINE_PROPS}
+          variant="captionStrong"
+          align="center"
+          color={average !== null && isFailing(average, scale) ? 'error' : 'primary'}
+        >
+          {averageText}
+        </Text>
+      </Touchable>
+    </View>
+  );
+});
+
+export const ColumnHeader = memo(function ColumnHeader({
+  assessment,
+  isSelected,
+  onOpen,
+}: ColumnHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { formatDate } = useFormat();
+  const { formatDecimal } = useGradeFormat();
+  const { title, type, date, weight } = assessment;
+  return (
+    <Touchable
+      onPress={() => onOpen(assessment)}
+      style={[
+        styles.target,
+        styles.columnHeader,
+        type === 'exam' && styles.exam,
+        isSelected && styles.selected,
+      ]}
+    >
+      <Text {...LINE_PROPS} numberOfLines={2} variant="label" align="center">
+        {title}
+      </Text>
+      <Text
+        {...LINE_PROPS}
+        variant="label"
+        color="textSecondary"
+        align="center"
+        style={styles.details}
+      >
+        {formatDate(date, 'dayMonth')}
+        {weight !== 1 && ` ×${formatDecimal(weight)}`}
+      </Text>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  rowHeader: {
+    flexDirection: 'row',
+    height: ROW_HEIGHT,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    borderRightWidth: 1,
+    borderRightColor: colors.controlBorder,
+  },
+  corner: {
+    height: HEADER_HEIGHT,
+    alignItems: 'center',
+    backgroundColor: colors.inputFill,
+    borderBottomColor: colors.controlBorder,
+  },
+  meanRowHeader: { alignItems: 'center', backgroundColor: colors.inputFill },
+  columnHeader: {
+    flex: 1,
+    height: HEADER_HEIGHT,
+    paddingHorizontal: 1,
+    backgroundColor: colors.inputFill,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.controlBorder,
+  },
+  exam: { borderBottomWidth: 3, borderBottomColor: colors.primary },
+  selected: { backgroundColor: colors.tint },
+  target: { justifyContent: 'center', outlineOffset: -3 },
+  name: { flex: 1, paddingLeft: spacing.md },
+  lastName: { fontFamily: fonts.medium, lineHeight: 18 },
+  details: { fontFamily: fonts.regular, letterSpacing: -0.3 },
+}));

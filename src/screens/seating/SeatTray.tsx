@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { BottomBar, IconButton, Stack, Text } from '../../components';
+import { sizes, spacing } from '../../config/tokens';
+import type { Student } from '../../domain/records';
+import { formatStudentName } from '../../domain/students';
+import { useIsWide } from '../../hooks/useIsWide';
+import { createStyles } from '../../hooks/useTheme';
+import { useDeskStyles } from './deskStyles';
+import type { SeatEditor } from './useSeatEditor';
+
+interface SeatTrayProps {
+  editor: SeatEditor;
+  unseatedStudents: readonly Student[];
+  renderStudent: (student: Student) => ReactNode;
+  onOpenQuickCard: (student: Student) => void;
+  ref: Ref<View>;
+}
+
+/** Docked below the plan: the next step, the selected student's actions and those without a seat. */
+export function SeatTray({
+  editor,
+  unseatedStudents,
+  renderStudent,
+  onOpenQuickCard,
+  ref,
+}: SeatTrayProps): ReactElement {
+  const { t } = useTranslation('seating');
+  const styles = useStyles();
+  const deskStyles = useDeskStyles();
+  const isWide = useIsWide();
+  const { selectedStudent, isEditingDesks } = editor;
+  const hint = selectedStudent
+    ? t('hints.selected', { name: formatStudentName(selectedStudent) })
+    : t(isEditingDesks ? 'hints.editDesks' : 'hints.idle');
+
+  const tokens = (
+    <Stack
+      role="group"
+      aria-label={t('tray.title')}
+      direction="row"
+      gap="xs"
+      wrap={isWide}
+      style={styles.tokens}
+    >
+      {unseatedStudents.map((student) => (
+        <View key={student.id} style={deskStyles.token}>
+          {renderStudent(student)}
+        </View>
+      ))}
+    </Stack>
+  );
+
+  return (
+    <BottomBar>
+      <View ref={ref} testID="seating-tray" style={styles.tray}>
+        <Stack direction="row" gap={0} style={styles.header}>
+          <Stack grow gap={0}>
+            {unseatedStudents.length > 0 && (
+              <Text variant="captionStrong">{`${t('tray.title')} (${unseatedStudents.length})`}</Text>
+            )}
+            <Text
+              aria-live="polite"
+              variant="label"
+              color={selectedStudent ? 'primary' : 'textSecondary'}
+            >
+              {hint}
+            </Text>
+          </Stack>
+          {selectedStudent && (
+            <IconButton
+              icon="id-card-outline"
+              label={t('quickCard.open')}
+              onPress={() => onOpenQuickCard(selectedStudent)}
+            />
+          )}
+          {selectedStudent && !unseatedStudents.includes(selectedStudent) && (
+            <IconButton
+              icon="person-remove-outline"
+              label={t('tray.unseat')}
+              onPress={() => editor.placeStudent(selectedStudent, null)}
+            />
+          )}
+        </Stack>
+        {unseatedStudents.length > 0 &&
+          (isWide ? tokens : <ScrollView horizontal>{tokens}</ScrollView>)}
+      </View>
+    </BottomBar>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tray: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  header: { minHeight: sizes.input, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  tokens: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row, RowGroup, Section } from '../../components';
+import { AverageSheet } from '../../components/grades/AverageSheet';
+import { ReportGradeControl } from '../../components/grades/ReportGradeControl';
+import { getTermRange, type Term } from '../../domain/calendar';
+import { isInRange } from '../../domain/dates';
+import { computeAverage, type Average } from '../../domain/grading/averages';
+import { useGradeFormat } from '../../hooks/useGradeFormat';
+import type { StudentProgress } from './useStudentProgress';
+
+const TERMS: readonly Term[] = [1, 2];
+
+/** Each half-year's computed average, beside the report grade that the teacher sets. */
+export function ReportGradesSection({ progress }: { progress: StudentProgress }): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatAverage } = useGradeFormat();
+  const [explainedTerm, setExplainedTerm] = useState<Term | null>(null);
+  const { student, table, entries, year } = progress;
+
+  const computeTermAverage = (term: Term): Average => {
+    const range = getTermRange(year, term);
+    const termEntries = entries.filter(({ assessment }) => isInRange(assessment.date, range));
+    return computeAverage(termEntries, table.schoolClass);
+  };
+
+  return (
+    <Section title={t('reportGrade.title')}>
+      <RowGroup>
+        {TERMS.map((term) => (
+          <Row
+            key={term}
+            title={t(`reportGrade.term${term}`)}
+            subtitle={t('reportGrade.average', {
+              average: formatAverage(computeTermAverage(term).value),
+            })}
+            accessory={
+              <ReportGradeControl classId={student.classId} student={student} term={term} />
+            }
+            onPress={() => setExplainedTerm(term)}
+          />
+        ))}
+      </RowGroup>
+      {explainedTerm && (
+        <AverageSheet
+          title={t(`reportGrade.term${explainedTerm}`)}
+          average={computeTermAverage(explainedTerm)}
+          onClose={() => setExplainedTerm(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Figure } from '../../components';
+import { countMissedLessons } from '../../domain/absences';
+import { useGradeFormat } from '../../hooks/useGradeFormat';
+import type { StudentProgress } from './useStudentProgress';
+
+export function useProgressFigures({ average, entries, absenceTotals }: StudentProgress): Figure[] {
+  const { t } = useTranslation('students');
+  const { formatAverage } = useGradeFormat();
+  return [
+    { label: t('figures.average'), value: formatAverage(average.value), testID: 'student-average' },
+    { label: t('figures.grades'), value: entries.length },
+    {
+      label: t('figures.missedLessons'),
+      value: countMissedLessons(absenceTotals),
+      testID: 'student-missed-lessons',
+    },
+  ];
+}
