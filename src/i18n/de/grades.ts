@@ -28,14 +28,12 @@ export const grades: Translation<'grades'> = {
   },
   average: {
     label: 'Durchschnitt',
-    showSum: 'Rechnung zeigen',
     empty: 'Es gibt noch keine Noten für einen Durchschnitt.',
     formula: 'Summe aus Note × Gewicht, geteilt durch die Summe der Gewichte',
     gradeSum_one: '{{count}} Note',
     gradeSum_other: 'Summe aus {{count}} Noten',
     groupTitle: '{{types}} · Anteil {{share}}',
     emptyGroup: 'Noch keine Noten, daher zählt diese Gruppe nicht mit.',
-    overall: 'Gesamt',
     roundingHint: 'Gerundet wird nur das Ergebnis.',
   },
   trend: {

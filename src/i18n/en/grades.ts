@@ -26,14 +26,12 @@ export const grades = {
   },
   average: {
     label: 'Average',
-    showSum: 'Show the sum',
     empty: 'There are no grades to average yet.',
     formula: 'Sum of grade × weight, divided by the sum of the weights',
     gradeSum_one: '{{count}} grade',
     gradeSum_other: 'sum of {{count}} grades',
     groupTitle: '{{types}} · share {{share}}',
     emptyGroup: 'No grades yet, so this group is left out.',
-    overall: 'Overall',
     roundingHint: 'Only the result is rounded.',
   },
   trend: {

@@ -20,7 +20,9 @@ interface TabDefinition {
   isFullWidth?: boolean;
 }
 
-const SeatingTab = lazy(async () => ({ default: (await import('../seating/SeatingTab')).SeatingTab }));
+const SeatingTab = lazy(async () => ({
+  default: (await import('../seating/SeatingTab')).SeatingTab,
+}));
 
 const TABS: readonly [TabDefinition, ...TabDefinition[]] = [
   { name: 'students', Content: StudentsTab },

@@ -39,17 +39,24 @@ export function useSeatDrag(
   const startDrag = useLatestCallback<DragController['startDrag']>((student, sourceView) => {
     const source = sourceView.getBoundingClientRect();
     const bounds = container.current?.getBoundingClientRect();
-    if (bounds) setActiveDrag({ student, origin: { x: source.x - bounds.x, y: source.y - bounds.y } });
+    if (bounds)
+      setActiveDrag({ student, origin: { x: source.x - bounds.x, y: source.y - bounds.y } });
   });
 
-  const endDrag = useLatestCallback<DragController['endDrag']>(async (student, sourceView, point) => {
-    const source = sourceView.getBoundingClientRect();
-    const dropPoint = point && { x: source.x + point.x, y: source.y + point.y };
-    if (dropPoint && isPointInView(dropPoint, container.current)) await onDrop(student, dropPoint);
-    // The next drag may have started while this drop was being stored.
-    setActiveDrag((drag) => (drag?.student.id === student.id ? null : drag));
-  });
+  const endDrag = useLatestCallback<DragController['endDrag']>(
+    async (student, sourceView, point) => {
+      const source = sourceView.getBoundingClientRect();
+      const dropPoint = point && { x: source.x + point.x, y: source.y + point.y };
+      if (dropPoint && isPointInView(dropPoint, container.current))
+        await onDrop(student, dropPoint);
+      // The next drag may have started while this drop was being stored.
+      setActiveDrag((drag) => (drag?.student.id === student.id ? null : drag));
+    },
+  );
 
-  const controller = useMemo(() => ({ pointer, startDrag, endDrag }), [pointer, startDrag, endDrag]);
+  const controller = useMemo(
+    () => ({ pointer, startDrag, endDrag }),
+    [pointer, startDrag, endDrag],
+  );
   return { controller, activeDrag };
 }

@@ -1,39 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  Hero,
-  IconButton,
-  Screen,
-  Section,
-  Skeleton,
-  Stack,
-  Text,
-} from '../../components';
-import { formatClassName } from '../../domain/classes';
-import { formatStudentName } from '../../domain/students';
+import { Button, Card, EmptyState, IconButton, Screen, Section, Skeleton } from '../../components';
+import { TrendChart } from '../../components/grades/TrendChart';
 import type { GradeParamList } from '../../navigation/routes/gradeRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AbsenceTotalsCard } from '../absences/AbsenceTotalsCard';
 import { StudentSheet } from '../classes/StudentSheet';
+import { StudentDataExportButton } from '../evaluation/StudentDataExportButton';
 import { GradesSection } from './GradesSection';
 import { NotesSection } from './NotesSection';
 import { ReportGradesSection } from './ReportGradesSection';
-import { TrendSection } from './TrendSection';
-import { useProgressFigures } from './useProgressFigures';
+import { StudentHero } from './StudentHero';
 import { useStudentProgress, type StudentProgress } from './useStudentProgress';
 
 function StudentProfile({ progress }: { progress: StudentProgress }): ReactElement {
-  const { t } = useTranslation('students');
+  const { t } = useTranslation(['students', 'grades']);
   const navigation = useAppNavigation();
-  const figures = useProgressFigures(progress);
   const [isEditing, setIsEditing] = useState(false);
-  const { student, table, notes, absenceTotals } = progress;
+  const { student, table, entries, notes, absenceTotals } = progress;
   const { id: studentId, classId } = student;
-  const name = formatStudentName(student);
   const openEditSheet = (): void => setIsEditing(true);
 
   return (
@@ -42,20 +28,12 @@ function StudentProfile({ progress }: { progress: StudentProgress }): ReactEleme
       action={<IconButton icon="create-outline" label={t('edit')} onPress={openEditSheet} />}
       testID="student-screen"
     >
-      <Hero stripFigures={figures}>
-        <Stack direction="row">
-          <Avatar name={name} size={52} />
-          <Stack grow gap={0}>
-            <Text headingLevel={2} variant="subheading" color="onHero">
-              {name}
-            </Text>
-            <Text variant="caption" color="onHeroSecondary">
-              {formatClassName(table.schoolClass)} · {table.schoolClass.schoolYear}
-            </Text>
-          </Stack>
-        </Stack>
-      </Hero>
-      <TrendSection progress={progress} />
+      <StudentHero progress={progress} />
+      <Section title={t('grades:trend.title')}>
+        <Card>
+          <TrendChart entries={entries} scale={table.schoolClass.gradeScale} />
+        </Card>
+      </Section>
       <NotesSection student={student} notes={notes} onEditStudent={openEditSheet} />
       <GradesSection student={student} table={table} />
       <ReportGradesSection progress={progress} />
@@ -68,6 +46,7 @@ function StudentProfile({ progress }: { progress: StudentProgress }): ReactEleme
         label={t('parentsMeeting')}
         onPress={() => navigation.navigate('ParentsMeeting', { classId, studentId })}
       />
+      <StudentDataExportButton classId={classId} studentId={studentId} />
       {isEditing && (
         <StudentSheet
           classId={classId}

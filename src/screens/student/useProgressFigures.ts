@@ -5,11 +5,19 @@ import { countMissedLessons } from '../../domain/absences';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import type { StudentProgress } from './useStudentProgress';
 
-export function useProgressFigures({ average, entries, absenceTotals }: StudentProgress): Figure[] {
+export function useProgressFigures(
+  { average, entries, absenceTotals }: StudentProgress,
+  onPressAverage?: () => void,
+): Figure[] {
   const { t } = useTranslation('students');
   const { formatAverage } = useGradeFormat();
   return [
-    { label: t('figures.average'), value: formatAverage(average.value), testID: 'student-average' },
+    {
+      label: t('figures.average'),
+      value: formatAverage(average.value),
+      testID: 'student-average',
+      onPress: onPressAverage,
+    },
     { label: t('figures.grades'), value: entries.length },
     {
       label: t('figures.missedLessons'),

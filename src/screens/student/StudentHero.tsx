@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+
+import { Avatar, Hero, Stack, Text } from '../../components';
+import { AverageSheet } from '../../components/grades/AverageSheet';
+import { formatClassName } from '../../domain/classes';
+import { formatStudentName } from '../../domain/students';
+import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useProgressFigures } from './useProgressFigures';
+import type { StudentProgress } from './useStudentProgress';
+
+export function StudentHero({ progress }: { progress: StudentProgress }): ReactElement {
+  const { formatMethod } = useGradeFormat();
+  const [isSumOpen, setIsSumOpen] = useState(false);
+  const figures = useProgressFigures(progress, () => setIsSumOpen(true));
+  const { schoolClass } = progress.table;
+  const name = formatStudentName(progress.student);
+
+  return (
+    <Stack gap="sm">
+      <Hero stripFigures={figures}>
+        <Stack direction="row">
+          <Avatar name={name} size={52} />
+          <Stack grow gap={0}>
+            <Text headingLevel={2} variant="subheading" color="onHero">
+              {name}
+            </Text>
+            <Text variant="caption" color="onHeroSecondary">
+              {formatClassName(schoolClass)} · {schoolClass.schoolYear}
+            </Text>
+          </Stack>
+        </Stack>
+      </Hero>
+      <Text variant="label" color="textSecondary" align="center">
+        {formatMethod(schoolClass)}
+      </Text>
+      {isSumOpen && (
+        <AverageSheet title={name} average={progress.average} onClose={() => setIsSumOpen(false)} />
+      )}
+    </Stack>
+  );
+}
