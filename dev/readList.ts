@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { detectClassList, findClassListSheet, listEntries } from '../src/domain/imports/classList';
+import { findMappingWarning } from '../src/domain/imports/columns';
 import { readSheets } from '../src/domain/imports/readSheets';
 import { ImportError } from '../src/domain/imports/sheet';
 import { isTaken } from '../src/domain/imports/studentImport';
@@ -20,7 +21,8 @@ async function printStudents(path: string): Promise<void> {
     .map(({ firstName, lastName }) => ({ firstName, lastName }));
   if (students.length === 0) throw new ImportError('noNameColumns');
 
-  if (classList.mapping.headerRowIndex === -1) console.error(imports.columns.noHeader);
+  const warning = findMappingWarning(classList.mapping);
+  if (warning) console.error(imports.columns[warning]);
   for (const { rowIndex, exclusionReason } of entries) {
     if (exclusionReason)
       console.error(`Row ${rowIndex + 1} left out: ${imports.exclusions[exclusionReason]}`);

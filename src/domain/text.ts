@@ -3,10 +3,10 @@ export const compareText: (a: string, b: string) => number = new Intl.Collator('
   numeric: true,
 }).compare;
 
-/** Trims `text`, collapses its white space and composes its accents (NFC). */
+/** Trims `text`, collapses its white space and replaces ligatures and other variant forms (NFKC). */
 export function normalizeSpacing(text: string): string {
   return text
-    .normalize('NFC')
+    .normalize('NFKC')
     .replace(/[\s\u200B]+/g, ' ')
     .trim();
 }

@@ -147,3 +147,13 @@ export function assignColumn(
     ? { ...nextMapping, fullName: null }
     : nextMapping;
 }
+
+/** Why the user should check `mapping`; null if the header names all that is needed. */
+export function findMappingWarning({
+  headerRowIndex,
+  firstName,
+  lastName,
+}: ColumnMapping): 'noHeader' | 'oneNameColumn' | null {
+  if (headerRowIndex === -1) return 'noHeader';
+  return (firstName === null) === (lastName === null) ? null : 'oneNameColumn';
+}

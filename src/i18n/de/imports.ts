@@ -34,6 +34,7 @@ export const imports: Translation<'imports'> = {
   },
   columns: {
     title: 'Übernommene Spalten',
+    oneNameColumn: 'Die Spalte für Vor- oder Nachname fehlt: Spalten prüfen',
     noHeader: 'Keine Kopfzeile gefunden: Spalten prüfen',
     firstName: 'Vorname',
     lastName: 'Nachname',

@@ -30,6 +30,7 @@ export const imports = {
   },
   columns: {
     title: 'Columns taken',
+    oneNameColumn: 'The first-name or last-name column is missing: check the columns',
     noHeader: 'No header row found: check the columns',
     firstName: 'First name',
     lastName: 'Last name',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Picker, Row, RowGroup, Sheet } from '../../components';
 import type { ClassList } from '../../domain/imports/classList';
-import { assignColumn, type ColumnMapping } from '../../domain/imports/columns';
+import { assignColumn, findMappingWarning, type ColumnMapping } from '../../domain/imports/columns';
 import { countColumns } from '../../domain/imports/sheet';
 
 const EDITABLE_ROLES = ['firstName', 'lastName', 'fullName', 'className'] as const;
@@ -23,6 +23,7 @@ export function ColumnsCard({
   const columnCount = countColumns(sheet.rows);
   if (columnCount < 2) return null;
 
+  const warning = findMappingWarning(mapping);
   const headerRow = sheet.rows[mapping.headerRowIndex];
   const sampleRows = sheet.rows.slice(mapping.headerRowIndex + 1, mapping.headerRowIndex + 4);
   const options = Array.from({ length: columnCount }, (_, index) => ({
@@ -42,9 +43,9 @@ export function ColumnsCard({
     <>
       <RowGroup>
         <Row
-          icon={headerRow ? 'grid-outline' : 'alert-circle-outline'}
-          tone={headerRow ? 'primary' : 'warning'}
-          title={t(headerRow ? 'columns.title' : 'columns.noHeader')}
+          icon={warning ? 'alert-circle-outline' : 'grid-outline'}
+          tone={warning ? 'warning' : 'primary'}
+          title={t(`columns.${warning ?? 'title'}`)}
           subtitle={summary.join('\n')}
           onPress={() => setIsEditing(true)}
         />
