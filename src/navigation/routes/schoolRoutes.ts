@@ -20,4 +20,10 @@ export const schoolRoutes: RouteTable<SchoolParamList> = {
   },
   DeleteAccount: { path: 'settings/delete-account', component: DeleteAccountScreen },
   Privacy: { path: 'settings/privacy', component: PrivacyScreen },
+  Backup: {
+    path: 'settings/backup',
+    component: lazy(async () => ({
+      default: (await import('../../screens/backup/BackupScreen')).BackupScreen,
+    })),
+  },
 };

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconTile, Stack, Text } from '../../components';
+import { Stack } from '../../components';
+import { TopicCard } from '../../components/TopicCard';
 
 const TOPICS = [
   { key: 'access', icon: 'lock-closed-outline' },
@@ -19,21 +20,12 @@ export function PrivacyNotice(): ReactElement {
     // The text has no control, so it takes the focus itself to be scrollable by keyboard.
     <Stack tabIndex={0}>
       {TOPICS.map(({ key, icon }) => (
-        <Card key={key}>
-          <Stack gap="sm">
-            <Stack direction="row">
-              <IconTile icon={icon} />
-              <Stack grow>
-                <Text headingLevel={2} variant="bodyStrong">
-                  {t(`privacy.topics.${key}.title`)}
-                </Text>
-              </Stack>
-            </Stack>
-            <Text variant="caption" color="textSecondary">
-              {t(`privacy.topics.${key}.text`)}
-            </Text>
-          </Stack>
-        </Card>
+        <TopicCard
+          key={key}
+          icon={icon}
+          title={t(`privacy.topics.${key}.title`)}
+          text={t(`privacy.topics.${key}.text`)}
+        />
       ))}
     </Stack>
   );

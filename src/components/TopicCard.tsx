@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { IconName } from '../config/icons';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface TopicCardProps {
+  icon: IconName;
+  title: string;
+  text: string;
+  children?: ReactNode;
+}
+
+/** A card with a heading and an explanation, followed by `children`. */
+export function TopicCard({ icon, title, text, children }: TopicCardProps): ReactElement {
+  return (
+    <Card>
+      <Stack>
+        <Stack direction="row">
+          <IconTile icon={icon} />
+          <Stack grow>
+            <Text headingLevel={2} variant="bodyStrong">
+              {title}
+            </Text>
+          </Stack>
+        </Stack>
+        <Text variant="caption" color="textSecondary">
+          {text}
+        </Text>
+        {children}
+      </Stack>
+    </Card>
+  );
+}
