@@ -10,5 +10,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// This package publishes no mock, and fails at import without its native module.
+jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+
 // Lazily loaded modules are transpiled while a query waits for them.
 configure({ asyncUtilTimeout: 60_000 });

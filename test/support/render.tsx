@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Suspense } from 'react';
 
 import { AppProviders } from '../../src/components/AppProviders';
@@ -90,3 +90,11 @@ export async function renderScreen(element, options = {}) {
     },
   };
 }
+
+/** Presses the control once it appears, and lets the promises that the press starts settle. */
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export const pressButton = (name) => pressControl('button', name);

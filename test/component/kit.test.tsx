@@ -1,0 +1,101 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { AutoSaveField, DateField, ErrorBoundary, Picker, Sheet, Text } from '../../src/components';
+import { pressButton, renderScreen } from '../support/render';
+
+const renderPart = (element) => renderScreen(element, { isLocked: true });
+
+describe('AutoSaveField', () => {
+  function NoteField({ onSave }) {
+    const [value, setValue] = useState('Stored');
+    return (
+      <>
+        <AutoSaveField label="Note" value={value} onSave={onSave} />
+        <Text onPress={() => setValue('Synced')}>Receive an edit</Text>
+      </>
+    );
+  }
+
+  async function typeNote(onSave) {
+    await renderPart(<NoteField onSave={onSave} />);
+    const field = screen.getByLabelText('Note');
+    fireEvent(field, 'focus');
+    fireEvent.changeText(field, 'Ty');
+    fireEvent.changeText(field, 'Typed');
+    return field;
+  }
+
+  test('saves once after a pause', async () => {
+    const onSave = jest.fn();
+    await typeNote(onSave);
+    await waitFor(() => expect(onSave.mock.calls).toEqual([['Typed']]));
+  });
+
+  test('saves when it unmounts', async () => {
+    const onSave = jest.fn();
+    await typeNote(onSave);
+    screen.unmount();
+    expect(onSave).toHaveBeenCalledWith('Typed');
+  });
+
+  test('keeps the typed text when the value changes during editing', async () => {
+    const field = await typeNote(jest.fn());
+    fireEvent.press(screen.getByText('Receive an edit'));
+    expect(field).toHaveDisplayValue('Typed');
+  });
+
+  test('follows the value again after saving and blurring', async () => {
+    const field = await typeNote(async () => true);
+    await act(async () => fireEvent(field, 'blur'));
+    fireEvent.press(screen.getByText('Receive an edit'));
+    expect(field).toHaveDisplayValue('Synced');
+  });
+
+  test('keeps the typed text after a failed save', async () => {
+    const field = await typeNote(async () => false);
+    await act(async () => fireEvent(field, 'blur'));
+    expect(field).toHaveDisplayValue('Typed');
+  });
+});
+
+test.each([
+  ['Discard', 1],
+  ['Keep editing', 0],
+])('answering "%s" closes a dirty sheet %d times', async (answer, expectedCount) => {
+  const onClose = jest.fn();
+  await renderPart(<Sheet dirty title="Edit" onClose={onClose} />);
+  await pressButton('Close');
+  await pressButton(answer);
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a picker finds an option whatever its diacritics', async () => {
+  const names = ['Anna', 'Ben', 'Çelik', 'Dana', 'Emil', 'Finn', 'Greta', 'Yılmaz'];
+  const options = names.map((name) => ({ value: name, label: name }));
+  await renderPart(<Picker label="Student" options={options} value={null} onChange={jest.fn()} />);
+  await pressButton('Student: Choose');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'yilmaz');
+
+  expect(screen.getByRole('radio')).toHaveTextContent('Yılmaz');
+});
+
+test('a date field announces its value', async () => {
+  await renderPart(<DateField label="Date" value="2027-03-01" onChange={jest.fn()} />);
+  expect(screen.getByRole('button', { name: 'Date: 1 Mar 2027' })).toBeOnTheScreen();
+});
+
+test('an error boundary renders its screen again on retry', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const renderContent = jest.fn(() => {
+    throw new Error('The read failed');
+  });
+  const Content = () => renderContent();
+  await renderPart(<ErrorBoundary><Content /></ErrorBoundary>);
+  renderContent.mockImplementation(() => <Text>Loaded</Text>);
+  await pressButton('Try again');
+  consoleError.mockRestore();
+
+  expect(screen.getByText('Loaded')).toBeOnTheScreen();
+});
