@@ -8,6 +8,7 @@ import {
 
 import type { Ports } from '../ports';
 import { DataSessionHolder } from './dataSession';
+import { pendingFilesReducer } from './pendingFiles';
 import { preferencesReducer } from './preferences';
 import { recordsReducer } from './records/reducer';
 import { schoolsReducer } from './schools/slice';
@@ -16,6 +17,7 @@ import { syncReducer } from './sync/slice';
 import type { ThunkExtra } from './thunk';
 
 const rootReducer = combineReducers({
+  pendingFileCount: pendingFilesReducer,
   preferences: preferencesReducer,
   records: recordsReducer,
   schools: schoolsReducer,

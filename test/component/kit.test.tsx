@@ -92,7 +92,11 @@ test('an error boundary renders its screen again on retry', async () => {
     throw new Error('The read failed');
   });
   const Content = () => renderContent();
-  await renderPart(<ErrorBoundary><Content /></ErrorBoundary>);
+  await renderPart(
+    <ErrorBoundary>
+      <Content />
+    </ErrorBoundary>,
+  );
   renderContent.mockImplementation(() => <Text>Loaded</Text>);
   await pressButton('Try again');
   consoleError.mockRestore();

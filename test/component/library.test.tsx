@@ -11,7 +11,6 @@ const VIDEO = createRecord('materials', { title: 'Fractions video', tags: ['Math
 const QUIZ = createRecord('materials', { title: 'Cell quiz', tags: ['Biology'] });
 const records = { materials: [VIDEO, QUIZ] };
 
-
 describe('LibraryScreen', () => {
   test('an added file opens with its own bytes', async () => {
     const { ports } = await renderScreen(<LibraryScreen />);
@@ -54,7 +53,9 @@ describe('LibraryScreen', () => {
   });
 
   test('saving includes a tag that was typed but not yet added', async () => {
-    const { loadRecords } = await renderScreen(<LibraryScreen />, { records: { materials: [QUIZ] } });
+    const { loadRecords } = await renderScreen(<LibraryScreen />, {
+      records: { materials: [QUIZ] },
+    });
     await pressButton('Edit Cell quiz');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Cells');
     fireEvent.changeText(screen.getByLabelText('New tag'), 'Year 7');
@@ -79,7 +80,9 @@ describe('LibraryScreen', () => {
 
 test('the picker keeps the id of a deleted material in the lesson', async () => {
   const onChange = jest.fn();
-  await renderScreen(<LessonMaterials materialIds={['deleted']} onChange={onChange} />, { records });
+  await renderScreen(<LessonMaterials materialIds={['deleted']} onChange={onChange} />, {
+    records,
+  });
   await pressButton('Add material');
   await pressControl('checkbox', /Cell quiz/);
 

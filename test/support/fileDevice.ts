@@ -20,8 +20,7 @@ async function openFileDevice(remote, remoteFiles) {
       await device.restart();
       fileDevice.files = new MaterialFiles(ports, device.session);
     },
-    async addFile(bytes) {
-      const id = createId();
+    async addFile(bytes, id = createId()) {
       const fields = buildFileFields(id, { name: 'Exam.pdf', mimeType: 'application/pdf', bytes });
       await fileDevice.files.writeFile(id, bytes);
       await device.saveChanges(buildInsert('materials', id, fields));

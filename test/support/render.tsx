@@ -7,6 +7,7 @@ import { AppProviders } from '../../src/components/AppProviders';
 import { buildInsert } from '../../src/domain/records/changes';
 import { createStore } from '../../src/store';
 import { attachDataSession, detachDataSession } from '../../src/store/dataSession';
+import { mirrorPendingFiles } from '../../src/store/pendingFiles';
 import { sessionActions } from '../../src/store/session';
 import { mirrorSyncStatus } from '../../src/store/sync/thunks';
 import { DEFAULT_LOCK_SETTINGS } from '../../src/storage/keys';
@@ -44,6 +45,7 @@ async function unlockStore(store, ports, records) {
   );
   store.dispatch(attachDataSession(session));
   store.dispatch(mirrorSyncStatus());
+  store.dispatch(mirrorPendingFiles());
   return session;
 }
 

@@ -76,7 +76,8 @@ export class LocalFiles {
     await this.writeBlob(getBlobName(file.id, index), chunk);
   }
 
-  async deleteChunks(fileId: string): Promise<void> {
+  async deleteFile(fileId: string): Promise<void> {
+    await this.clearMarker(fileId, 'upload');
     const names = [...this.blobNames].filter((name) => name.replace(/\.\d+$/, '') === fileId);
     for (const name of names) await this.deleteBlob(name);
   }

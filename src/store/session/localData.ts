@@ -3,6 +3,7 @@ import { reconcileServerKey } from '../../storage/keys';
 import type { UnlockedKeys } from '../../storage/unlockedKeys';
 import { deleteLocalDatabase, openDataSession } from '../../sync/dataSession';
 import { attachDataSession, detachDataSession } from '../dataSession';
+import { mirrorPendingFiles } from '../pendingFiles';
 import { mirrorSyncStatus } from '../sync/thunks';
 import type { AppThunk } from '../thunk';
 import { sessionActions } from './slice';
@@ -13,6 +14,7 @@ export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
     const session = await openDataSession(ports, keys);
     dispatch(attachDataSession(session));
     dispatch(mirrorSyncStatus());
+    dispatch(mirrorPendingFiles());
     session.sync.addRestoreHandler(() => reconcileServerKey(ports, keys));
     dispatch(sessionActions.phaseChanged('unlocked'));
     session.sync.start();

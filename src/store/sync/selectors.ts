@@ -10,7 +10,7 @@ export function selectSyncStatus(state: RootState): SyncStatus {
 }
 
 export function selectPendingCount(state: RootState): number {
-  return state.sync.pendingCount;
+  return state.sync.pendingCount + state.pendingFileCount;
 }
 
 export function selectConflictNotices(state: RootState): readonly ConflictNotice[] {

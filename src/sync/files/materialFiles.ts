@@ -1,16 +1,12 @@
-import { buildUpdate } from '../../domain/records/changes';
 import type { Ports } from '../../ports';
+import type { RemoteFile } from '../../ports/libraryPorts';
 import { RemoteError } from '../../ports/remote';
 import { LocalFiles, type FileReference } from '../../storage/files';
 import type { DataSession } from '../dataSession';
-import {
-  deleteRemoteChunks,
-  downloadChunks,
-  uploadChunks,
-  type ChunkTransfer,
-} from './chunkTransfer';
+import { downloadChunks, uploadChunks, type ChunkTransfer } from './chunkTransfer';
 import { MaterialIndex } from './materialIndex';
-import { TransferScheduler, type TransferTask } from './transferScheduler';
+import { listServerTasks, markAllForServer, type TaskContext } from './serverTasks';
+import { TransferScheduler } from './transferScheduler';
 import { TransferTracker } from './transferTracker';
 
 type FilePorts = Pick<Ports, 'blobStore' | 'clock' | 'crypto' | 'network' | 'remoteFiles'>;
@@ -30,15 +26,22 @@ export class MaterialFiles {
     private readonly ports: FilePorts,
     private readonly session: DataSession,
   ) {
-    this.index = new MaterialIndex(session.records, (id) => void this.eraseFile(id));
+    this.index = new MaterialIndex(session.records, {
+      onWrite: () => this.notifyListeners(),
+      onErase: (id) => void this.eraseFile(id),
+    });
     this.tracker = new TransferTracker(session.sync, () => this.notifyListeners());
-    this.scheduler = new TransferScheduler(ports.clock, session.sync, () => this.listTasks());
-    session.sync.addRestoreHandler(() => this.markAllForServer());
+    this.scheduler = new TransferScheduler(ports.clock, session.sync, async () =>
+      listServerTasks(await this.createTaskContext(), this.prefetchIds),
+    );
+    session.sync.addRestoreHandler(async () => markAllForServer(await this.createTaskContext()));
   }
 
   /** Encrypts and stores a file. It is uploaded once a material with the id `materialId` exists. */
   async writeFile(materialId: string, bytes: Uint8Array): Promise<void> {
     const local = await this.loadLocalFiles();
+    // A restored backup brings an erased material back under its old id.
+    await local.clearMarker(materialId, 'erase');
     await local.writeFile(materialId, bytes);
     await local.setMarker(materialId, 'upload');
     this.notifyListeners();
@@ -46,9 +49,8 @@ export class MaterialFiles {
 
   /** Removes a written file whose material could not be saved. */
   async discardFile(materialId: string): Promise<void> {
-    const local = await this.loadLocalFiles();
-    await local.clearMarker(materialId, 'upload');
-    await local.deleteChunks(materialId);
+    await (await this.loadLocalFiles()).deleteFile(materialId);
+    this.notifyListeners();
   }
 
   /** Rejects with a `RemoteError`, a `MissingFileError` or a `CorruptFileError`. */
@@ -74,11 +76,19 @@ export class MaterialFiles {
     return this.scheduler.requestPass();
   }
 
-  /** `undefined` until the first subscription has listed the device's files. */
+  /** `undefined` until the first asynchronous call has listed the device's files. */
   getState(file: FileReference): FileState | undefined {
     if (!this.local) return undefined;
     if (!this.local.hasAllChunks(file)) return 'notDownloaded';
     return this.local.hasMarker(file.id, 'upload') ? 'awaitingUpload' : 'stored';
+  }
+
+  /** The number of files of live materials that exist only on this device. */
+  async countPendingUploads(): Promise<number> {
+    const ids = (await this.loadLocalFiles()).listMarkedFileIds('upload');
+    if (ids.length === 0) return 0;
+    const materials = await this.index.getMaterials();
+    return ids.filter((id) => materials.get(id)?.deletedAt === null).length;
   }
 
   getProgress(fileId: string): number | null {
@@ -87,8 +97,6 @@ export class MaterialFiles {
 
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
-    // A failure leaves the states unknown here, and is reported when a file is read or written.
-    if (this.listeners.size === 1) this.loadLocalFiles().catch(() => undefined);
     return () => this.listeners.delete(listener);
   };
 
@@ -115,7 +123,7 @@ export class MaterialFiles {
     transferChunks: (transfer: ChunkTransfer) => Promise<void>,
   ): Promise<void> {
     const local = await this.loadLocalFiles();
-    const remote = this.ports.remoteFiles.openFile(this.session.keys.uid, file.id);
+    const remote = this.openRemoteFile(file.id);
     await this.tracker.runTransfer(file.id, (beforeChunk) =>
       transferChunks({ file, local, remote, beforeChunk }),
     );
@@ -129,46 +137,19 @@ export class MaterialFiles {
     await this.transferNow();
   }
 
-  private async markAllForServer(): Promise<void> {
-    const local = await this.loadLocalFiles();
-    for (const fileId of local.listMarkedFileIds('erased')) await local.setMarker(fileId, 'erase');
-    for (const material of (await this.index.getMaterials()).values()) {
-      if (local.hasAllChunks(material)) await local.setMarker(material.id, 'upload');
-    }
+  private async createTaskContext(): Promise<TaskContext> {
+    return {
+      local: await this.loadLocalFiles(),
+      index: this.index,
+      records: this.session.records,
+      openRemoteFile: (fileId) => this.openRemoteFile(fileId),
+      uploadFile: (file) => this.transferFile(file, uploadChunks),
+      downloadFile: (file) => this.downloadFile(file),
+      onChange: () => this.notifyListeners(),
+    };
   }
 
-  private async listTasks(): Promise<TransferTask[]> {
-    const local = await this.loadLocalFiles();
-    return [
-      ...local.listMarkedFileIds('erase').map((id) => () => this.eraseRemoteFile(local, id)),
-      ...local.listMarkedFileIds('upload').map((id) => () => this.uploadFile(local, id)),
-      ...this.prefetchIds.map((id) => () => this.prefetchFile(id)),
-    ];
-  }
-
-  private async eraseRemoteFile(local: LocalFiles, fileId: string): Promise<void> {
-    await this.discardFile(fileId);
-    await deleteRemoteChunks(this.ports.remoteFiles.openFile(this.session.keys.uid, fileId));
-    await local.setMarker(fileId, 'erased');
-    await local.clearMarker(fileId, 'erase');
-  }
-
-  private async uploadFile(local: LocalFiles, id: string): Promise<void> {
-    const file = await this.index.findLiveMaterial(id);
-    if (!file) return;
-    await this.transferFile(file, uploadChunks);
-    // The material may have been deleted during the upload.
-    const material = await this.index.findLiveMaterial(id);
-    if (!material) return;
-    await this.session.records.saveChanges([
-      buildUpdate('materials', material, { remoteFileId: id }),
-    ]);
-    await local.clearMarker(id, 'upload');
-    this.notifyListeners();
-  }
-
-  private async prefetchFile(id: string): Promise<void> {
-    const material = await this.index.findLiveMaterial(id);
-    if (material?.remoteFileId) await this.downloadFile(material);
+  private openRemoteFile(fileId: string): RemoteFile {
+    return this.ports.remoteFiles.openFile(this.session.keys.uid, fileId);
   }
 }

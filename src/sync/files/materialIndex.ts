@@ -2,6 +2,11 @@ import { hasFile } from '../../domain/materials';
 import type { Material } from '../../domain/records';
 import type { RecordRepository } from '../../storage/recordRepository';
 
+interface MaterialListener {
+  onWrite: () => void;
+  onErase: (materialId: string) => void;
+}
+
 /** The materials that have a file, including soft-deleted ones. Loaded on first use. */
 export class MaterialIndex {
   private materials: Map<string, Material> | undefined;
@@ -9,12 +14,16 @@ export class MaterialIndex {
 
   constructor(
     private readonly records: RecordRepository,
-    onErase: (materialId: string) => void,
+    { onWrite, onErase }: MaterialListener,
   ) {
     this.stop = records.subscribe(({ written, erased }) => {
+      let hasWrites = false;
       for (const { table, record } of written) {
-        if (table === 'materials' && hasFile(record)) this.materials?.set(record.id, record);
+        if (table !== 'materials' || !hasFile(record)) continue;
+        this.materials?.set(record.id, record);
+        hasWrites = true;
       }
+      if (hasWrites) onWrite();
       for (const { table, id } of erased) {
         if (table !== 'materials') continue;
         this.materials?.delete(id);

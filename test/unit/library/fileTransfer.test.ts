@@ -2,14 +2,20 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { CHUNK_BYTES, CorruptFileError } from '../../../src/storage/files';
 import { MissingFileError } from '../../../src/sync/files';
-import { failChunksFrom, openFileDevicePair, recordRequests, toMaterialReference } from '../../support/fileDevice';
+import {
+  failChunksFrom,
+  openFileDevicePair,
+  recordRequests,
+  toMaterialReference,
+} from '../../support/fileDevice';
 import { UID } from '../../support/syncDevice';
 
 /** Four chunks, of which the last is short. */
 const CONTENT = new Uint8Array(randomBytes(3 * CHUNK_BYTES + 100));
 
 const hashBytes = (bytes) => createHash('sha256').update(bytes).digest('hex');
-const filterRequests = (requests, method) => requests.filter((request) => request.startsWith(method));
+const filterRequests = (requests, method) =>
+  requests.filter((request) => request.startsWith(method));
 
 let remote, remoteFiles, phone, pc, file;
 
@@ -37,7 +43,10 @@ describe('storage', () => {
   test('neither the device nor the server holds plaintext', async () => {
     const { id } = await phone.addFile(new TextEncoder().encode('Elif Özdemir'));
     await phone.syncWithFiles();
-    const blobs = [...phone.ports.blobStore.getBlobs(UID).values(), remoteFiles.getChunks(id).get(0)];
+    const blobs = [
+      ...phone.ports.blobStore.getBlobs(UID).values(),
+      remoteFiles.getChunks(id).get(0),
+    ];
     expect(Buffer.concat(blobs).includes('Özdemir')).toBe(false);
   });
 });
@@ -71,6 +80,16 @@ describe('upload', () => {
     recordRequests(remoteFiles);
     await syncBothDevices();
     await expectContentOn(pc);
+  });
+
+  test('a file counts as pending until its last chunk is uploaded', async () => {
+    failChunksFrom(remoteFiles, 3);
+    await phone.syncWithFiles();
+    expect(await phone.files.countPendingUploads()).toBe(1);
+
+    recordRequests(remoteFiles);
+    await phone.syncWithFiles();
+    expect(await phone.files.countPendingUploads()).toBe(0);
   });
 
   test('reports its progress', async () => {
@@ -158,6 +177,18 @@ describe('deletion and restore', () => {
 
     expect(remoteFiles.getChunks(file.id).size).toBe(0);
     expect(await phone.ports.blobStore.listBlobs(UID)).toEqual([`${file.id}.erased`]);
+  });
+
+  test('a pending erasure spares a material that a backup has brought back', async () => {
+    await syncBothDevices();
+    await pc.eraseRecord(toMaterialReference(file));
+    failChunksFrom(remoteFiles, 0);
+    await pc.syncWithFiles();
+    recordRequests(remoteFiles);
+    await phone.syncWithFiles();
+    await phone.addFile(CONTENT, file.id);
+    await syncBothDevices();
+    await expectContentOn(pc);
   });
 
   test('a restored server gets the file again', async () => {

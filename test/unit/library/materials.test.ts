@@ -50,7 +50,9 @@ describe('material fields', () => {
     buildFileFields('id', { name, mimeType, bytes: new Uint8Array(3) });
 
   test('the schema refuses a link that is not http or https', () => {
-    expect(materialSchema.safeParse(createMaterial({ url: 'javascript:alert(1)' })).success).toBe(false);
+    expect(materialSchema.safeParse(createMaterial({ url: 'javascript:alert(1)' })).success).toBe(
+      false,
+    );
   });
 
   test('a link without a title is named after its host', () => {
@@ -71,9 +73,12 @@ describe('material fields', () => {
     expect(getFileName(material)).toBe('Fractions.pdf');
   });
 
-  test.each(['README', '.profile', `${'long '.repeat(80)}.pdf`])('the file name %j gives a valid material', (name) => {
-    expect(materialSchema.safeParse(buildFields(name)).success).toBe(true);
-  });
+  test.each(['README', '.profile', `${'long '.repeat(80)}.pdf`])(
+    'the file name %j gives a valid material',
+    (name) => {
+      expect(materialSchema.safeParse(buildFields(name)).success).toBe(true);
+    },
+  );
 });
 
 describe('addTags', () => {

@@ -7,18 +7,27 @@ const encoder = { encodeImage: async () => ENCODED_BYTES };
 const rejectCall = () => Promise.reject(new Error('Failed'));
 
 test('a file over 25 MB is rejected before it is read', async () => {
-  const file = { ...createPickedFile('Film.mp4', 'x'), sizeBytes: MAX_FILE_BYTES + 1, readBytes: jest.fn() };
+  const file = {
+    ...createPickedFile('Film.mp4', 'x'),
+    sizeBytes: MAX_FILE_BYTES + 1,
+    readBytes: jest.fn(),
+  };
   await expect(readPickedFile(encoder, file)).rejects.toMatchObject({ reason: 'tooLarge' });
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
 test('a file of exactly 25 MB is accepted', async () => {
-  const { bytes } = await readPickedFile(encoder, createPickedFile('Film.mp4', Buffer.alloc(MAX_FILE_BYTES)));
+  const { bytes } = await readPickedFile(
+    encoder,
+    createPickedFile('Film.mp4', Buffer.alloc(MAX_FILE_BYTES)),
+  );
   expect(bytes.length).toBe(MAX_FILE_BYTES);
 });
 
 test('an empty file is rejected', async () => {
-  await expect(readPickedFile(encoder, createPickedFile('Exam.pdf', ''))).rejects.toMatchObject({ reason: 'empty' });
+  await expect(readPickedFile(encoder, createPickedFile('Exam.pdf', ''))).rejects.toMatchObject({
+    reason: 'empty',
+  });
 });
 
 test('a file that cannot be read is rejected', async () => {
@@ -37,5 +46,7 @@ test.each([
 
 test('a photo that cannot be decoded is rejected instead of stored with its metadata', async () => {
   const file = createPickedFile('Board.heic', 'original', 'image/heic');
-  await expect(readPickedFile({ encodeImage: rejectCall }, file)).rejects.toMatchObject({ reason: 'unreadableImage' });
+  await expect(readPickedFile({ encodeImage: rejectCall }, file)).rejects.toMatchObject({
+    reason: 'unreadableImage',
+  });
 });

@@ -26,7 +26,14 @@ describe.each([
   const toneList = Object.values(tones);
 
   test('text has a contrast of 4.5 on every surface', () => {
-    const textColors = [colors.text, colors.textSecondary, colors.placeholder, colors.primary, tones.error.solid, ...toneList.map(({ text }) => text)];
+    const textColors = [
+      colors.text,
+      colors.textSecondary,
+      colors.placeholder,
+      colors.primary,
+      tones.error.solid,
+      ...toneList.map(({ text }) => text),
+    ];
     expect(listPairsBelow(4.5, combineColors(textColors, surfaces))).toEqual([]);
   });
 
