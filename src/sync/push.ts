@@ -25,8 +25,8 @@ interface Upload {
 type Batch = [Upload, ...Upload[]];
 
 /**
- * Uploads the due queue items in order, on top of the head `headSeq`. Returns `'headMoved'` if
- * another device has uploaded in the meantime, in which case the caller pulls and tries again.
+ * Uploads the due queue items in order, on top of the head `headSeq`. Returns `'headMoved'` after
+ * a lost race or a lost acknowledgement, in which case the caller pulls and tries again.
  */
 export async function pushChanges(
   context: SyncContext,
@@ -39,17 +39,15 @@ export async function pushChanges(
 
   while (items.length > 0) {
     const batch = await buildBatch(context, items.slice(0, batchLimit));
-    if (batch[0].record.payload.length > MAX_BATCH_BYTES) {
-      await skipItem(context, batch[0].item, 'tooLarge');
-    } else if (await uploadBatch(context, batch, seq + 1)) {
+    const outcome = await uploadBatch(context, batch, seq);
+    if (outcome === 'headMoved') return outcome;
+    if (outcome === 'committed') {
       seq += 1;
-    } else if (((await context.remote.getHead())?.seq ?? 0) !== seq) {
-      return 'headMoved';
     } else if (batch.length > 1) {
       batchLimit = Math.ceil(batch.length / 2);
       continue;
     } else {
-      await skipItem(context, batch[0].item, 'refused');
+      await skipItem(context, batch[0].item, outcome);
       if (++refusalCount === MAX_REFUSALS_PER_CYCLE) throw new RemoteError('refused');
       batchLimit = MAX_BATCH_RECORDS;
     }
@@ -104,31 +102,35 @@ async function buildBatch(
   }) as Batch;
 }
 
-/** Commits `batch` as the log entry `seq` and dequeues it. Returns false if it is refused. */
+/** Commits `batch` on top of the head `headSeq` and dequeues it. */
 async function uploadBatch(
   { store, remote, keyId }: SyncContext,
   batch: Batch,
-  seq: number,
-): Promise<boolean> {
+  headSeq: number,
+): Promise<'committed' | 'headMoved' | 'refused' | 'tooLarge'> {
+  const { id: recordId, payload } = batch[0].record;
+  if (payload.length > MAX_BATCH_BYTES) return 'tooLarge';
+
+  const seq = headSeq + 1;
   const items = batch.map(({ item }) => item);
   const erasedIds = items.filter(({ erasesLog }) => erasesLog).map(({ record }) => record.id);
   try {
     // The log is erased first, so an erased record on the server implies an erased log.
-    if (erasedIds.length > 0) await remote.eraseLogPayloads(erasedIds, seq - 1);
+    if (erasedIds.length > 0) await remote.eraseLogPayloads(erasedIds, headSeq);
     await remote.commitBatch({ seq, keyId, records: batch.map(({ record }) => record) });
   } catch (error) {
-    if (error instanceof RemoteError && error.code === 'refused') return false;
+    if (((await remote.getHead())?.seq ?? 0) !== headSeq) return 'headMoved';
+    if (error instanceof RemoteError && error.code === 'refused') return 'refused';
     throw error;
   }
 
-  const { id: recordId, payload } = batch[0].record;
   await store.runTransaction((transaction) => {
     acknowledgeUploads(transaction, items);
     transaction.updateMetadata({
       checkpoint: { seq, recordId, payloadFingerprint: getPayloadFingerprint(payload) },
     });
   });
-  return true;
+  return 'committed';
 }
 
 /** Postpones `item` and moves it behind all others, so that it holds up only its own record. */

@@ -89,7 +89,7 @@ export class LocalStore {
 
     await this.database.executeTransaction(statements);
     this.metadata = transaction.metadata;
-    if (transaction.writtenRecords.size > 0) this.recordEvents.emit(this.buildEvent(transaction));
+    this.publishRecords(transaction);
     if (transaction.statements.length > 0) {
       // The commit has succeeded, so a failed count must not make it look like a failed write.
       this.summary = await readSyncSummary(this.database).catch(() => this.summary);
@@ -109,7 +109,7 @@ export class LocalStore {
     }
   }
 
-  private buildEvent({ writtenRecords }: Transaction): RecordsChangedEvent {
+  private publishRecords({ writtenRecords }: Transaction): void {
     const event: RecordsChangedEvent = { written: [], erased: [] };
     for (const { reference, state } of writtenRecords.values()) {
       if (!(reference.table in tableSchemas)) continue;
@@ -117,6 +117,6 @@ export class LocalStore {
       if (record) event.written.push({ table: reference.table, record } as TableRecord);
       else event.erased.push(reference);
     }
-    return event;
+    if (event.written.length > 0 || event.erased.length > 0) this.recordEvents.emit(event);
   }
 }
