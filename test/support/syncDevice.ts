@@ -1,4 +1,5 @@
 import { buildInsert, buildUpsert } from '../../src/domain/records/changes';
+import { RemoteError } from '../../src/ports/remote';
 import { openDataSession } from '../../src/sync/dataSession';
 import { createTestDataPorts, createTestKeys } from './dataPorts';
 import { createTestDevicePorts } from './devicePorts';
@@ -112,4 +113,29 @@ export async function openDevicePair() {
 /** Syncs each device twice in turn, which brings every change to all of them. */
 export async function syncDevices(...devices) {
   for (const device of [...devices, ...devices]) await device.sync();
+}
+
+/** Makes every server call of `device` fail with `code`. */
+export function failRemoteCalls(device, code) {
+  device.interceptRemote = () => Promise.reject(new RemoteError(code));
+}
+
+/** Replaces the next server call of `device` to `methodName` by `intercept(proceed)`. */
+export function interceptNextCall(device, methodName, intercept) {
+  device.interceptRemote = ({ method, proceed }) => {
+    if (method !== methodName) return proceed();
+    device.interceptRemote = null;
+    return intercept(proceed);
+  };
+}
+
+/** Returns a live list of the successful server calls of `device`. */
+export function recordRemoteCalls(device) {
+  const calls = [];
+  device.interceptRemote = async ({ method, args, proceed }) => {
+    const result = await proceed();
+    calls.push({ method, args, result });
+    return result;
+  };
+  return calls;
 }
