@@ -5,7 +5,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 /** A layer may import from itself and from the layers after it. */
 const LAYERS = [
   ['screens'],
-  ['navigation', 'components', 'hooks'],
+  ['components', 'hooks'],
   ['store'],
   ['sync'],
   ['storage'],
@@ -22,7 +22,13 @@ const importZones = [
     message: 'Imports point one way: screens, hooks, store, sync, storage, ports, domain.',
   })),
   {
-    target: toSourcePaths([...LAYERS.flat(), 'config', 'i18n']),
+    // The route tables import screens, and screens and components import the navigation hooks.
+    target: toSourcePaths(LAYERS.slice(2).flat()),
+    from: './src/navigation',
+    message: 'Only the user interface navigates.',
+  },
+  {
+    target: toSourcePaths([...LAYERS.flat(), 'config', 'i18n', 'navigation']),
     from: './src/services',
     message: 'Only entry points and tests import services. Use a port.',
   },
