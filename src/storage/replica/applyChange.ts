@@ -19,7 +19,8 @@ const COMPUTED_FIELDS = new Set([
   'conflicts',
 ]);
 
-const deletedAtSchema = z.iso.datetime().nullable();
+const timestampSchema = z.iso.datetime();
+const deletedAtSchema = timestampSchema.nullable();
 
 export interface AppliedChange {
   state: RecordState;
@@ -54,7 +55,7 @@ function buildEditContent(change: RecordChange, storedFields: Fields | null): Ed
   const isDelete = typeof patch.deletedAt === 'string';
 
   if (!storedFields || (storedFields.deletedAt !== null && !isDelete)) {
-    const defaults = validateFields(table, change.defaults ?? {});
+    const defaults = validateDefaults(table, change.defaults);
     const { error } = tableSchemas[table].safeParse({ ...defaults, ...patch });
     if (!error) {
       idSchema.parse(id);
@@ -91,6 +92,13 @@ function validateFields(table: Table, fields: Fields): Fields {
       typeof value === 'object' ? JSON.parse(JSON.stringify(value)) : (result?.data ?? value);
   }
   return validFields;
+}
+
+/** A record restored from a backup brings its original `createdAt` among its defaults. */
+function validateDefaults(table: Table, defaults: Fields = {}): Fields {
+  const validDefaults = validateFields(table, defaults);
+  if (defaults.createdAt) validDefaults.createdAt = timestampSchema.parse(defaults.createdAt);
+  return validDefaults;
 }
 
 function addLinkedFields(table: Table, values: Fields, otherFields: Fields): Fields {

@@ -26,8 +26,8 @@ export function applyEdit(state: RecordState, content: EditContent, stamp: EditS
   const clock = { ...state.clock, [stamp.replicaId]: counter };
   const previousFields = resolveFields(state) ?? {};
   const defaults = content.defaults && {
-    ...filterFields(content.defaults, (field) => !(field in content.values)),
     createdAt: stamp.editedAt,
+    ...filterFields(content.defaults, (field) => !(field in content.values)),
   };
   // Every edit of a live record asserts that it is live, and so competes with a concurrent delete.
   const isLive = defaults !== undefined || previousFields.deletedAt === null;

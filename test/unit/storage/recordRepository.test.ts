@@ -38,6 +38,13 @@ describe('saveChanges', () => {
     });
   });
 
+  test('keeps the createdAt of a record restored from a backup', async () => {
+    const { patch, ...student } = buildStudentInsert();
+    const createdAt = '2020-09-01T08:00:00.000Z';
+    await device.saveChanges({ ...student, patch: {}, defaults: { ...patch, createdAt } });
+    expect((await device.getRecord(student)).createdAt).toBe(createdAt);
+  });
+
   test('keeps the order of records across pages', async () => {
     const students = buildStudentInserts(1150);
     await device.saveChanges(...students);
