@@ -11,9 +11,11 @@ export type ThemePreference = 'system' | 'light' | 'dark';
 export interface Preferences {
   language: LanguagePreference;
   theme: ThemePreference;
+  /** How a lesson shows its students, if the class has a seating plan. */
+  attendanceView: 'list' | 'plan';
 }
 
-const initialState: Preferences = { language: 'system', theme: 'system' };
+const initialState: Preferences = { language: 'system', theme: 'system', attendanceView: 'list' };
 
 const slice = createSlice({
   name: 'preferences',

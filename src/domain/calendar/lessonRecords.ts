@@ -48,8 +48,20 @@ export function buildLessonUpdate(
   return Object.keys(edits).length > 0 ? [buildLessonWrite(lesson, edits, context)] : [];
 }
 
-/** Edits every field of `patch`, whatever `lesson` holds. */
-export function buildLessonWrite(
+/**
+ * Stores what the teacher typed. It is not compared with `lesson`, which may predate an earlier
+ * keystroke. A new topic ties the plan to this date, even if the plan was once moved here.
+ */
+export function buildLessonInput(
+  lesson: ScheduledLesson,
+  patch: LessonPatch,
+  context: EditContext,
+): RecordChange {
+  const isReplanned = patch.topic !== undefined && !!lesson.record?.movedFrom;
+  return buildLessonWrite(lesson, isReplanned ? { ...patch, movedFrom: null } : patch, context);
+}
+
+function buildLessonWrite(
   { classId, date, period, slot, record }: ScheduledLesson,
   patch: RecordPatch<'lessons'>,
   context: EditContext,

@@ -71,7 +71,8 @@ export function buildPlanCopy(
   target: LessonBlock,
   context: EditContext,
 ): RecordChange[] {
-  return buildLessonUpdate(target.primary, getPlan(source.primary.record), context);
+  const patch = { ...getPlan(source.primary.record), movedFrom: null };
+  return buildLessonUpdate(target.primary, patch, context);
 }
 
 /** Copies the plans of `sourceBlocks`, in order, to those `targetBlocks` that are still unplanned. */

@@ -54,7 +54,7 @@ export const lessons: Translation<'lessons'> = {
     cancelledTitle: 'Diese Stunde entfällt',
     cancelledHint: 'Sie zählt für niemanden als Fehlstunde.',
   },
-  oral: { hint: 'Erst Name, dann Note antippen', mark: 'Mündliche Note {{mark}}', due: 'Fällig' },
+  oral: { hint: 'Namen antippen', none: 'Keine Note', due: 'Fällig' },
   plan: {
     topic: 'Thema',
     topicOf: 'Thema: {{lesson}}',

@@ -47,7 +47,7 @@ export const lessons = {
     cancelledTitle: 'This lesson is cancelled',
     cancelledHint: 'It counts as an absence for nobody.',
   },
-  oral: { hint: 'Tap a student, then the mark', mark: 'Oral mark {{mark}}', due: 'Due' },
+  oral: { hint: 'Tap a student', none: 'No mark', due: 'Due' },
   plan: {
     topic: 'Topic',
     topicOf: 'Topic: {{lesson}}',

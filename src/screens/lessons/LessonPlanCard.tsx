@@ -5,14 +5,14 @@ import { AutoSaveField, Card } from '../../components';
 import { RichTextEditor } from '../../components/richText/RichTextEditor';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import {
-  buildLessonWrite,
+  buildLessonInput,
   getPlan,
   type LessonPatch,
   type ScheduledLesson,
 } from '../../domain/calendar';
-import { MAX_TOPIC_LENGTH } from '../../domain/records/schedule';
 import { useSave } from '../../hooks/useSave';
 import { LessonMaterials } from '../library/LessonMaterials';
+import { TopicField } from './TopicField';
 
 /** The texts and materials of a lesson. Each is saved as it is edited. */
 export function LessonPlanCard({ lesson }: { lesson: ScheduledLesson }): ReactElement {
@@ -20,19 +20,21 @@ export function LessonPlanCard({ lesson }: { lesson: ScheduledLesson }): ReactEl
   const save = useSave();
   const plan = getPlan(lesson.record);
   const savePatch = (patch: LessonPatch): Promise<boolean> =>
-    save((context) => [buildLessonWrite(lesson, patch, context)]);
+    save((context) => [buildLessonInput(lesson, patch, context)]);
 
   return (
     <Card>
       <ConflictEntries table="lessons" record={lesson.record} />
-      <AutoSaveField
-        label={t('plan.topic')}
-        maxLength={MAX_TOPIC_LENGTH}
-        value={plan.topic}
-        onSave={(topic) => savePatch({ topic })}
+      <TopicField label={t('plan.topic')} lesson={lesson} />
+      <RichTextEditor
+        label={t('plan.content')}
+        value={plan.content}
+        onSave={(content) => savePatch({ content })}
       />
-      <RichTextEditor label={t('plan.content')} value={plan.content} onSave={(content) => savePatch({ content })} />
-      <LessonMaterials materialIds={plan.materialIds} onChange={(materialIds) => savePatch({ materialIds })} />
+      <LessonMaterials
+        materialIds={plan.materialIds}
+        onChange={(materialIds) => savePatch({ materialIds })}
+      />
       <AutoSaveField
         label={t('plan.homework')}
         multiline

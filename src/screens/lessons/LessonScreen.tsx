@@ -96,7 +96,10 @@ function LessonView({ lesson, requestedTab }: LessonViewProps): ReactElement {
         {tab !== 'plan' && (
           <View style={styles.column}>
             <ScreenBody>
-              {hasTwoColumns ? pills : <LessonSummary lesson={lesson} />}
+              {hasTwoColumns && pills}
+              {!hasTwoColumns && tab === 'attendance' && (
+                <LessonSummary lesson={lesson} showsTopic />
+              )}
               <StudentsPanel lesson={lesson} mode={tab} />
             </ScreenBody>
             {tab === 'attendance' && <AttendanceBar entry={entry} />}

@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, ChoiceChips, Notice, Stack, Text } from '../../components';
+import { spacing } from '../../config/tokens';
 import { getBlockOrigin } from '../../domain/calendar';
 import { lessonStatusSchema } from '../../domain/records/schedule';
 import { formatTimes, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
@@ -9,12 +11,17 @@ import { STATUS_APPEARANCE } from './StatusBadge';
 import type { OpenLesson } from './useClassAgenda';
 import { useLessonStatus } from './useLessonStatus';
 
+interface LessonSummaryProps {
+  lesson: OpenLesson;
+  /** Set where the topic's own field is not on the screen. */
+  showsTopic?: boolean;
+}
+
 /** When and where the lesson is, and its status. */
 export const LessonSummary = memo(function LessonSummary({
   lesson,
-}: {
-  lesson: OpenLesson;
-}): ReactElement {
+  showsTopic,
+}: LessonSummaryProps): ReactElement {
   const { entry } = lesson;
   const { t } = useTranslation('lessons');
   const { formatRoom } = useLessonFormat();
@@ -24,11 +31,13 @@ export const LessonSummary = memo(function LessonSummary({
   const topic = entry.primary.record?.topic;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Stack gap={2}>
-        <Text variant="bodyStrong" color={topic ? 'text' : 'textSecondary'} numberOfLines={1}>
-          {topic || t('noTopic')}
-        </Text>
+        {showsTopic && !!topic && (
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {topic}
+          </Text>
+        )}
         <Text variant="caption" color="textSecondary">
           {joinDetails(
             formatTimes(entry),
@@ -60,4 +69,8 @@ export const LessonSummary = memo(function LessonSummary({
       )}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
 });

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { AutoSaveField, Card, Icon, Text, Touchable } from '../../components';
+import { Card, Icon, Text, Touchable } from '../../components';
 import { getAccent } from '../../config/palettes';
 import { sizes, spacing } from '../../config/tokens';
-import { buildLessonWrite, getBlockOrigin, getPlan, type AgendaEntry } from '../../domain/calendar';
-import { MAX_TOPIC_LENGTH } from '../../domain/records/schedule';
+import { getBlockOrigin, type AgendaEntry } from '../../domain/calendar';
 import { useFormat } from '../../hooks/useFormat';
 import { formatLessonName, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
-import { useSave } from '../../hooks/useSave';
 import { useAppTheme } from '../../hooks/useTheme';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from './lessonParams';
 import { StatusBadge } from './StatusBadge';
+import { TopicField } from './TopicField';
 
 interface TopicCardProps {
   entry: AgendaEntry;
@@ -29,7 +28,6 @@ export const TopicCard = memo(function TopicCard({ entry, heading }: TopicCardPr
   const { formatPeriods } = useLessonFormat();
   const { push } = useAppNavigation();
   const accent = getAccent(useAppTheme(), entry.classId);
-  const save = useSave();
 
   const name = formatLessonName(entry);
   const date = formatDate(entry.date, 'weekdayDayMonth');
@@ -57,13 +55,11 @@ export const TopicCard = memo(function TopicCard({ entry, heading }: TopicCardPr
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>
-      <AutoSaveField
+      <TopicField
         label={t('plan.topicOf', { lesson })}
         hideLabel
         placeholder={t('plan.topic')}
-        maxLength={MAX_TOPIC_LENGTH}
-        value={getPlan(entry.primary.record).topic}
-        onSave={(topic) => save((context) => [buildLessonWrite(entry.primary, { topic }, context)])}
+        lesson={entry.primary}
         style={styles.input}
       />
     </Card>
@@ -101,5 +97,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   texts: { flexShrink: 1 },
-  input: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  input: { paddingHorizontal: spacing.sm },
 });

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, Stack, Text } from '../../components';
 import { spacing } from '../../config/tokens';
-import type { SchoolCalendar } from '../../domain/calendar';
-import { addDaysToDate } from '../../domain/dates';
+import { WEEKDAYS, type SchoolCalendar } from '../../domain/calendar';
+import { addDaysToDate, getMonday, getWeekday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
@@ -23,6 +23,7 @@ export function WeekNavigator({ year, date, onChange }: WeekNavigatorProps): Rea
   const { formatDate } = useFormat();
   const { formatWeek } = useLessonFormat();
   const [isAskingForDate, setIsAskingForDate] = useState(false);
+  const weekdayDate = WEEKDAYS.includes(getWeekday(date)) ? date : getMonday(date);
 
   return (
     <Stack direction="row" gap={0}>
@@ -36,7 +37,7 @@ export function WeekNavigator({ year, date, onChange }: WeekNavigatorProps): Rea
         icon="chevron-back"
         color="primary"
         label={t('week.previous')}
-        onPress={() => onChange(addDaysToDate(date, -7))}
+        onPress={() => onChange(addDaysToDate(weekdayDate, -7))}
       />
       <IconButton
         icon="calendar-outline"
@@ -48,7 +49,7 @@ export function WeekNavigator({ year, date, onChange }: WeekNavigatorProps): Rea
         icon="chevron-forward"
         color="primary"
         label={t('week.next')}
-        onPress={() => onChange(addDaysToDate(date, 7))}
+        onPress={() => onChange(addDaysToDate(weekdayDate, 7))}
       />
       {isAskingForDate && (
         <DateSheet

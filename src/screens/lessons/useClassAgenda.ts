@@ -12,14 +12,12 @@ export function useClassAgenda(classId: string): AgendaEntry[] | undefined {
   const records = useClassRecords(classId, ['slots', 'lessons']);
   const storedYears = useAccountRecords('schoolYears');
   const bellTimes = useBellTimes();
-  return useMemo(
-    () =>
-      records &&
-      storedYears &&
-      bellTimes &&
-      listAgenda({ classes: [records], storedYears, bellTimes }, ALL_DATES),
-    [records, storedYears, bellTimes],
-  );
+  const isUnknownClass = useAccountRecords('classes')?.every(({ id }) => id !== classId);
+  return useMemo(() => {
+    if (isUnknownClass) return [];
+    if (!records || !storedYears || !bellTimes) return undefined;
+    return listAgenda({ classes: [records], storedYears, bellTimes }, ALL_DATES);
+  }, [isUnknownClass, records, storedYears, bellTimes]);
 }
 
 /** A lesson with its position in the lessons of its class. */

@@ -9,8 +9,7 @@ interface DateSheetProps {
   hint?: string;
   confirmLabel: string;
   initialDate: LocalDate;
-  min?: LocalDate;
-  max?: LocalDate;
+  getError?: (date: LocalDate) => string | undefined;
   onConfirm: (date: LocalDate) => void;
   onClose: () => void;
 }
@@ -20,11 +19,13 @@ export function DateSheet({
   title,
   confirmLabel,
   initialDate,
+  getError,
   onConfirm,
   onClose,
   ...field
 }: DateSheetProps): ReactElement {
   const [date, setDate] = useState(initialDate);
+  const error = getError?.(date);
   const confirmDate = (): void => {
     onClose();
     onConfirm(date);
@@ -33,9 +34,9 @@ export function DateSheet({
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<Button label={confirmLabel} onPress={confirmDate} />}
+      footer={<Button label={confirmLabel} disabled={!!error} onPress={confirmDate} />}
     >
-      <DateField {...field} value={date} onChange={setDate} />
+      <DateField {...field} value={date} onChange={setDate} error={error} />
     </Sheet>
   );
 }

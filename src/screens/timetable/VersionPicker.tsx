@@ -69,8 +69,9 @@ export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): 
           hint={t('version.hint')}
           confirmLabel={t('common:continue')}
           initialDate={clampToYear(year, addDaysToDate(getMonday(today), 7))}
-          min={year.startDate}
-          max={year.endDate}
+          getError={(value) =>
+            clampToYear(year, value) === value ? undefined : t('year.errors.outsideYear')
+          }
           onConfirm={onChooseDate}
           onClose={() => setIsAskingForDate(false)}
         />

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {
+  buildLessonInput,
   buildNewTimetable,
   buildPeriodCancellation,
   buildPlanCarryOver,
@@ -68,6 +69,13 @@ describe('lessons planned ahead, when the timetable changes', () => {
       records,
     );
     expect(listTopics(stepwise)).toEqual(listTopics(setWeekdays(records, [2, 4])));
+  });
+
+  test('stay where the teacher gave a moved one a new topic', () => {
+    const moved = setWeekdays(records, [3]);
+    const third = listBlocks(moved, YEAR, AHEAD)[2].primary;
+    const edited = applyChanges(moved, [buildLessonInput(third, { topic: 'Exam' }, context)]);
+    expect(listTopics(setWeekdays(edited, [1, 3]))).toEqual(['01-11 A', '01-13 B', '01-27 Exam']);
   });
 
   test('stay before the date of the change', () => {

@@ -15,7 +15,7 @@ interface AttendanceSheetProps {
   block: LessonBlock;
   student: Student;
   state: AbsenceState | undefined;
-  details: string;
+  details?: string;
   onMark: MarkStudent;
   onClose: () => void;
 }

@@ -21,10 +21,12 @@ import { createStyles, useAppTheme } from '../../../hooks/useTheme';
 /** What the list and the seating plan show of a student. The fields are primitives, for `memo`. */
 export interface StudentStatus {
   label: string;
+  /** Replaces `label` on a seat. */
+  shortLabel?: string;
   /** Without a tone, the status is the ordinary one and only its icon is shown. */
   tone?: Tone;
   icon?: IconName;
-  details: string;
+  details?: string;
 }
 
 interface StudentControlProps extends StudentStatus {
@@ -74,7 +76,7 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
 });
 
 export const StudentSeat = memo(function StudentSeat(props: StudentControlProps): ReactElement {
-  const { student, label, tone, onPress, onOpenOptions } = props;
+  const { student, label, shortLabel = label, tone, onPress, onOpenOptions } = props;
   const styles = useStyles();
   const { colors, tones } = useAppTheme();
   const color = tone ? tones[tone].text : colors.text;
@@ -96,7 +98,7 @@ export const StudentSeat = memo(function StudentSeat(props: StudentControlProps)
       </Text>
       {tone && (
         <Text variant="label" numberOfLines={1} style={[styles.seatName, { color }]}>
-          {label}
+          {shortLabel}
         </Text>
       )}
     </Touchable>

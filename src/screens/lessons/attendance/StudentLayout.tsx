@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Card, Section } from '../../../components';
+import { Card, Section, Skeleton } from '../../../components';
 import type { Student } from '../../../domain/records';
-import { StudentRow, type StudentStatus } from './StudentControls';
+import { useClassRecords } from '../../../hooks/useRecords';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { preferencesChanged, selectPreferences } from '../../../store/preferences';
+import { LessonSeatingPlan } from '../../seating/LessonSeatingPlan';
+import { StudentRow, StudentSeat, type StudentStatus } from './StudentControls';
 
 interface StudentLayoutProps {
   classId: string;
   title: string;
   students: readonly Student[];
   getStatus: (student: Student) => StudentStatus;
+  /** The handlers must keep their identity, so that a mark re-renders only its own student. */
   onPress: (student: Student) => void;
   onOpenOptions?: (student: Student) => void;
 }
 
+/** The students of a lesson, as a list or on the active seating plan. */
 export function StudentLayout({
   classId,
   title,
@@ -20,13 +27,42 @@ export function StudentLayout({
   getStatus,
   ...handlers
 }: StudentLayoutProps): ReactElement {
+  const { t } = useTranslation('lessons');
+  const dispatch = useAppDispatch();
+  const prefersPlan = useAppSelector((state) => selectPreferences(state).attendanceView === 'plan');
+  const records = useClassRecords(classId, ['seatingPlans']);
+  if (prefersPlan && !records) return <Skeleton rowCount={8} />;
+
+  const hasPlan = !!records?.seatingPlans.length;
+  const showsPlan = prefersPlan && hasPlan;
   return (
-    <Section testID="lesson-students" title={title}>
-      <Card padded={false}>
-        {students.map((student) => (
-          <StudentRow key={student.id} student={student} {...getStatus(student)} {...handlers} />
-        ))}
-      </Card>
+    <Section
+      testID="lesson-students"
+      title={title}
+      action={
+        hasPlan && {
+          icon: showsPlan ? 'list-outline' : 'apps-outline',
+          label: t(showsPlan ? 'attendance.showList' : 'attendance.showPlan'),
+          onPress: () =>
+            dispatch(preferencesChanged({ attendanceView: showsPlan ? 'list' : 'plan' })),
+        }
+      }
+    >
+      {showsPlan ? (
+        <LessonSeatingPlan
+          classId={classId}
+          students={students}
+          renderSeat={(student) => (
+            <StudentSeat student={student} {...getStatus(student)} {...handlers} />
+          )}
+        />
+      ) : (
+        <Card padded={false}>
+          {students.map((student) => (
+            <StudentRow key={student.id} student={student} {...getStatus(student)} {...handlers} />
+          ))}
+        </Card>
+      )}
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { getLessonAttendance } from '../../../domain/lessonAttendance';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { NoStudents } from '../../absences/NoStudents';
 import type { OpenLesson } from '../useClassAgenda';
+import { OralMarking } from './OralMarking';
 import { RollCall } from './RollCall';
 
 interface StudentsPanelProps {
@@ -14,7 +15,7 @@ interface StudentsPanelProps {
   mode: 'attendance' | 'oral';
 }
 
-export function StudentsPanel({ lesson }: StudentsPanelProps): ReactElement {
+export function StudentsPanel({ lesson, mode }: StudentsPanelProps): ReactElement {
   const { entry } = lesson;
   const { t } = useTranslation('lessons');
   const records = useClassRecords(entry.classId, ['students', 'absences']);
@@ -35,5 +36,6 @@ export function StudentsPanel({ lesson }: StudentsPanelProps): ReactElement {
   }
   if (!records || !attendance) return <Skeleton rowCount={8} />;
   if (attendance.roster.length === 0) return <NoStudents classId={entry.classId} />;
+  if (mode === 'oral') return <OralMarking block={entry} attendance={attendance} />;
   return <RollCall lesson={lesson} records={records} attendance={attendance} />;
 }

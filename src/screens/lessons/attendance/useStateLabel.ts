@@ -2,16 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName, Tone } from '../../../components';
 import type { AbsenceState, AttendanceMark } from '../../../domain/absences';
+import type { StudentStatus } from './StudentControls';
 
-export type StateName = 'present' | 'absent' | 'excused' | 'schoolEvent' | 'late';
+type StateName = 'present' | 'absent' | 'excused' | 'schoolEvent' | 'late';
 
-export interface StateLabel {
-  label: string;
-  tone: Tone;
-  icon?: IconName;
-}
-
-export const STATE_APPEARANCE: Record<StateName, Required<Omit<StateLabel, 'label'>>> = {
+export const STATE_APPEARANCE: Record<StateName, { tone: Tone; icon: IconName }> = {
   present: { tone: 'success', icon: 'checkmark' },
   absent: { tone: 'error', icon: 'close' },
   excused: { tone: 'primary', icon: 'document-text-outline' },
@@ -40,14 +35,13 @@ export function getStateName(mark: AttendanceMark | null): StateName {
   return mark.excused ? 'excused' : 'absent';
 }
 
-export function useStateLabel(): (mark: AttendanceMark | null) => StateLabel {
+export function useStateLabel(): (mark: AttendanceMark | null) => StudentStatus {
   const { t } = useTranslation('lessons');
   return (mark) => {
     const name = getStateName(mark);
-    const label =
-      name === 'late'
-        ? t('attendance.late', { count: mark?.lateMinutes ?? 0 })
-        : t(`attendance.state.${name}`);
-    return { label, ...STATE_APPEARANCE[name] };
+    if (name !== 'late') return { label: t(`attendance.state.${name}`), ...STATE_APPEARANCE[name] };
+    const count = mark?.lateMinutes ?? 0;
+    const shortLabel = t('attendance.minutes', { count });
+    return { label: t('attendance.late', { count }), shortLabel, ...STATE_APPEARANCE.late };
   };
 }
