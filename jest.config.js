@@ -1,6 +1,8 @@
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { [SOURCE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These packages ship as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|jose)/)'],
 };
@@ -19,9 +21,18 @@ const UNTRANSPILED_PACKAGES = [
   '@scure',
 ];
 
+/** Jest runs CommonJS and cannot evaluate import(), so Babel rewrites it to require(). */
+function createBabelTransform(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[
+    SOURCE_PATTERN
+  ];
+  return [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+}
+
 const createComponentProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: { [SOURCE_PATTERN]: createBabelTransform(platform) },
   roots: ['<rootDir>/test', '<rootDir>/src'],
   testMatch: ['<rootDir>/test/component/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/componentSetup.ts'],

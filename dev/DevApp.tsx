@@ -20,7 +20,7 @@ export function createDevApp(): ComponentType {
   if (__DEV__) ports.siteUpdate = nativeSitePorts.siteUpdate;
 
   const store = createStore(ports);
-  const driver = new AppDriver(store);
+  const driver = new AppDriver(store, ports);
   globalThis.appDriver = driver;
 
   return function DevApp() {

@@ -2,6 +2,8 @@ import type { FieldsOf, Table } from '../src/domain/records';
 import { getClassId, tableSchemas } from '../src/domain/records';
 import type { RecordChange } from '../src/domain/records/changes';
 import { NATURAL_KEY_FIELDS, type DeriveId } from '../src/domain/records/ids';
+import type { Ports } from '../src/ports';
+import { PermissionDeniedError } from '../src/ports/libraryPorts';
 import type { AppStore } from '../src/store';
 import { createEditContext, saveChanges } from '../src/store/records/thunks';
 import {
@@ -39,7 +41,10 @@ function resolveRecordId(
 
 /** Signs in and writes records through the app's own thunks, for the dev bar, tests and benchmarks. */
 export class AppDriver {
-  constructor(readonly store: AppStore) {}
+  constructor(
+    readonly store: AppStore,
+    private readonly ports: Ports,
+  ) {}
 
   /** Signs in by e-mail link and unlocks. Resolves with whether the account is new. */
   async signIn(teacher: Teacher): Promise<boolean> {
@@ -56,6 +61,11 @@ export class AppDriver {
   async unlock(pin: string): Promise<void> {
     await this.waitForPhase('locked');
     await this.store.dispatch(unlockByPin(pin));
+  }
+
+  /** A browser never denies its file chooser, so this stands in for a phone's refusal. */
+  denyCamera(): void {
+    this.ports.camera.takePhoto = () => Promise.reject(new PermissionDeniedError('camera'));
   }
 
   getUid(): string | undefined {

@@ -41,6 +41,10 @@ export class Device {
     await this.unlock();
   }
 
+  denyCamera() {
+    return this.page.evaluate(() => appDriver.denyCamera());
+  }
+
   getUid() {
     return this.page.evaluate(() => appDriver.getUid());
   }
