@@ -30,7 +30,8 @@ export const session: Translation<'session'> = {
   },
   storageFailed: {
     title: 'Kladde kann den Speicher dieses Geräts nicht nutzen',
-    subtitle: 'Prüfen Sie, ob das Gerät freien Speicher hat und Kladde Daten speichern darf.',
+    subtitle:
+      'Prüfen Sie, ob das Gerät freien Speicher hat, ob Kladde Daten speichern darf und ob Kladde aktuell ist. Ein Browserprofil fasst die Daten von höchstens fünf Lehrkräften.',
   },
   step: 'Schritt {{step}} von {{stepCount}}',
   signedInAs: 'Angemeldet als {{name}}',

@@ -42,7 +42,8 @@ export const settings: Translation<'settings'> = {
     savePin: 'Neue PIN speichern',
     pinChanged: 'PIN geändert',
     newCode: 'Neuer Notfallcode',
-    newCodeHint: 'Der neue Code ersetzt den alten. Dafür ist eine Verbindung nötig.',
+    newCodeHint:
+      'Braucht eine Verbindung. Behalten Sie den alten Code, bis Kladde den neuen bestätigt.',
     activateCode: 'Alten Code ersetzen',
     codeChanged: 'Ihr neuer Notfallcode gilt ab sofort',
     lockNow: 'Jetzt sperren',

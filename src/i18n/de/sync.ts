@@ -68,6 +68,8 @@ export const sync: Translation<'sync'> = {
   },
   queue: {
     title: 'Wartet auf das Hochladen',
+    files_one: '{{count}} Datei wartet auf das Hochladen.',
+    files_other: '{{count}} Dateien warten auf das Hochladen.',
     more: 'und {{count}} weitere',
     failure_one: '{{cause}} ({{count}} Versuch). Nächster Versuch um {{time}}.',
     failure_other: '{{cause}} ({{count}} Versuche). Nächster Versuch um {{time}}.',

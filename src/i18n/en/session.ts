@@ -28,7 +28,8 @@ export const session = {
   },
   storageFailed: {
     title: 'Kladde cannot use this device’s storage',
-    subtitle: 'Check that the device has free space and allows Kladde to store data.',
+    subtitle:
+      'Check that the device has free space, that it lets Kladde store data, and that Kladde is up to date. One browser profile holds the data of at most five teachers.',
   },
   step: 'Step {{step}} of {{stepCount}}',
   signedInAs: 'Signed in as {{name}}',

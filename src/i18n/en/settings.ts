@@ -40,7 +40,7 @@ export const settings = {
     savePin: 'Save new PIN',
     pinChanged: 'PIN changed',
     newCode: 'New recovery code',
-    newCodeHint: 'The new code replaces the old one. This needs a connection.',
+    newCodeHint: 'Needs a connection. Keep your old code until Kladde confirms the new one.',
     activateCode: 'Replace the old code',
     codeChanged: 'Your new recovery code is active',
     lockNow: 'Lock now',

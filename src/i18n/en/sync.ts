@@ -63,6 +63,8 @@ export const sync = {
   },
   queue: {
     title: 'Waiting for upload',
+    files_one: '{{count}} file is waiting for upload.',
+    files_other: '{{count}} files are waiting for upload.',
     more: 'and {{count}} more',
     failure_one: '{{cause}} ({{count}} attempt). Next attempt at {{time}}.',
     failure_other: '{{cause}} ({{count}} attempts). Next attempt at {{time}}.',

@@ -49,6 +49,7 @@ export function RecoveryScreen({ purpose, footer }: RecoveryScreenProps): ReactE
         <RecoveryCodeForm
           label={t('recovery.label')}
           submitLabel={t('common:continue')}
+          isWholeCode
           findError={findCodeError}
           onSubmit={async (text) => {
             await dispatch(verifyRecoveryCode(text));

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Stack } from '../../components';
@@ -9,9 +9,10 @@ import {
   selectIsLockedByUser,
   selectLockSettings,
   signOut,
+  unlockByBiometrics,
   unlockByPin,
 } from '../../store/session';
-import { BiometricUnlockButton } from './BiometricUnlockButton';
+import { BiometricButton } from './forms/BiometricButton';
 import { PinForm } from './forms/PinForm';
 import { RecoveryScreen } from './RecoveryScreen';
 import { SessionLayout } from './SessionLayout';
@@ -24,6 +25,11 @@ export function UnlockScreen(): ReactElement {
   const { usesBiometrics } = useAppSelector(selectLockSettings);
   const isLockedByUser = useAppSelector(selectIsLockedByUser);
   const [isResettingPin, setIsResettingPin] = useState(false);
+
+  const checkBiometrics = useCallback(
+    (prompt: string) => dispatch(unlockByBiometrics(prompt)),
+    [dispatch],
+  );
 
   async function switchAccount(): Promise<void> {
     const isConfirmed = await confirm({
@@ -68,7 +74,9 @@ export function UnlockScreen(): ReactElement {
         onSubmit={(pin) => dispatch(unlockByPin(pin))}
       />
       {/* After "Lock now", an immediate face check would unlock the app again. */}
-      {usesBiometrics && <BiometricUnlockButton promptsOnMount={!isLockedByUser} />}
+      {usesBiometrics && (
+        <BiometricButton onCheck={checkBiometrics} promptsOnMount={!isLockedByUser} />
+      )}
     </SessionLayout>
   );
 }

@@ -2,8 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components';
-import { useAppDispatch } from '../../hooks/useStore';
-import { verifyPin } from '../../store/session';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectLockSettings, verifyBiometrics, verifyPin } from '../../store/session';
+import type { AppThunk } from '../../store/thunk';
+import { BiometricButton } from '../session/forms/BiometricButton';
 import { PinForm } from '../session/forms/PinForm';
 
 interface PinProtectedSheetProps {
@@ -17,19 +19,29 @@ interface PinProtectedSheetProps {
 export function PinProtectedSheet({ children, ...sheet }: PinProtectedSheetProps): ReactElement {
   const { t } = useTranslation(['session', 'common']);
   const dispatch = useAppDispatch();
+  const { usesBiometrics } = useAppSelector(selectLockSettings);
   const [isVerified, setIsVerified] = useState(false);
 
-  async function submitPin(pin: string): Promise<void> {
-    await dispatch(verifyPin(pin));
+  async function runVerification(verification: AppThunk<Promise<void>>): Promise<void> {
+    await dispatch(verification);
     setIsVerified(true);
   }
 
+  if (isVerified)
+    return (
+      <Sheet {...sheet} dirty>
+        {children}
+      </Sheet>
+    );
   return (
-    <Sheet {...sheet} dirty={isVerified}>
-      {isVerified ? (
-        children
-      ) : (
-        <PinForm label={t('pin.current')} submitLabel={t('common:continue')} onSubmit={submitPin} />
+    <Sheet {...sheet}>
+      <PinForm
+        label={t('pin.current')}
+        submitLabel={t('common:continue')}
+        onSubmit={(pin) => runVerification(verifyPin(pin))}
+      />
+      {usesBiometrics && (
+        <BiometricButton onCheck={(prompt) => runVerification(verifyBiometrics(prompt))} />
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconTile, Screen, Stack, Text } from '../../components';
+import { Card, IconTile, Notice, Screen, Stack, Text } from '../../components';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { FirstDownloadProgress } from '../../components/sync/FirstDownloadProgress';
 import { useSyncSummary } from '../../components/sync/useSyncSummary';
@@ -19,6 +19,7 @@ export function SyncStatusScreen(): ReactElement {
   const { label, icon, tone } = useSyncSummary();
   const { reason, lastSync } = useSyncExplanation();
   const { quarantinedCount } = useAppSelector(selectSyncStatus);
+  const fileCount = useAppSelector((state) => state.pendingFileCount);
   const isSignInExpired = useAppSelector(selectIsSignInExpired);
 
   return (
@@ -41,6 +42,9 @@ export function SyncStatusScreen(): ReactElement {
       <ConflictNotice />
       <FirstDownloadProgress />
       <QueueSection />
+      {fileCount > 0 && (
+        <Notice icon="attach-outline" message={t('queue.files', { count: fileCount })} />
+      )}
       <Text variant="caption" color="textSecondary">
         {t('status.schedule')}
       </Text>

@@ -68,6 +68,7 @@ function leaveAccount(): AppThunk<Promise<void>> {
     await getActiveAccountItem(ports).remove();
     await getPendingEmailItem(ports).remove();
     await ports.auth.signOut();
+    dispatch(sessionActions.signInLinkClosed());
     dispatch(sessionActions.accountLeft());
   };
 }

@@ -38,7 +38,7 @@ export function completeSignIn(url: string, typedEmail?: string): AppThunk<Promi
     } catch (cause) {
       const error = cause instanceof AuthError ? cause.code : 'unknown';
       if (error === 'invalidLink') {
-        dispatch(signInLinkChanged({ url, status: 'invalid' }));
+        dispatch(signInLinkChanged({ url, status: 'invalid', error }));
       } else if (error === 'emailMismatch' && !typedEmail) {
         dispatch(signInLinkChanged({ url, status: 'needsEmail' }));
       } else {

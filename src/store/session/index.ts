@@ -7,6 +7,7 @@ export {
   changePin,
   setAutoLockMinutes,
   setBiometricUnlock,
+  verifyBiometrics,
   verifyPin,
 } from './security';
 export {

@@ -11,7 +11,10 @@ import { sessionActions } from './slice';
 /** Opens the database with `keys`, starts sync and enters the phase `unlocked`. */
 export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
-    const session = await openDataSession(ports, keys);
+    const session = await openDataSession(ports, keys).catch((error: unknown) => {
+      dispatch(sessionActions.phaseChanged('storageFailed'));
+      throw error;
+    });
     dispatch(attachDataSession(session));
     dispatch(mirrorSyncStatus());
     dispatch(mirrorPendingFiles());
@@ -27,7 +30,8 @@ export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
 export function closeLocalData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
     await dispatch(detachDataSession());
-    await ports.share.removeTemporaryFiles();
+    // A file that cannot be deleted now must not block the app. The next start or lock retries.
+    await Promise.allSettled([ports.share.removeTemporaryFiles()]);
   };
 }
 

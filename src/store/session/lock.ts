@@ -1,4 +1,5 @@
 import { getPinDelayMs, KeyError, unlockWithBiometrics, unlockWithPin } from '../../storage/keys';
+import type { UnlockedKeys } from '../../storage/unlockedKeys';
 import type { AppThunk } from '../thunk';
 import { closeLocalData, openLocalData } from './localData';
 import { requireUid, selectSessionPhase } from './selectors';
@@ -30,18 +31,23 @@ export function unlockByPin(pin: string): AppThunk<Promise<void>> {
 }
 
 /** Rejects with a `KeyError` if the check fails or is cancelled. */
-export function unlockByBiometrics(prompt: string): AppThunk<Promise<void>> {
-  return runTransition(async (dispatch, getState, { ports }) => {
-    if (selectSessionPhase(getState()) !== 'locked') return;
+export function releaseBiometricKeys(prompt: string): AppThunk<Promise<UnlockedKeys>> {
+  return async (dispatch, getState, { ports }) => {
     try {
-      const keys = await unlockWithBiometrics(ports, requireUid(getState()), prompt);
-      await dispatch(openLocalData(keys));
+      return await unlockWithBiometrics(ports, requireUid(getState()), prompt);
     } catch (error) {
       if (error instanceof KeyError && error.code === 'biometricsInvalidated') {
         dispatch(sessionActions.lockSettingsChanged({ usesBiometrics: false }));
       }
       throw error;
     }
+  };
+}
+
+export function unlockByBiometrics(prompt: string): AppThunk<Promise<void>> {
+  return runTransition(async (dispatch, getState) => {
+    if (selectSessionPhase(getState()) !== 'locked') return;
+    await dispatch(openLocalData(await dispatch(releaseBiometricKeys(prompt))));
   });
 }
 

@@ -8,6 +8,7 @@ import {
   updateLockSettings,
 } from '../../storage/keys';
 import type { AppThunk } from '../thunk';
+import { releaseBiometricKeys } from './lock';
 import { requireUid } from './selectors';
 import { sessionActions } from './slice';
 import { runTransition } from './transition';
@@ -16,6 +17,13 @@ import { runTransition } from './transition';
 export function verifyPin(pin: string): AppThunk<Promise<void>> {
   return runTransition(async (_dispatch, getState, { ports }) => {
     await unlockWithPin(ports, requireUid(getState()), pin);
+  });
+}
+
+/** Rejects with a `KeyError` if the check fails or is cancelled. */
+export function verifyBiometrics(prompt: string): AppThunk<Promise<void>> {
+  return runTransition(async (dispatch) => {
+    await dispatch(releaseBiometricKeys(prompt));
   });
 }
 

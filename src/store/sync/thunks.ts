@@ -1,5 +1,6 @@
 import { listErasedRecords } from '../../domain/deletedRecords';
 import { getClassId, type Table, type TableRecord } from '../../domain/records';
+import { buildCascadingRestore } from '../../domain/relations';
 import type { QuarantinedDownload } from '../../storage/quarantine';
 import type { RecordReference } from '../../storage/recordRepository';
 import type { SyncQueueItem } from '../../storage/syncQueue';
@@ -44,13 +45,23 @@ export function dismissConflictNotices(
     dataSession.get().sync.dismissConflictNotices(notices);
 }
 
+/** Taking the value "not deleted" also restores the children that were deleted with the record. */
 export function resolveConflict(
   entry: TableRecord,
   conflictId: string,
   resolution: 'take' | 'dismiss',
 ): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { dataSession }) =>
-    dataSession.get().records.resolveConflict(toReference(entry), conflictId, resolution);
+  return async (dispatch, _getState, { dataSession }) => {
+    const { records } = dataSession.get();
+    const reference = toReference(entry);
+    await records.resolveConflict(reference, conflictId, resolution);
+
+    const conflict = entry.record.conflicts?.find(({ id }) => id === conflictId);
+    const isRestore = resolution === 'take' && conflict?.field === 'deletedAt' && !conflict.value;
+    if (!isRestore || !reference.classId) return;
+    const storedRecords = await dispatch(readStoredRecords(reference.classId));
+    await records.saveChanges(buildCascadingRestore(entry, storedRecords));
+  };
 }
 
 export function loadHistory<T extends Table>(

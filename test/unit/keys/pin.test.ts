@@ -9,7 +9,7 @@ import {
   unlockWithBiometrics,
   unlockWithPin,
 } from '../../../src/storage/keys';
-import { PIN, RECOVERY_CODE, setUpDevice, UID } from './keyDevice';
+import { PIN, RECOVERY_CODE, setUpDevice, UID } from '../../support/keyDevice';
 
 const DAY_MS = 86_400_000;
 

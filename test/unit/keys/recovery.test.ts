@@ -9,7 +9,14 @@ import {
   unlockWithRecoveryCode,
 } from '../../../src/storage/keys';
 import { createTestKeyServer } from '../../support/sessionPorts';
-import { createDevice, OTHER_CODE, PIN, RECOVERY_CODE, setUpDevice, UID } from './keyDevice';
+import {
+  createDevice,
+  OTHER_CODE,
+  PIN,
+  RECOVERY_CODE,
+  setUpDevice,
+  UID,
+} from '../../support/keyDevice';
 
 const credentials = { uid: UID, pin: PIN, recoveryCode: RECOVERY_CODE };
 const canEnrol = async (keyServer, code) =>

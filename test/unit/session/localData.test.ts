@@ -3,6 +3,7 @@ import {
   finishLocking,
   lockApp,
   recoverAccount,
+  restoreAccount,
   selectIsSignInExpired,
   setUpAccount,
   signOut,
@@ -64,6 +65,19 @@ describe('locking', () => {
     const removeTemporaryFiles = jest.spyOn(app.ports.share, 'removeTemporaryFiles');
     await lock(app);
     expect(removeTemporaryFiles).toHaveBeenCalled();
+  });
+});
+
+describe('a database that fails to open during set-up', () => {
+  it('is reported, and opens with the PIN on a retry', async () => {
+    const app = startApp();
+    await app.signIn(EMAIL, 'settingUp');
+    jest.spyOn(app.ports.sql, 'openDatabase').mockRejectedValueOnce(new Error('disk is full'));
+    await expect(app.dispatch(setUpAccount(CREDENTIALS))).rejects.toThrow('disk is full');
+    expect(app.getPhase()).toBe('storageFailed');
+    await app.dispatch(restoreAccount());
+    await app.dispatch(unlockByPin(CREDENTIALS.pin));
+    expect(app.getPhase()).toBe('unlocked');
   });
 });
 

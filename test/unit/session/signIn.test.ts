@@ -9,7 +9,7 @@ import {
 } from '../../../src/store/session';
 import { syncNow } from '../../../src/store/sync/thunks';
 import { createTestPorts } from '../../support/ports';
-import { OTHER_CODE } from '../keys/keyDevice';
+import { OTHER_CODE } from '../../support/keyDevice';
 import {
   CREDENTIALS,
   EMAIL,

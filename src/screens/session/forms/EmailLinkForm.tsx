@@ -11,11 +11,11 @@ interface EmailLinkFormProps {
   hint?: string;
 }
 
-/** Requests a sign-in link, and says so when the link that was opened is no longer valid. */
+/** Requests a sign-in link, and reports the failure of a link that was opened. */
 export function EmailLinkForm({ defaultEmail = '', hint }: EmailLinkFormProps): ReactElement {
   const { t, i18n } = useTranslation('session');
   const dispatch = useAppDispatch();
-  const isLinkInvalid = useAppSelector(selectSignInLink)?.status === 'invalid';
+  const linkError = useAppSelector(selectSignInLink)?.error;
   const [email, setEmail] = useState(defaultEmail);
   const [isSent, setIsSent] = useState(false);
 
@@ -27,8 +27,8 @@ export function EmailLinkForm({ defaultEmail = '', hint }: EmailLinkFormProps): 
 
   return (
     <Stack gap="lg" aria-live="polite">
-      {isLinkInvalid && <Notice tone="error" message={t('authErrors.invalidLink')} />}
-      {isSent && !isLinkInvalid ? (
+      {linkError && <Notice tone="error" message={t(`authErrors.${linkError}`)} />}
+      {isSent && !linkError ? (
         <>
           <Notice
             tone="success"

@@ -22,7 +22,7 @@ export function NewPinForm({ submitLabel, onSubmit, children }: NewPinFormProps)
     count: policy.minLength,
   });
 
-  const { control, isSubmitting, submit } = useCredentialForm({
+  const { control, isSubmitting, submit, focusField } = useCredentialForm({
     schema: z
       .object({ pin: z.string(), repeatedPin: z.string() })
       .superRefine(({ pin, repeatedPin }, context) => {
@@ -50,7 +50,7 @@ export function NewPinForm({ submitLabel, onSubmit, children }: NewPinFormProps)
         label={t('pin.new')}
         hint={rule}
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={() => focusField('repeatedPin')}
       />
       <PinField
         control={control}

@@ -29,6 +29,7 @@ export function PinField<Values extends FieldValues>(props: PinFieldProps<Values
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
+      blurOnSubmit={false}
       trailing={
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

@@ -7,6 +7,8 @@ import { useCredentialForm } from './useCredentialForm';
 interface RecoveryCodeFormProps {
   label: string;
   submitLabel: string;
+  /** A whole code needs two lines on a phone. */
+  isWholeCode?: boolean;
   /** Returns the message for an unacceptable `text`, or null. */
   findError: (text: string) => string | null;
   onSubmit: (text: string) => Promise<void>;
@@ -16,6 +18,7 @@ interface RecoveryCodeFormProps {
 export function RecoveryCodeForm({
   label,
   submitLabel,
+  isWholeCode = false,
   findError,
   onSubmit,
 }: RecoveryCodeFormProps): ReactElement {
@@ -37,6 +40,9 @@ export function RecoveryCodeForm({
         name="code"
         label={label}
         autoFocus
+        multiline={isWholeCode}
+        // Makes Enter submit a multiline field.
+        blurOnSubmit={isWholeCode}
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}

@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, Stack, Text } from '../../../components';
 import { radii, spacing } from '../../../config/tokens';
@@ -37,9 +38,11 @@ export function SecretCodePanel({
 
   return (
     <>
-      <Text testID={testID} selectable variant="subheading" style={styles.code}>
-        {code.replaceAll('-', ' ')}
-      </Text>
+      <View style={styles.frame}>
+        <Text testID={testID} selectable variant="subheading" style={styles.code}>
+          {code.replaceAll('-', ' ')}
+        </Text>
+      </View>
       <Stack direction="row" gap="sm" wrap>
         <Button
           compact
@@ -63,16 +66,16 @@ export function SecretCodePanel({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  code: {
-    padding: spacing.lg,
+  frame: {
+    alignItems: 'center',
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.controlBorder,
     borderRadius: radii.control,
     backgroundColor: colors.inputFill,
-    letterSpacing: 2,
-    lineHeight: 34,
-    textAlign: 'center',
   },
+  code: { maxWidth: 280, fontSize: 18, letterSpacing: 1.5, lineHeight: 34, textAlign: 'center' },
   exportButton: { flexGrow: 1 },
 }));

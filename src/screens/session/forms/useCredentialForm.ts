@@ -24,6 +24,7 @@ interface CredentialForm<Values extends FieldValues> {
   control: Control<Values>;
   isSubmitting: boolean;
   submit: () => void;
+  focusField: (name: FieldPath<Values>) => void;
 }
 
 export function useCredentialForm<Values extends FieldValues>({
@@ -50,5 +51,5 @@ export function useCredentialForm<Values extends FieldValues>({
     if (!isSubmitting) void form.handleSubmit(submitValues)();
   }
 
-  return { control: form.control, isSubmitting, submit };
+  return { control: form.control, isSubmitting, submit, focusField: form.setFocus };
 }

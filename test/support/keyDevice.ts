@@ -1,6 +1,6 @@
-import { createAccountKeys, createSecretCode } from '../../../src/storage/keys';
-import { createTestDevicePorts } from '../../support/devicePorts';
-import { createTestSessionPorts, nodeCrypto } from '../../support/sessionPorts';
+import { createAccountKeys, createSecretCode } from '../../src/storage/keys';
+import { createTestDevicePorts } from './devicePorts';
+import { createTestSessionPorts, nodeCrypto } from './sessionPorts';
 
 export const UID = 'teacher';
 export const PIN = '471108';
