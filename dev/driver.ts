@@ -34,7 +34,7 @@ function resolveRecordId(
 ): string {
   const keyFieldsByTable: Partial<Record<Table, string[]>> = NATURAL_KEY_FIELDS;
   const keyValues = keyFieldsByTable[table]?.map((field) => record[field]);
-  return keyValues?.every((value) => value !== null)
+  return keyValues?.every((value) => value !== null && value !== undefined)
     ? deriveId(table, ...keyValues.map(String))
     : String(record.id);
 }
