@@ -54,7 +54,8 @@ export function applyEdit(state: RecordState, content: EditContent, stamp: EditS
       ),
       defaults: filterFields(edit.defaults ?? {}, (field) => !defaults && !(field in values)),
       members: edit.members?.filter(
-        (member) => !isReplaced(parseMember(member).field) || writtenMembers.includes(member),
+        (member) =>
+          isHidden || !isReplaced(parseMember(member).field) || writtenMembers.includes(member),
       ),
       superseded: [...(edit.superseded ?? []), ...retainedFields.filter(isReplaced)],
     };

@@ -127,6 +127,15 @@ describe('a lesson', () => {
     expect(listConflicts(await getMergedRecord(LESSON))).toEqual([['homework', 'Page 12']]);
   });
 
+  test('keeps an attachment that lost against a delete when it is edited again', async () => {
+    const [hidden, added] = [createId(), createId()];
+    await phone.saveLesson({ materialIds: [hidden] });
+    await pc.saveChanges(...(await pc.saveLesson({ topic: 'Undone' })));
+    await syncDevices(phone, pc);
+    await pc.saveLesson({ materialIds: [added] });
+    expect((await getMergedRecord(LESSON)).materialIds).toEqual([added, hidden]);
+  });
+
   test('applies concurrent attachments and removals of materials', async () => {
     const [removed, kept, fromPhone, fromPc] = [createId(), createId(), createId(), createId()];
     await phone.saveLesson({ materialIds: [removed, kept] });
