@@ -5,6 +5,8 @@ import type { SqlPort } from '../../src/ports/sql';
 let engine;
 const loadEngine = () => (engine ??= initSqlJs());
 
+const statementCaches = new WeakMap();
+
 /** Real SQLite in memory. A database outlives its connections, as a file would. */
 export function createTestSql() {
   const databases = new Map();
@@ -25,8 +27,11 @@ export function createTestSql() {
   return {
     ...port,
     listDatabaseNames: (): string[] => [...databases.keys()],
-    /** Returns the raw bytes of the file. This resets the connection's pragmas. */
-    exportDatabase: (name: string): Uint8Array => databases.get(name).export(),
+    /** Returns the raw bytes of the file. This resets pragmas and frees prepared statements. */
+    exportDatabase(name: string): Uint8Array {
+      statementCaches.delete(databases.get(name));
+      return databases.get(name).export();
+    },
     async importDatabase(name: string, bytes: Uint8Array) {
       databases.set(name, new (await loadEngine()).Database(bytes));
     },
@@ -39,25 +44,18 @@ function openConnection(database) {
     if (!isOpen) throw new Error('The connection is closed.');
   };
   return {
-    async queryRows({ sql, parameters = [] }) {
+    async queryRows(statement) {
       assertOpen();
-      const statement = database.prepare(sql, parameters);
-      try {
-        const rows = [];
-        while (statement.step()) rows.push(statement.getAsObject());
-        return rows;
-      } finally {
-        statement.free();
-      }
+      return runStatement(database, statement);
     },
     async executeTransaction(statements) {
       assertOpen();
-      database.run('BEGIN');
+      runStatement(database, { sql: 'BEGIN' });
       try {
-        for (const { sql, parameters } of statements) database.run(sql, parameters);
-        database.run('COMMIT');
+        for (const statement of statements) runStatement(database, statement);
+        runStatement(database, { sql: 'COMMIT' });
       } catch (error) {
-        database.run('ROLLBACK');
+        runStatement(database, { sql: 'ROLLBACK' });
         throw error;
       }
     },
@@ -65,4 +63,19 @@ function openConnection(database) {
       isOpen = false;
     },
   };
+}
+
+function runStatement(database, { sql, parameters = [] }) {
+  if (!statementCaches.has(database)) statementCaches.set(database, new Map());
+  const cache = statementCaches.get(database);
+  if (!cache.has(sql)) cache.set(sql, database.prepare(sql));
+  const statement = cache.get(sql);
+  try {
+    statement.bind(parameters);
+    const rows = [];
+    while (statement.step()) rows.push(statement.getAsObject());
+    return rows;
+  } finally {
+    statement.reset();
+  }
 }
