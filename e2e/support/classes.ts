@@ -1,7 +1,17 @@
 import { expect } from '@playwright/test';
 
+/** Opens a tab of the main navigation. On a phone, the screens that cover it are closed first. */
+export async function openMainTab(page, name) {
+  const tab = page.getByRole('tab', { name, exact: true });
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  await expect(tab.or(backButton).first()).toBeVisible();
+  if (await tab.isVisible()) return tab.click();
+  await backButton.click();
+  await openMainTab(page, name);
+}
+
 export async function openClassList(page) {
-  await page.getByRole('tab', { name: 'Classes', exact: true }).click();
+  await openMainTab(page, 'Classes');
 }
 
 /** Creates a class and stays on its Students tab. `scale` is the label of a grade scale. */

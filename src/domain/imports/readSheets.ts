@@ -1,4 +1,3 @@
-import { decodeText } from './decodeText';
 import { parseDelimitedText } from './delimitedText';
 import { ImportError, isBlankRow, MAX_FILE_BYTES, type Sheet } from './sheet';
 import { parseWorkbook } from './workbook';
@@ -10,7 +9,8 @@ interface SourceFile {
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
-function parseTextFile(bytes: Uint8Array): Sheet[] {
+async function parseTextFile(bytes: Uint8Array): Promise<Sheet[]> {
+  const { decodeText } = await import('./decodeText');
   const text = decodeText(bytes);
   if (text.includes('\0') || text.startsWith('%PDF')) throw new ImportError('unsupportedFormat');
   return [parseDelimitedText(text)];
@@ -23,7 +23,7 @@ export async function readSheets(file: SourceFile): Promise<[Sheet, ...Sheet[]]>
 
   const bytes = await file.readBytes();
   const isWorkbook = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-  const sheets = isWorkbook ? await parseWorkbook(bytes) : parseTextFile(bytes);
+  const sheets = isWorkbook ? await parseWorkbook(bytes) : await parseTextFile(bytes);
 
   const [firstSheet, ...otherSheets] = sheets.filter(({ rows }) => !rows.every(isBlankRow));
   if (!firstSheet) throw new ImportError('emptyFile');

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ChoiceChips, FormTextField, Screen, Skeleton } from '../../components';
 import { GradeScaleField } from '../../components/grades/GradeScaleField';
+import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import { createClassFields, getWorkingSchoolYear } from '../../domain/classes';
 import { shiftSchoolYearName } from '../../domain/dates';
 import type { SchoolClass } from '../../domain/records';
@@ -58,7 +59,8 @@ function ClassForm({
     schoolClass ?? createClassFields({ name: '', subject: '' }, defaultYear);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name, subject, schoolYear, gradeScale },
+    values: { name, subject, schoolYear, gradeScale },
+    resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields, isDirty, isSubmitting } = formState;
   const allowLeaving = useDiscardGuard(isDirty);
@@ -86,6 +88,7 @@ function ClassForm({
         />
       }
     >
+      <ConflictEntries table="classes" record={schoolClass} />
       <Card>
         <FormTextField
           control={control}

@@ -4,6 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateField, FormTextField, Sheet } from '../../components';
+import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import type { Student } from '../../domain/records';
 import { buildInsert, buildUpdate, pickEditedFields } from '../../domain/records/changes';
 import { studentSchema } from '../../domain/records/roster';
@@ -46,7 +47,8 @@ export function StudentSheet({
   } = student ?? {};
   const { control, handleSubmit, formState, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { firstName, lastName, notes, joinedOn, leftOn },
+    values: { firstName, lastName, notes, joinedOn, leftOn },
+    resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields, isDirty, isSubmitting } = formState;
 
@@ -64,7 +66,7 @@ export function StudentSheet({
 
   const startNextStudent = (): void => {
     setFocus('firstName');
-    reset(undefined, { keepFieldsRef: true });
+    reset(undefined, { keepFieldsRef: true, keepDirtyValues: false });
   };
 
   const confirmDelete = async (record: Student): Promise<void> => {
@@ -107,6 +109,7 @@ export function StudentSheet({
         </>
       }
     >
+      <ConflictEntries table="students" record={student} />
       <FormTextField
         control={control}
         name="firstName"

@@ -27,7 +27,7 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
   const { navigate } = useAppNavigation();
   const today = useToday();
   const records = useClassRecords(classId, ['students']);
-  const [sheet, setSheet] = useState<{ student?: Student } | null>(null);
+  const [sheet, setSheet] = useState<{ studentId?: string } | null>(null);
   if (!records) {
     return (
       <ScreenBody>
@@ -63,7 +63,7 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
           <IconButton
             icon="create-outline"
             label={t('students.edit', { name })}
-            onPress={() => setSheet({ student })}
+            onPress={() => setSheet({ studentId: student.id })}
           />
         }
       />
@@ -107,7 +107,11 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
         <CopyRosterRow classId={classId} />
       </RowGroup>
       {sheet && (
-        <StudentSheet classId={classId} student={sheet.student} onClose={() => setSheet(null)} />
+        <StudentSheet
+          classId={classId}
+          student={students.find(({ id }) => id === sheet.studentId)}
+          onClose={() => setSheet(null)}
+        />
       )}
     </ScreenBody>
   );

@@ -1,0 +1,84 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ClassesScreen } from '../../src/screens/classes/ClassesScreen';
+import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
+import { ClassScreen } from '../../src/screens/classes/ClassScreen';
+import { NewSchoolYearScreen } from '../../src/screens/classes/NewSchoolYearScreen';
+import {
+  ImportGradesScreen,
+  ImportStudentsScreen,
+  ImportTimetableScreen,
+  PasteStudentsScreen,
+} from '../../src/screens/imports';
+import { createPickedFile } from '../support/devicePorts';
+import { CLASS_ID, createRecord } from '../support/records';
+import { renderScreen } from '../support/render';
+
+const records = { classes: [createRecord('classes')], students: [createRecord('students')] };
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function renderImport(element, content) {
+  const { ports } = await renderScreen(element, { records });
+  ports.filePicker.queuedFiles.push(createPickedFile('file.csv', content));
+  await pressButton('Choose file');
+}
+
+test('the class list counts the students', async () => {
+  await renderScreen(<ClassesScreen />, { records });
+  expect(await screen.findByText('1 student')).toBeOnTheScreen();
+});
+
+test('a class opens on its students', async () => {
+  await renderScreen(<ClassScreen classId={CLASS_ID} />, { records });
+  expect(await screen.findByText('Elif Özdemir')).toBeOnTheScreen();
+});
+
+test('a class name of 41 characters is refused', async () => {
+  await renderScreen(<ClassFormScreen />);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'x'.repeat(41));
+  await pressButton('Create class');
+  expect(await screen.findByText('Enter a name of 1 to 40 characters')).toBeOnTheScreen();
+});
+
+test('a failed save is shown and keeps what was typed', async () => {
+  const { session } = await renderScreen(<ClassFormScreen />);
+  jest.spyOn(session.records, 'saveChanges').mockRejectedValue(new Error('SQLITE_FULL'));
+  fireEvent.changeText(await screen.findByLabelText('Name'), '7b');
+  await pressButton('Create class');
+  expect(await screen.findByText(/This change was not saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('7b');
+});
+
+test('a new school year turns 7b into 8b', async () => {
+  const { loadRecords } = await renderScreen(<NewSchoolYearScreen />, { records });
+  await pressButton('Start 2027/28');
+  await screen.findByText('School year 2027/28 started');
+  expect(await loadRecords('classes')).toContainEqual(
+    expect.objectContaining({ name: '8b', archived: false }),
+  );
+});
+
+test('a pasted name that the class already has is not added again', async () => {
+  await renderScreen(<PasteStudentsScreen classId={CLASS_ID} />, { records });
+  fireEvent.changeText(screen.getByLabelText('Names, one per line'), 'Özdemir, Elif\nMia Roth');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Add 1 student' })).toBeEnabled());
+});
+
+test('an empty class list file is refused with its cause', async () => {
+  await renderImport(<ImportStudentsScreen />, '');
+  expect(await screen.findByText('The file is empty.')).toBeOnTheScreen();
+});
+
+test('a timetable file with one teacher needs no choice of code', async () => {
+  await renderImport(<ImportTimetableScreen />, '1;"07b";"KLA";"M";"101";1;1;;');
+  expect(await screen.findByRole('button', { name: 'Import 1 course' })).toBeEnabled();
+});
+
+test('the grade import lists a value outside the scale', async () => {
+  await renderImport(
+    <ImportGradesScreen classId={CLASS_ID} />,
+    'Name;Test\nMia Roth;2\nBen Otto;9',
+  );
+  expect(await screen.findByText('Ben Otto, Test: 9')).toBeOnTheScreen();
+});
