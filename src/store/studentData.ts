@@ -20,7 +20,7 @@ export function loadStudentData({ id, classId }: Student): AppThunk<Promise<Stud
     const loadEarlierStates = async ({ table, record }: TableRecord): Promise<TableRecord[]> => {
       const history = await dispatch(loadHistory(table, record.id));
       return history
-        .filter((entry) => entry.record && entry.record.updatedAt !== record.updatedAt)
+        .filter((entry) => entry.record && entry.record.version < record.version)
         .map((entry) => ({ table, record: entry.record }) as TableRecord);
     };
     const earlierRecords = await Promise.all(

@@ -2,6 +2,8 @@ import PDFParser from 'pdf2json';
 
 import { groupBy } from '../../src/domain/groupBy';
 
+const ERRORS_ONLY_VERBOSITY = -1;
+
 /** Resolves with the lines of each page. The cells of a line are joined by " | ". */
 export function readPdfPages(bytes: Uint8Array): Promise<string[][]> {
   const parser = new PDFParser();
@@ -17,6 +19,6 @@ export function readPdfPages(bytes: Uint8Array): Promise<string[][]> {
       ),
     );
     // The parser reads the whole underlying ArrayBuffer, so it must not get a pooled Buffer.
-    parser.parseBuffer(Buffer.from(new Uint8Array(bytes).buffer), 0);
+    parser.parseBuffer(Buffer.from(new Uint8Array(bytes).buffer), ERRORS_ONLY_VERBOSITY);
   });
 }

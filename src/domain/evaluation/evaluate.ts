@@ -1,87 +1,39 @@
-import {
-  countAbsences,
-  createTeachingDayLookup,
-  isCounted,
-  listAbsenceEntries,
-  type AbsenceEntry,
-  type AbsenceTotals,
-} from '../absences';
-import { listLessons, type SchoolCalendar, type Term } from '../calendar';
+import { countAbsences, createTeachingDayLookup, isCounted, listAbsenceEntries } from '../absences';
+import { listLessons, type SchoolCalendar } from '../calendar';
 import { isInRange } from '../dates';
-import { computeAverage, type Average } from '../grading/averages';
+import { computeAverage } from '../grading/averages';
 import { groupEntriesByStudent, listGradeEntries, type GradeEntry } from '../grading/entries';
+import { buildGradeTable } from '../grading/gradeTable';
 import { findReportGrade } from '../grading/reportGrades';
 import { ASSESSMENT_TYPES } from '../grading/scales';
 import { groupBy } from '../groupBy';
-import type {
-  Absence,
-  AssessmentType,
-  ClassRecords,
-  DateRange,
-  LocalDate,
-  SchoolClass,
-  Student,
-} from '../records';
+import type { Absence, Assessment, DateRange, Student } from '../records';
 import { isEnrolledDuring, isEnrolledOn } from '../students';
-import { listAttentionReasons, type AttentionReason } from './attention';
-import { listEvaluationNotes, type EvaluationNote } from './notes';
+import { listAttentionReasons } from './attention';
+import type {
+  Evaluation,
+  EvaluationQuery,
+  EvaluationRecords,
+  Figures,
+  StudentFigures,
+} from './model';
+import { listEvaluationNotes } from './notes';
 import { listTermsInRange } from './ranges';
-
-export const EVALUATION_TABLES = [
-  'students',
-  'assessments',
-  'grades',
-  'reportGrades',
-  'absences',
-  'notes',
-  'slots',
-  'lessons',
-] as const;
-
-export type EvaluationRecords = ClassRecords<(typeof EVALUATION_TABLES)[number]>;
-
-export const EVALUATION_TOPICS = ['grades', 'absences', 'notes'] as const;
-/** The topics that a view or an export includes. */
-export type EvaluationScope = readonly (typeof EVALUATION_TOPICS)[number][];
-/** Everything but the teacher's notes. */
-export const FIGURES_SCOPE: EvaluationScope = ['grades', 'absences'];
-
-export interface EvaluationQuery {
-  /** Null evaluates the whole class. */
-  student: Student | null;
-  range: DateRange;
-  today: LocalDate;
-}
-
-export interface Figures {
-  entries: GradeEntry[];
-  /** By the method of the class. */
-  average: Average;
-  /** The weighted average of each assessment type. */
-  typeAverages: { type: AssessmentType; average: Average }[];
-  absences: AbsenceTotals;
-}
-
-export interface StudentFigures extends Figures {
-  student: Student;
-  reportGrades: { term: Term; value: number | null }[];
-  attentionReasons: AttentionReason[];
-}
-
-/** The one result that screens and exports take their figures from. */
-export interface Evaluation extends EvaluationQuery, Figures {
-  schoolClass: SchoolClass;
-  /** The half-years that the range touches. */
-  terms: Term[];
-  /** One row per student. The evaluation of a student holds nothing of their classmates. */
-  rows: StudentFigures[];
-  /** The entries behind `absences`. Empty for a whole class. */
-  absenceEntries: AbsenceEntry[];
-  notes: EvaluationNote[];
-}
 
 function getLowerMedian(values: readonly number[]): number {
   return [...values].sort((left, right) => left - right)[Math.floor((values.length - 1) / 2)] ?? 0;
+}
+
+function listMissedExams(
+  records: EvaluationRecords,
+  student: Student,
+  range: DateRange,
+): Assessment[] {
+  const grades = records.grades.filter((grade) => grade.studentId === student.id);
+  const { assessments, getCell } = buildGradeTable({ ...records, grades });
+  return assessments.filter(
+    (exam) => isInRange(exam.date, range) && getCell(student, exam).status === 'stillToWrite',
+  );
 }
 
 export function computeEvaluation(
@@ -164,6 +116,7 @@ export function computeEvaluation(
     absenceEntries: listAbsenceEntries(subject ? absences : []).filter((entry) =>
       isCounted(entry, getTeachingDay(entry.date)),
     ),
+    missedExams: subject ? listMissedExams(records, subject, range) : [],
     notes: listEvaluationNotes(records, range, subject?.id ?? null),
   };
 }

@@ -1,16 +1,32 @@
 import { getTermRange, getYearRange, type SchoolCalendar, type Term } from '../calendar';
 import { addDaysToDate, getMonthRange } from '../dates';
-import type { DateRange, LocalDate } from '../records';
+import type { ClassRecords, DateRange, LocalDate } from '../records';
 
 export type RangeSelection =
   | { preset: 'schoolYear' | 'firstTerm' | 'secondTerm' }
   | { preset: 'month'; date: LocalDate }
   | { preset: 'custom'; range: DateRange };
 
-export function resolveRange(selection: RangeSelection, year: SchoolCalendar): DateRange {
+type DatedRecords = Pick<ClassRecords, 'assessments' | 'absences' | 'notes'>;
+
+/** A class has one school year, so an entry dated outside of it still belongs to it. */
+function getWholeYearRange(year: SchoolCalendar, records: DatedRecords): DateRange {
+  const range = getYearRange(year);
+  for (const { date } of [...records.assessments, ...records.absences, ...records.notes]) {
+    if (date < range.from) range.from = date;
+    if (date > range.to) range.to = date;
+  }
+  return range;
+}
+
+export function resolveRange(
+  selection: RangeSelection,
+  year: SchoolCalendar,
+  records: DatedRecords,
+): DateRange {
   switch (selection.preset) {
     case 'schoolYear':
-      return getYearRange(year);
+      return getWholeYearRange(year, records);
     case 'firstTerm':
       return getTermRange(year, 1);
     case 'secondTerm':

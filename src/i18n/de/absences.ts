@@ -23,7 +23,10 @@ export const absences: Translation<'absences'> = {
     emptyHint: 'Fehlzeiten, die Sie in einer Stunde oder hier eintragen, erscheinen nach Datum.',
   },
   noStudents: {
- title: 'Noch niemand in der Klasse', hint: 'Legen Sie zuerst die Klassenliste an.', action: 'Namen einfügen' },
+    title: 'Noch niemand in der Klasse',
+    hint: 'Legen Sie zuerst die Klassenliste an.',
+    action: 'Namen einfügen',
+  },
   form: {
     editTitle: 'Fehlzeit bearbeiten',
     student: 'Schüler/in',
@@ -41,6 +44,7 @@ export const absences: Translation<'absences'> = {
     countsAs: 'Zählt als {{amount}}.',
     timetableHint: 'Im Stundenplan: {{periods}}',
     countsAsSchoolEvent: 'Eine Schulveranstaltung zählt nicht als Fehlzeit.',
+    invalid: 'Noch nicht gespeichert. Prüfen Sie oben das markierte Feld.',
     overlapTitle: 'Das überschneidet sich mit einer Fehlzeit',
     replace: 'Ersetzen und speichern',
     delete: 'Fehlzeit löschen',

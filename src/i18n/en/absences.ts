@@ -17,7 +17,10 @@ export const absences = {
     emptyHint: 'Absences that you mark in a lesson or add here are listed by date.',
   },
   noStudents: {
- title: 'No students yet', hint: 'Add the students of this class first.', action: 'Add students' },
+    title: 'No students yet',
+    hint: 'Add the students of this class first.',
+    action: 'Add students',
+  },
   form: {
     editTitle: 'Edit absence',
     student: 'Student',
@@ -35,6 +38,7 @@ export const absences = {
     countsAs: 'Counts as {{amount}}.',
     timetableHint: 'In the timetable: {{periods}}',
     countsAsSchoolEvent: 'A school event counts as no absence.',
+    invalid: 'Not saved yet. Check the marked field above.',
     overlapTitle: 'This overlaps an existing absence',
     replace: 'Replace and save',
     delete: 'Delete absence',

@@ -1,22 +1,16 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Sheet, Text } from '../../components';
+import { Button, Sheet } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import { RecordHistory } from '../../components/sync/RecordHistory';
-import {
-  findAbsenceEntry,
-  listAbsenceEntries,
-  normalizePeriods,
-  type AbsencePeriods,
-} from '../../domain/absences';
+import { findAbsenceEntry, normalizePeriods, type AbsencePeriods } from '../../domain/absences';
 import type { ClassRecords, LocalDate } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
-import { useFormat } from '../../hooks/useFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useTeachingDays, type TeachingDays } from '../../hooks/useTeachingDays';
 import { AbsenceFields } from './AbsenceFields';
-import { formatPeriods } from './absenceFormat';
+import { AbsenceOutcome } from './AbsenceOutcome';
 import { useAbsenceForm } from './useAbsenceForm';
 
 export interface AbsenceLocation {
@@ -36,8 +30,6 @@ interface LoadedProps extends AbsenceSheetProps {
   teachingDays: TeachingDays;
 }
 
-const MAX_LISTED_OVERLAPS = 3;
-
 export function AbsenceSheet(props: AbsenceSheetProps): ReactElement | null {
   const records = useClassRecords(props.classId, ['students', 'absences']);
   const teachingDays = useTeachingDays(props.classId);
@@ -55,42 +47,20 @@ function LoadedAbsenceSheet({
 }: LoadedProps): ReactElement {
   const { t } = useTranslation('absences');
   const { t: tCommon } = useTranslation();
-  const { formatDate } = useFormat();
   const [editedEntry] = useState(
     () => periods && findAbsenceEntry(records.absences, studentId, date, periods),
   );
-  const { form, student, summary, overlaps, submit, submitReplacing, deleteEntry } = useAbsenceForm(
-    {
-      records,
-      teachingDays,
-      editedEntry,
-      initialValues: { studentId, date, periods: normalizePeriods(periods ?? 'day') },
-      onDone: onClose,
-    },
-  );
+  const { form, student, plan, submit, submitReplacing, deleteEntry } = useAbsenceForm({
+    records,
+    teachingDays,
+    editedEntry,
+    initialValues: { studentId, date, periods: normalizePeriods(periods ?? 'day') },
+    onDone: onClose,
+  });
 
   const storedRecords = records.absences.filter(({ id }) =>
     editedEntry?.records.some((record) => record.id === id),
   );
-  const overlapLines = listAbsenceEntries(overlaps).map(
-    (entry) => `${formatDate(entry.date, 'weekdayDayMonth')} · ${formatPeriods(t, entry.periods)}`,
-  );
-  const ellipsis = overlapLines.length > MAX_LISTED_OVERLAPS ? ' …' : '';
-  const outcome =
-    overlaps.length > 0 ? (
-      <Notice
-        tone="error"
-        title={t('form.overlapTitle')}
-        message={overlapLines.slice(0, MAX_LISTED_OVERLAPS).join('\n') + ellipsis}
-        action={{ label: t('form.replace'), onPress: submitReplacing }}
-      />
-    ) : (
-      Boolean(summary) && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {summary}
-        </Text>
-      )
-    );
 
   return (
     <Sheet
@@ -100,7 +70,12 @@ function LoadedAbsenceSheet({
       onClose={onClose}
       footer={
         <>
-          {outcome}
+          <AbsenceOutcome
+            plan={plan}
+            isSubmitted={form.formState.isSubmitted && !form.formState.isSubmitting}
+            getTeachingDay={teachingDays.getTeachingDay}
+            onReplace={submitReplacing}
+          />
           <Button label={tCommon('save')} loading={form.formState.isSubmitting} onPress={submit} />
         </>
       }

@@ -10,7 +10,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { buildAbsenceTotalsTable } from './totalsTable';
 
 /** The relative widths of the label, excused, unexcused and total columns. */
-const COLUMN_STYLES = [{ flex: 36 }, { flex: 20 }, { flex: 26 }, { flex: 18 }];
+const COLUMN_STYLES = [{ flex: 35 }, { flex: 19 }, { flex: 26 }, { flex: 20 }];
 
 export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactElement {
   const { t } = useTranslation('absences');

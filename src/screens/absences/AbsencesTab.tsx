@@ -13,8 +13,10 @@ import {
 } from '../../components';
 import { CardList } from '../../components/CardList';
 import { listAbsenceEntries, type AbsenceEntry } from '../../domain/absences';
+import { clampToYear } from '../../domain/calendar';
 import { groupBy } from '../../domain/groupBy';
 import { formatStudentName } from '../../domain/students';
+import { useSchoolYear } from '../../hooks/useCalendar';
 import { useFormat } from '../../hooks/useFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -51,7 +53,9 @@ const DaySection = memo(function DaySection({ date, entries, namesById, onOpen }
 export function AbsencesTab({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation('absences');
   const today = useToday();
-  const { students, absences } = useClassRecords(classId, ['students', 'absences']) ?? {};
+  const { schoolClass, students, absences } =
+    useClassRecords(classId, ['students', 'absences']) ?? {};
+  const year = useSchoolYear(schoolClass?.schoolYear);
   const [studentId, setStudentId] = useState<string | null>(null);
   const [openLocation, setOpenLocation] = useState<AbsenceLocation | null>(null);
 
@@ -68,12 +72,13 @@ export function AbsencesTab({ classId }: { classId: string }): ReactElement {
     return <ScreenBody>{students ? <NoStudents classId={classId} /> : <Skeleton />}</ScreenBody>;
   }
 
+  const defaultDate = year ? clampToYear(year, today) : today;
   const header = (
     <Stack>
       <Button
         variant="add"
         label={t('list.add')}
-        onPress={() => setOpenLocation({ date: today, studentId: studentId ?? undefined })}
+        onPress={() => setOpenLocation({ date: defaultDate, studentId: studentId ?? undefined })}
       />
       {(days.length > 0 || studentId !== null) && (
         <Picker

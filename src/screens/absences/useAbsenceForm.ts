@@ -1,26 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   absenceDraftSchema,
   buildAbsenceChanges,
-  countAbsences,
-  countMissedDays,
-  countMissedLessons,
   createAbsenceDraft,
   planAbsence,
   type AbsenceDraft,
   type AbsenceEntry,
   type AbsencePlan,
-  type GetTeachingDay,
 } from '../../domain/absences';
-import type { Absence, ClassRecords, Student } from '../../domain/records';
+import type { ClassRecords, Student } from '../../domain/records';
 import { buildDelete } from '../../domain/records/changes';
 import { useSave } from '../../hooks/useSave';
 import type { TeachingDays } from '../../hooks/useTeachingDays';
-import { formatMissedTime } from './absenceFormat';
 
 interface AbsenceFormOptions {
   records: ClassRecords<'students' | 'absences'>;
@@ -34,28 +28,11 @@ interface AbsenceFormOptions {
 interface AbsenceForm {
   form: UseFormReturn<AbsenceDraft>;
   student: Student | undefined;
-  /** What the entry will count as, once the input is valid. */
-  summary: string | undefined;
-  /** The records that made `submit` refuse the entry. */
-  overlaps: readonly Absence[];
+  /** Undefined while a field is invalid. */
+  plan: AbsencePlan | undefined;
   submit: () => Promise<void>;
   submitReplacing: () => Promise<void>;
   deleteEntry: () => Promise<void>;
-}
-
-function summarizePlan(
-  t: TFunction<'absences'>,
-  { entries }: AbsencePlan,
-  getTeachingDay: GetTeachingDay,
-): string | undefined {
-  if (entries.length === 0) return undefined;
-  if (entries.some((entry) => entry.schoolEvent)) return t('form.countsAsSchoolEvent');
-  const totals = countAbsences(entries, getTeachingDay);
-  const amount =
-    totals.lateCount > 0
-      ? t('minutesLate', { count: totals.lateMinutes })
-      : formatMissedTime(t, countMissedLessons(totals), countMissedDays(totals));
-  return t('form.countsAs', { amount });
 }
 
 export function useAbsenceForm({
@@ -79,8 +56,7 @@ export function useAbsenceForm({
 
   const savePlan = async (replacesOverlaps: boolean): Promise<void> => {
     if (!plan) return form.setError('studentId', { message: 'studentRequired' });
-    if (plan.error) return form.setError('date', { message: plan.error });
-    if (plan.overlaps.length > 0 && !replacesOverlaps) return;
+    if (plan.error || (plan.overlaps.length > 0 && !replacesOverlaps)) return;
     const isSaved = await save((context) => buildAbsenceChanges(context, plan, target), {
       undoMessage: t('form.saved'),
     });
@@ -98,8 +74,7 @@ export function useAbsenceForm({
   return {
     form,
     student,
-    summary: plan && summarizePlan(t, plan, teachingDays.getTeachingDay),
-    overlaps: form.formState.isSubmitted && plan ? plan.overlaps : [],
+    plan,
     submit: () => form.handleSubmit(() => savePlan(false))(),
     submitReplacing: () => form.handleSubmit(() => savePlan(true))(),
     deleteEntry,

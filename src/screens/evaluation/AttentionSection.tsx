@@ -1,13 +1,32 @@
 import type { ReactElement } from 'react';
 
 import { Notice, Row, Section } from '../../components';
-import type { AttentionReason, Evaluation, StudentFigures } from '../../domain/evaluation';
+import type {
+  AttentionReason,
+  Evaluation,
+  EvaluationScope,
+  StudentFigures,
+} from '../../domain/evaluation';
 import { formatStudentName } from '../../domain/students';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatMissedTime, formatUnexcusedTime } from '../absences/absenceFormat';
 import type { ReportFormat } from './documents/reportFormat';
 import { ExpandableRows } from './ExpandableRows';
 import { useReportFormat } from './useReportFormat';
+
+interface AttentionSectionProps {
+  evaluation: Evaluation;
+  scope: EvaluationScope;
+}
+
+const REASON_TOPICS: Record<AttentionReason['kind'], EvaluationScope[number]> = {
+  failingAverage: 'grades',
+  fallingTrend: 'grades',
+  fewGrades: 'grades',
+  missedLessons: 'absences',
+  missedDays: 'absences',
+  unexcusedAbsences: 'absences',
+};
 
 function formatReason(
   { t, tAbsences, formatAverage }: ReportFormat,
@@ -35,10 +54,17 @@ function formatReason(
   }
 }
 
-export function AttentionSection({ evaluation }: { evaluation: Evaluation }): ReactElement {
+export function AttentionSection({
+  evaluation,
+  scope,
+}: AttentionSectionProps): ReactElement | null {
   const format = useReportFormat();
   const navigation = useAppNavigation();
+  if (scope.every((topic) => topic === 'notes')) return null;
+
+  const isInScope = ({ kind }: AttentionReason): boolean => scope.includes(REASON_TOPICS[kind]);
   const rows = evaluation.rows
+    .map((row) => ({ ...row, attentionReasons: row.attentionReasons.filter(isInScope) }))
     .filter((row) => row.attentionReasons.length > 0)
     .sort((left, right) => right.attentionReasons.length - left.attentionReasons.length);
 

@@ -46,7 +46,12 @@ export function ConferenceSheetScreen({ classId }: { classId: string }): ReactEl
     <Stack>
       <Stack direction="row" align="flex-end" wrap>
         <View style={styles.control}>
-          <RangePicker year={year} selection={selection} onChange={setChosenSelection} />
+          <RangePicker
+            year={year}
+            selection={selection}
+            range={range}
+            onChange={setChosenSelection}
+          />
         </View>
         {range.from <= range.to && (
           <View style={styles.control}>

@@ -60,6 +60,7 @@ export function EvaluationTab({ classId }: { classId: string }): ReactElement {
         <RangePicker
           year={year}
           selection={selection}
+          range={evaluation.range}
           onChange={setSelection}
           leadingField={
             <Picker
@@ -76,7 +77,6 @@ export function EvaluationTab({ classId }: { classId: string }): ReactElement {
           options={EVALUATION_TOPICS.map((topic) => ({
             value: topic,
             label: t(`scope.${topic}`),
-            icon: scope.includes(topic) ? 'checkmark' : 'add',
           }))}
           value={scope}
           onChange={setScope}
@@ -99,7 +99,7 @@ function EvaluationResult({ evaluation, scope }: ResultProps): ReactElement {
         buildDocument={(format) => buildEvaluationDocument(format, evaluation, scope)}
       />
       <ViewLinks evaluation={evaluation} />
-      {!evaluation.student && <AttentionSection evaluation={evaluation} />}
+      {!evaluation.student && <AttentionSection evaluation={evaluation} scope={scope} />}
       <ResultColumns>
         {scope.includes('grades') && <GradeSections evaluation={evaluation} />}
         {scope.some((topic) => topic !== 'grades') && (

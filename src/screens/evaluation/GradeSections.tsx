@@ -4,8 +4,13 @@ import { Card, Row, RowGroup, Section, Text } from '../../components';
 import { DistributionChart } from '../../components/grades/DistributionChart';
 import { TrendChart } from '../../components/grades/TrendChart';
 import type { Evaluation } from '../../domain/evaluation';
-import type { GradeEntry } from '../../domain/grading/entries';
-import { listAverageLines, listReportGradeLines } from './documents/figures';
+import { getCellText } from '../../domain/reports/document';
+import {
+  listAverageLines,
+  listGradeLines,
+  listReportGradeLines,
+  type GradeLine,
+} from './documents/figures';
 import { ExpandableRows } from './ExpandableRows';
 import { useAverageSheet } from './useAverageSheet';
 import { useReportFormat } from './useReportFormat';
@@ -16,17 +21,18 @@ export function GradeSections({ evaluation }: { evaluation: Evaluation }): React
   const { showAverage, averageSheet } = useAverageSheet();
   const { entries, schoolClass, student } = evaluation;
   const scale = schoolClass.gradeScale;
+  const gradeLines = student ? listGradeLines(format, evaluation).reverse() : [];
 
-  const renderGrade = ({ assessment, value, weight }: GradeEntry): ReactElement => (
+  const renderGrade = ({ assessment, result }: GradeLine): ReactElement => (
     <Row
       key={assessment.id}
       title={assessment.title}
       subtitle={[
         format.formatDate(assessment.date),
         tGrades(`types.${assessment.type}`),
-        tGrades('assessment.weightValue', { weight: format.formatDecimal(weight) }),
+        tGrades('assessment.weightValue', { weight: format.formatDecimal(assessment.weight) }),
       ].join(' · ')}
-      trailing={<Text variant="bodyStrong">{format.formatGrade(value, scale)}</Text>}
+      trailing={<Text variant="bodyStrong">{getCellText(result)}</Text>}
     />
   );
 
@@ -75,12 +81,12 @@ export function GradeSections({ evaluation }: { evaluation: Evaluation }): React
               <DistributionChart entries={entries} scale={scale} />
             </Card>
           </Section>
-          {student && (
-            <Section title={t('sections.grades')}>
-              <ExpandableRows items={[...entries].reverse()} renderItem={renderGrade} />
-            </Section>
-          )}
         </>
+      )}
+      {gradeLines.length > 0 && (
+        <Section title={t('sections.grades')}>
+          <ExpandableRows items={gradeLines} renderItem={renderGrade} />
+        </Section>
       )}
     </>
   );

@@ -57,7 +57,12 @@ function StudentProgress({ classId, studentId }: ParentsMeetingProps): ReactElem
   return (
     <>
       <EvaluationHero evaluation={evaluation} scope={scope} />
-      <RangePicker year={year} selection={selection} onChange={setSelection} />
+      <RangePicker
+        year={year}
+        selection={selection}
+        range={evaluation.range}
+        onChange={setSelection}
+      />
       <ResultColumns>
         <GradeSections evaluation={evaluation} />
         <>

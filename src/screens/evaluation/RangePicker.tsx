@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Picker, Stack } from '../../components';
 import type { SchoolCalendar } from '../../domain/calendar';
-import { listMonthStarts, resolveRange, type RangeSelection } from '../../domain/evaluation';
+import { listMonthStarts, type RangeSelection } from '../../domain/evaluation';
+import type { DateRange } from '../../domain/records';
 import { DateRangeFields } from '../absences/DateRangeFields';
 import { useReportFormat } from './useReportFormat';
 
 interface RangePickerProps {
   year: SchoolCalendar;
   selection: RangeSelection;
+  /** The dates of `selection`. A custom range starts from them. */
+  range: DateRange;
   onChange: (selection: RangeSelection) => void;
   /** Another field, shown before the picker in the same row. */
   leadingField?: ReactNode;
@@ -22,6 +25,7 @@ function getSelectionKey(selection: RangeSelection): string {
 export function RangePicker({
   year,
   selection,
+  range,
   onChange,
   leadingField,
 }: RangePickerProps): ReactElement {
@@ -30,7 +34,7 @@ export function RangePicker({
     { preset: 'schoolYear' },
     { preset: 'firstTerm' },
     { preset: 'secondTerm' },
-    { preset: 'custom', range: resolveRange(selection, year) },
+    { preset: 'custom', range },
     ...listMonthStarts(year).map((date) => ({ preset: 'month' as const, date })),
   ];
   const options = choices.map((choice) => ({
@@ -58,7 +62,7 @@ export function RangePicker({
       {selection.preset === 'custom' && (
         <DateRangeFields
           range={selection.range}
-          onChange={(range) => onChange({ preset: 'custom', range })}
+          onChange={(newRange) => onChange({ preset: 'custom', range: newRange })}
         />
       )}
     </Stack>

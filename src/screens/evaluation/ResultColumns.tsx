@@ -1,10 +1,15 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Stack } from '../../components';
 
-/** Puts each child in a column of its own if there is room, and stacks them otherwise. */
-export function ResultColumns({ children }: { children: ReactNode }): ReactElement {
+/**
+ * Puts each child in a column of its own if there is room, and stacks them otherwise.
+ * They mount after the first paint, so that the figures above them appear sooner.
+ */
+export function ResultColumns({ children }: { children: ReactNode }): ReactElement | null {
+  const isPainted = useDeferredValue(true, false);
+  if (!isPainted) return null;
   return (
     <Stack direction="row" gap="lg" align="flex-start" wrap>
       {Children.map(

@@ -37,7 +37,7 @@ export function useEvaluation(
     if (!records || !year) return undefined;
     const { students } = records;
     const student = students.find(({ id }) => id === studentId) ?? null;
-    const range = resolveRange(selection, year);
+    const range = resolveRange(selection, year, records);
     return {
       evaluation: computeEvaluation(records, year, { student, range, today }),
       year,

@@ -106,6 +106,15 @@ describe('computeEvaluation', () => {
     expect(notes.map(({ text }) => text).join()).toBe('standing,lesson,2027-03-03,comment,exam');
   });
 
+  test('a missed exam is still to write and does not count as a grade', () => {
+    const exam = createRecord('assessments');
+    const { missedExams, average } = evaluateRecords(
+      { students: [jan], assessments: [exam], absences: [createAbsence(jan, exam.date)] },
+      { student: jan },
+    );
+    expect([missedExams, average.value]).toEqual([[exam], null]);
+  });
+
   test('the note on a double period is listed once', () => {
     const lessons = [1, 2].map((period) => createRecord('lessons', { period, note: 'Fire drill' }));
     expect(evaluateRecords({ lessons }).notes).toHaveLength(1);
@@ -154,6 +163,7 @@ describe('computeEvaluation', () => {
 
 describe('range presets', () => {
   const year = { ...getSchoolYear('2026/27'), startDate: '2026-09-15', endDate: '2027-07-01' };
+  const noRecords = { assessments: [], absences: [], notes: [] };
 
   test.each([
     [{ preset: 'schoolYear' }, '2026-09-15', '2027-07-01'],
@@ -161,7 +171,19 @@ describe('range presets', () => {
     [{ preset: 'secondTerm' }, '2027-02-01', '2027-07-01'],
     [{ preset: 'month', date: '2027-02-10' }, '2027-02-01', '2027-02-28'],
   ])('%j runs from %s to %s', (selection, from, to) => {
-    expect(resolveRange(selection, year)).toEqual({ from, to });
+    expect(resolveRange(selection, year, noRecords)).toEqual({ from, to });
+  });
+
+  test('the school year includes entries that are dated outside of it', () => {
+    const records = {
+      ...noRecords,
+      assessments: [{ date: '2027-07-02' }],
+      absences: [{ date: '2026-09-14' }],
+    };
+    expect(resolveRange({ preset: 'schoolYear' }, year, records)).toEqual({
+      from: '2026-09-14',
+      to: '2027-07-02',
+    });
   });
 
   test('the months of a year include its partial first and last month', () => {

@@ -96,5 +96,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   head: { paddingVertical: spacing.sm, backgroundColor: colors.tint },
   name: { flex: 2.2 },
-  cell: { flex: 1, alignItems: 'center' },
+  cell: { flex: 1, paddingHorizontal: spacing.xs, alignItems: 'center' },
 }));

@@ -7,7 +7,9 @@ import type {
 } from '../../../domain/evaluation';
 import type { Term } from '../../../domain/calendar';
 import type { Average } from '../../../domain/grading/averages';
-import { createCountCell, type ValueCell } from '../../../domain/reports/document';
+import { sortAssessments } from '../../../domain/grading/entries';
+import type { Assessment } from '../../../domain/records';
+import { createCountCell, type ReportCell, type ValueCell } from '../../../domain/reports/document';
 import { formatStudentName } from '../../../domain/students';
 import type { ReportFormat } from './reportFormat';
 
@@ -15,6 +17,11 @@ export interface AverageLine {
   label: string;
   average: Average;
   gradeCount: number;
+}
+
+export interface GradeLine {
+  assessment: Assessment;
+  result: ReportCell;
 }
 
 /** A column of the table with one row per student. */
@@ -46,6 +53,20 @@ export function listAverageLines({ t, tGrades }: ReportFormat, figures: Figures)
       gradeCount: average.groups.flatMap((group) => group.entries).length,
     })),
   ];
+}
+
+/** Lists the grades and the missed exams of the student of `evaluation`, oldest first. */
+export function listGradeLines(format: ReportFormat, evaluation: Evaluation): GradeLine[] {
+  const { entries, missedExams, schoolClass } = evaluation;
+  const valuesByAssessment = new Map(entries.map(({ assessment, value }) => [assessment, value]));
+  return sortAssessments([...valuesByAssessment.keys(), ...missedExams]).map((assessment) => {
+    const value = valuesByAssessment.get(assessment);
+    const result =
+      value === undefined
+        ? format.tGrades('status.stillToWrite')
+        : format.createGradeCell(value, schoolClass.gradeScale);
+    return { assessment, result };
+  });
 }
 
 /** Lists the report grades that are set for the student of `evaluation`. */

@@ -3,6 +3,7 @@ import { resolveGradeValue } from '../../../domain/grading/entries';
 import type { Assessment, Grade, Student, Table, TableRecord } from '../../../domain/records';
 import type { ReportCell, ReportDocument } from '../../../domain/reports/document';
 import { formatStudentName } from '../../../domain/students';
+import { compareText } from '../../../domain/text';
 import type { StudentData } from '../../../store/studentData';
 import { formatEntryDetails } from '../../absences/absenceFormat';
 import { buildDocument, type DocumentSubject } from './evaluationDocuments';
@@ -103,9 +104,9 @@ export function buildStudentDataDocument(
   const context: Context = { ...format, ...subject, assessmentsById };
 
   const getSortKey = (item: TableRecord): string =>
-    getRecordDate(context, item) + item.record.id + item.record.updatedAt;
+    `${getRecordDate(context, item)} ${item.record.id} ${item.record.version}`;
   const items = [...records, ...(earlierRecords ?? [])].sort((left, right) =>
-    getSortKey(left) < getSortKey(right) ? -1 : 1,
+    compareText(getSortKey(left), getSortKey(right)),
   );
   const titles: [Table, string][] = [
     ['students', t('studentData.details')],

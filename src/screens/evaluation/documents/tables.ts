@@ -3,7 +3,7 @@ import type { Evaluation, EvaluationScope } from '../../../domain/evaluation';
 import { computeDistribution } from '../../../domain/grading/statistics';
 import { createCountCell, type ReportTable } from '../../../domain/reports/document';
 import { formatPeriods } from '../../absences/absenceFormat';
-import { formatNoteSubject, listAverageLines, listStudentColumns } from './figures';
+import { formatNoteSubject, listAverageLines, listGradeLines, listStudentColumns } from './figures';
 import type { ReportFormat } from './reportFormat';
 
 export function buildAveragesTable(format: ReportFormat, evaluation: Evaluation): ReportTable {
@@ -39,10 +39,7 @@ export function buildDistributionTable(
   };
 }
 
-export function buildGradesTable(
-  format: ReportFormat,
-  { entries, schoolClass }: Evaluation,
-): ReportTable {
+export function buildGradesTable(format: ReportFormat, evaluation: Evaluation): ReportTable {
   const { t, tGrades } = format;
   return {
     title: t('sections.grades'),
@@ -53,12 +50,12 @@ export function buildGradesTable(
       { label: t('columns.weight'), isNumeric: true },
       { label: t('columns.grade'), isNumeric: true },
     ],
-    rows: entries.map(({ assessment, value, weight }) => [
+    rows: listGradeLines(format, evaluation).map(({ assessment, result }) => [
       format.createDateCell(assessment.date),
       assessment.title,
       tGrades(`types.${assessment.type}`),
-      format.createDecimalCell(weight),
-      format.createGradeCell(value, schoolClass.gradeScale),
+      format.createDecimalCell(assessment.weight),
+      result,
     ]),
   };
 }
