@@ -21,8 +21,9 @@ function SumTermList({ entries }: Pick<GroupAverage, 'entries'>): ReactElement {
   const { t } = useTranslation('grades');
   const { formatDate } = useFormat();
   const { formatDecimal } = useGradeFormat();
+  // The list is focusable, so that the keyboard can scroll the sheet.
   return (
-    <RowGroup>
+    <RowGroup tabIndex={0}>
       {listSumTerms(entries).map(({ assessment, gradeCount, valueSum, product }) => (
         <Row
           key={assessment.id}

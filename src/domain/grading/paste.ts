@@ -8,7 +8,7 @@ export interface CellPosition {
 
 export type PasteResult =
   | { error: null; edits: GradeEdit[] }
-  | { error: 'outsideTable' | 'outsideScale'; lineNumber: number; text: string };
+  | { error: 'outsideTable' | 'notEnrolled' | 'outsideScale'; lineNumber: number; text: string };
 
 /**
  * Maps cells copied from a spreadsheet onto `table`, starting at `origin`. A blank cell leaves its
@@ -16,7 +16,7 @@ export type PasteResult =
  */
 export function parsePastedGrades(
   clipboardText: string,
-  table: Pick<GradeTable, 'schoolClass' | 'students' | 'assessments'>,
+  table: GradeTable,
   origin: CellPosition,
 ): PasteResult {
   const edits: GradeEdit[] = [];
@@ -29,6 +29,9 @@ export function parsePastedGrades(
       const student = table.students[origin.rowIndex + lineIndex];
       const assessment = table.assessments[origin.columnIndex + cellIndex];
       if (!student || !assessment) return { error: 'outsideTable', lineNumber, text };
+      if (table.getCell(student, assessment).status === 'notEnrolled') {
+        return { error: 'notEnrolled', lineNumber, text };
+      }
 
       const input = parseGradeInput(text, assessment, table.schoolClass.gradeScale);
       if (!input) return { error: 'outsideScale', lineNumber, text };

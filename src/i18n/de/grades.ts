@@ -83,6 +83,8 @@ export const grades: Translation<'grades'> = {
       'Wert außerhalb der Skala: „{{text}}“ in Zeile {{lineNumber}}. Es wurde nichts eingefügt.',
     outsideTable:
       '„{{text}}“ in Zeile {{lineNumber}} liegt außerhalb der Tabelle. Es wurde nichts eingefügt.',
+    notEnrolled:
+      '„{{text}}“ in Zeile {{lineNumber}} trifft auf jemanden, der damals nicht in der Klasse war. Es wurde nichts eingefügt.',
     discarded: 'Wert außerhalb der Skala. „{{text}}“ wurde nicht gespeichert.',
   },
   details: {

@@ -78,6 +78,8 @@ export const grades = {
     pasted_other: '{{count}} grades pasted',
     outsideScale: 'Value outside scale: “{{text}}” in line {{lineNumber}}. Nothing was pasted.',
     outsideTable: '“{{text}}” in line {{lineNumber}} falls outside the table. Nothing was pasted.',
+    notEnrolled:
+      '“{{text}}” in line {{lineNumber}} falls on a student who was not in the class then. Nothing was pasted.',
     discarded: 'Value outside scale. “{{text}}” was not saved.',
   },
   details: {

@@ -9,7 +9,7 @@ export const seating = {
   shuffle: 'Shuffle',
   shuffled: 'Seats shuffled',
   teacherView: 'Teacher’s view',
-  editDesks: 'Desks',
+  editDesks: 'Edit desks',
   desk: {
     row: 'row',
     seat: 'seat',

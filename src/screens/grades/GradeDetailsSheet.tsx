@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AutoSaveField, Button, Notice, Sheet, Text, TextField } from '../../components';
+import { AutoSaveField, Button, Notice, Sheet, TextField } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import { RecordHistory } from '../../components/sync/RecordHistory';
 import { buildGradeChanges, parseGradeInput } from '../../domain/grading/gradeChanges';
@@ -37,6 +37,7 @@ export function GradeDetailsSheet({
   const describeCell = useCellDescription(scale);
   const [draft, setDraft] = useState<string | null>(null);
   const [refusedDraft, setRefusedDraft] = useState<string>();
+  const pendingSave = useRef<Promise<boolean>>(null);
 
   const cell = table.getCell(student, assessment);
   const { grade } = cell;
@@ -52,11 +53,19 @@ export function GradeDetailsSheet({
       return false;
     }
     const target = { schoolClass, assessmentId: assessment.id, studentId: student.id, grade };
-    const isSaved = await save((context) => buildGradeChanges(target, input, context), {
+    // A press on Done blurs the field first. Both share one write, so that Undo reverts it.
+    pendingSave.current ??= save((context) => buildGradeChanges(target, input, context), {
       undoMessage: t(input ? 'details.saved' : 'details.cleared'),
     });
+    const isSaved = await pendingSave.current;
+    pendingSave.current = null;
     if (isSaved) setDraft((currentDraft) => (currentDraft === draft ? null : currentDraft));
     return isSaved;
+  };
+
+  const changeDraft = (newText: string): void => {
+    pendingSave.current = null;
+    setDraft(newText.trimStart());
   };
 
   const saveAndClose = async (): Promise<void> => {
@@ -90,22 +99,17 @@ export function GradeDetailsSheet({
         }
         selectTextOnFocus
         value={draft ?? storedText}
-        onChangeText={(newText) => setDraft(newText.trimStart())}
+        onChangeText={changeDraft}
         onBlur={() => void saveDraft()}
       />
-      {grade ? (
-        <AutoSaveField
-          key={grade.id}
-          label={t('details.comment')}
-          multiline
-          value={grade.comment}
-          onSave={(comment) => save(() => [buildUpdate('grades', grade, { comment })])}
-        />
-      ) : (
-        <Text variant="caption" color="textSecondary">
-          {t('details.commentNeedsGrade')}
-        </Text>
-      )}
+      <AutoSaveField
+        label={t('details.comment')}
+        multiline
+        readOnly={!grade}
+        placeholder={grade ? undefined : t('details.commentNeedsGrade')}
+        value={grade?.comment ?? ''}
+        onSave={(comment) => grade && save(() => [buildUpdate('grades', grade, { comment })])}
+      />
       <ConflictEntries table="grades" record={grade} />
       {grade && <RecordHistory table="grades" record={grade} />}
     </Sheet>

@@ -5,8 +5,8 @@ import useLatestCallback from 'use-latest-callback';
 import { EmptyState, Notice, ScreenBody, Skeleton, Stack } from '../../components';
 import { AverageSheet } from '../../components/grades/AverageSheet';
 import type { GradeTable } from '../../domain/grading/gradeTable';
-import type { Assessment, Student } from '../../domain/records';
-import { formatStudentName } from '../../domain/students';
+import type { Assessment, LocalDate, Student } from '../../domain/records';
+import { formatStudentName, isEnrolledOn } from '../../domain/students';
 import { useGradeTable } from '../../hooks/useGradeTable';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { NoStudents } from '../absences/NoStudents';
@@ -18,12 +18,7 @@ import { GradesToolbar } from './GradesToolbar';
 import { GradingSettingsSheet } from './settings/GradingSettingsSheet';
 import { GradeTableView } from './table/GradeTableView';
 
-interface GradesContentProps {
-  table: GradeTable;
-  firstStudent: Student;
-}
-
-function GradesContent({ table, firstStudent }: GradesContentProps): ReactElement {
+function GradesContent({ table }: { table: GradeTable }): ReactElement {
   const { t } = useTranslation(['grades', 'common']);
   const navigation = useAppNavigation();
   const editor = useTableEditor(table);
@@ -38,6 +33,10 @@ function GradesContent({ table, firstStudent }: GradesContentProps): ReactElemen
   const openImport = (): void => navigation.navigate('ImportGrades', { classId });
   const openDetails = (): void => {
     if (editor.commitDraft()) setOpenSheet('details');
+  };
+  const startEntry = (assessmentId: string, date: LocalDate): void => {
+    const firstStudent = table.students.find((student) => isEnrolledOn(student, date));
+    if (firstStudent) editor.selectCell({ assessmentId, studentId: firstStudent.id });
   };
   const openStudent = useLatestCallback(({ id }: Student): void => {
     editor.selectCell(null);
@@ -96,13 +95,7 @@ function GradesContent({ table, firstStudent }: GradesContentProps): ReactElemen
         />
       )}
       {openSheet === 'assessment' && (
-        <AssessmentSheet
-          table={table}
-          onCreated={(assessmentId) =>
-            editor.selectCell({ assessmentId, studentId: firstStudent.id })
-          }
-          onClose={closeSheet}
-        />
+        <AssessmentSheet table={table} onCreated={startEntry} onClose={closeSheet} />
       )}
       {openSheet === 'settings' && (
         <GradingSettingsSheet schoolClass={schoolClass} onClose={closeSheet} />
@@ -128,8 +121,7 @@ function GradesContent({ table, firstStudent }: GradesContentProps): ReactElemen
 
 export function GradesTab({ classId }: { classId: string }): ReactElement {
   const table = useGradeTable(classId);
-  const firstStudent = table?.students[0];
-  if (table && firstStudent) return <GradesContent table={table} firstStudent={firstStudent} />;
+  if (table?.students.length) return <GradesContent table={table} />;
   return (
     <ScreenBody>{table ? <NoStudents classId={classId} /> : <Skeleton rowCount={6} />}</ScreenBody>
   );

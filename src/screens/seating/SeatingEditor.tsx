@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ScreenBody, Stack } from '../../components';
-import { spacing } from '../../config/tokens';
 import type { SeatingPlan, Student } from '../../domain/records';
 import type { Desk } from '../../domain/records/seatingPlan';
 import type { Point } from '../../domain/seating/geometry';
@@ -76,7 +75,7 @@ export function SeatingEditor({ plan, students, header }: SeatingEditorProps): R
       <ScreenBody width="full">
         <Stack gap={0}>
           {header}
-          <Stack direction="row" wrap gap={0} style={styles.tools}>
+          <Stack direction="row" wrap gap="xs">
             <Chip icon="shuffle" label={t('shuffle')} onPress={editor.shuffleStudents} />
             <Chip
               label={t('teacherView')}
@@ -116,5 +115,4 @@ export function SeatingEditor({ plan, students, header }: SeatingEditorProps): R
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  tools: { columnGap: spacing.xs },
 });

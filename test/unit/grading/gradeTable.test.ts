@@ -66,4 +66,12 @@ describe('parsePastedGrades', () => {
   it('refuses more lines than there are students below the selection', () => {
     expect(paste('1\n2\n3', 1)).toEqual({ error: 'outsideTable', lineNumber: 3, text: '3' });
   });
+
+  it('refuses a value that falls on a student who had left', () => {
+    const table = createTable({ students: [{ ...student, leftOn: '2026-12-18' }] });
+
+    expect(parsePastedGrades('2', table, { rowIndex: 0, columnIndex: 0 }).error).toBe(
+      'notEnrolled',
+    );
+  });
 });

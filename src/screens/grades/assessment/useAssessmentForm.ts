@@ -11,7 +11,7 @@ import {
   type AssessmentFormValues,
 } from '../../../domain/grading/forms';
 import type { GradeTable } from '../../../domain/grading/gradeTable';
-import type { Assessment } from '../../../domain/records';
+import type { Assessment, LocalDate } from '../../../domain/records';
 import { buildInsert } from '../../../domain/records/changes';
 import { pickEditedFields } from '../../../domain/records/editedFields';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
@@ -23,7 +23,7 @@ export interface AssessmentFormOptions {
   table: GradeTable;
   /** Absent to create an assessment. */
   assessment?: Assessment;
-  onCreated?: (assessmentId: string) => void;
+  onCreated?: (assessmentId: string, date: LocalDate) => void;
   onClose: () => void;
 }
 
@@ -73,7 +73,7 @@ export function useAssessmentForm({
   const createAssessment = (fields: AssessmentFields): Promise<boolean> => {
     const id = crypto.createUuid();
     const change = buildInsert('assessments', id, { ...fields, classId: table.schoolClass.id });
-    return save(() => [change], { onSaved: () => onCreated?.(id) });
+    return save(() => [change], { onSaved: () => onCreated?.(id, fields.date) });
   };
 
   const saveFields = async (values: AssessmentFields): Promise<void> => {

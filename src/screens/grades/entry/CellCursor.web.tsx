@@ -19,7 +19,7 @@ function findKeyAction(event: KeyboardEvent, editor: TableEditor): (() => unknow
 
   switch (event.key) {
     case 'Enter':
-      return () => editor.moveSelection(event.shiftKey ? -1 : 1, 0);
+      return event.shiftKey ? () => editor.moveSelection(-1, 0) : editor.selectNextStudent;
     case 'Escape':
       return () => editor.setDraft('');
     case 'Delete':

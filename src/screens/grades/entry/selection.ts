@@ -28,3 +28,15 @@ export function getKeyAt(
   const assessment = table.assessments[columnIndex];
   return student && assessment ? { studentId: student.id, assessmentId: assessment.id } : null;
 }
+
+/** The next cell down whose student was in the class at the time, or null after the last one. */
+export function getNextStudentKey(
+  table: GradeTable,
+  { rowIndex, columnIndex, assessment }: CellSelection,
+): GradeKey | null {
+  const nextRowIndex = table.students.findIndex(
+    (student, index) =>
+      index > rowIndex && table.getCell(student, assessment).status !== 'notEnrolled',
+  );
+  return getKeyAt(table, nextRowIndex, columnIndex);
+}

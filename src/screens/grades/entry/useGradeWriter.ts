@@ -26,25 +26,40 @@ interface UndoStep {
   changes: readonly RecordChange[];
 }
 
+interface PendingTask {
+  /** The cells that the task writes, or null if they are not known in advance. */
+  keys: readonly GradeKey[] | null;
+  completion: Promise<unknown>;
+}
+
+function mayOverlap(left: PendingTask['keys'], right: PendingTask['keys']): boolean {
+  return !left || !right || left.some((key) => right.some((other) => isSameGradeKey(key, other)));
+}
+
 /**
- * Writes grades in input order. Input can be faster than storage, so each write is built from the
- * state that the previous one left, and not from the records of the last render.
+ * Input can be faster than storage. A write therefore waits for pending writes to the same cells,
+ * and is built from the state that they leave instead of the records of the last render.
  */
 export function useGradeWriter(classId: string): GradeWriter {
   const store = useStore<RootState>();
   const save = useSave();
-  const pendingTask = useRef<Promise<unknown>>(null);
+  const pendingTasks = useRef(new Set<PendingTask>());
   const undoStack = useRef<UndoStep[]>([]);
   const [canUndo, setCanUndo] = useState(false);
   const [failedEdits, setFailedEdits] = useState<readonly GradeEdit[]>([]);
 
-  function enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
-    const task = pendingTask.current ? pendingTask.current.then(runTask) : runTask();
-    pendingTask.current = task;
-    return task.finally(() => {
-      if (pendingTask.current === task) pendingTask.current = null;
-      setCanUndo(undoStack.current.length > 0);
-    });
+  function enqueueTask<Result>(
+    keys: PendingTask['keys'],
+    runTask: () => Promise<Result>,
+  ): Promise<Result> {
+    const dependencies = [...pendingTasks.current]
+      .filter((other) => mayOverlap(keys, other.keys))
+      .map((other) => other.completion);
+    const completion =
+      dependencies.length > 0 ? Promise.all(dependencies).then(runTask) : runTask();
+    const task = { keys, completion };
+    pendingTasks.current.add(task);
+    return completion.finally(() => pendingTasks.current.delete(task));
   }
 
   async function saveEdits(edits: readonly GradeEdit[]): Promise<boolean> {
@@ -56,15 +71,15 @@ export function useGradeWriter(classId: string): GradeWriter {
       },
       {
         onSaved: (changes) => {
-          if (changes.length > 0) undoStack.current.push({ key: edits[0], changes });
+          if (changes.length === 0) return;
+          undoStack.current.push({ key: edits[0], changes });
+          setCanUndo(true);
         },
       },
     );
     setFailedEdits((previousEdits) => {
       if (isSaved && previousEdits.length === 0) return previousEdits;
-      const otherEdits = previousEdits.filter(
-        (other) => !edits.some((edit) => isSameGradeKey(edit, other)),
-      );
+      const otherEdits = previousEdits.filter((other) => !mayOverlap(edits, [other]));
       return isSaved ? otherEdits : [...otherEdits, ...edits];
     });
     return isSaved;
@@ -74,12 +89,13 @@ export function useGradeWriter(classId: string): GradeWriter {
     const step = undoStack.current[undoStack.current.length - 1];
     if (!step || !(await save(() => step.changes))) return undefined;
     undoStack.current.pop();
+    setCanUndo(undoStack.current.length > 0);
     return step.key;
   }
 
   return {
-    writeEdits: (edits) => enqueueTask(() => saveEdits(edits)),
-    undoLastWrite: () => enqueueTask(revertLastStep),
+    writeEdits: (edits) => enqueueTask(edits, () => saveEdits(edits)),
+    undoLastWrite: () => enqueueTask(null, revertLastStep),
     canUndo,
     failedEdits,
   };

@@ -14,7 +14,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { hasTouchInput } from './hasTouchInput';
-import { getKeyAt, resolveSelection, type CellSelection } from './selection';
+import { getKeyAt, getNextStudentKey, resolveSelection, type CellSelection } from './selection';
 import { useGradeWriter } from './useGradeWriter';
 
 export interface TableEditor {
@@ -47,7 +47,7 @@ export function useTableEditor(table: GradeTable): TableEditor {
   const { t } = useTranslation('grades');
   const { showError, showMessage } = useFeedback();
   const haptics = useHaptics();
-  const isWide = useIsWide();
+  const hasKeypad = !useIsWide() || hasTouchInput();
   const writer = useGradeWriter(table.schoolClass.id);
   const [selectedKey, setSelectedKey] = useState<GradeKey | null>(null);
   const [draft, setDraftText] = useState('');
@@ -92,33 +92,39 @@ export function useTableEditor(table: GradeTable): TableEditor {
     };
   }, [flushDraft]);
 
-  const getAdjacentKey = (rowOffset: number, columnOffset: number): GradeKey | null =>
-    selection &&
-    getKeyAt(table, selection.rowIndex + rowOffset, selection.columnIndex + columnOffset);
+  const selectCell = useLatestCallback((key: GradeKey | null): void => {
+    flushDraft();
+    setSelectedKey(key);
+  });
+
+  // After the last student the keypad closes, so that one tap too many overwrites nothing.
+  const advanceSelection = (): void =>
+    setSelectedKey(
+      selection && (getNextStudentKey(table, selection) ?? (hasKeypad ? null : selection.key)),
+    );
 
   return {
     selection,
     draft,
     isDraftRefused,
-    hasKeypad: !isWide || hasTouchInput(),
+    hasKeypad,
     canUndo: writer.canUndo,
     failedEditCount: writer.failedEdits.length,
     setDraft,
     commitDraft,
-    selectCell: useLatestCallback((key: GradeKey | null) => {
-      flushDraft();
-      setSelectedKey(key);
-    }),
-    selectLatestColumn: () => setSelectedKey(getKeyAt(table, 0, table.assessments.length - 1)),
+    selectCell,
+    selectLatestColumn: () => selectCell(getKeyAt(table, 0, table.assessments.length - 1)),
     moveSelection: (rowOffset, columnOffset) => {
-      if (commitDraft()) setSelectedKey(getAdjacentKey(rowOffset, columnOffset) ?? selectedKey);
+      if (!selection || !commitDraft()) return;
+      const { rowIndex, columnIndex, key } = selection;
+      setSelectedKey(getKeyAt(table, rowIndex + rowOffset, columnIndex + columnOffset) ?? key);
     },
     enterValue: useLatestCallback((value: number) => {
       writeSelectedCell({ value });
-      setSelectedKey(getAdjacentKey(1, 0));
+      advanceSelection();
     }),
     selectNextStudent: useLatestCallback(() => {
-      if (commitDraft()) setSelectedKey(getAdjacentKey(1, 0));
+      if (commitDraft()) advanceSelection();
     }),
     clearCell: () => writeSelectedCell(null),
     pasteText: async (text) => {

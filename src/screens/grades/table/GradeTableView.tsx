@@ -1,17 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { createStyles } from '../../../hooks/useTheme';
 import { CellCursor } from '../entry/CellCursor';
 import type { TableEditor } from '../entry/useTableEditor';
 import { TableBody } from './TableBody';
 import { ColumnHeader, MeanRowHeader, RowHeader, TableCorner } from './TableHeaders';
-import { NARROW_COLUMN_WIDTHS, ROW_HEIGHT, WIDE_COLUMN_WIDTHS } from './tableMetrics';
+import { computeColumnWidths, ROW_HEIGHT } from './tableMetrics';
 import { TableViewport } from './TableViewport';
 import { useVisibleColumns } from './useVisibleColumns';
 
@@ -34,7 +33,8 @@ export function GradeTableView({
   const { t } = useTranslation('grades');
   const styles = useStyles();
   const { formatAverage } = useGradeFormat();
-  const widths = useIsWide() ? WIDE_COLUMN_WIDTHS : NARROW_COLUMN_WIDTHS;
+  const { width: windowWidth } = useWindowDimensions();
+  const widths = useMemo(() => computeColumnWidths(windowWidth), [windowWidth]);
   const columnCount = table.assessments.length;
   const { startIndex, endIndex, onHorizontalScroll } = useVisibleColumns(columnCount, widths);
   const rows = useMemo(

@@ -133,7 +133,7 @@ export const ColumnHeader = memo(function ColumnHeader({
         isSelected && styles.selected,
       ]}
     >
-      <Text {...LINE_PROPS} numberOfLines={2} variant="label" align="center">
+      <Text {...LINE_PROPS} numberOfLines={2} variant="label" align="center" style={styles.title}>
         {title}
       </Text>
       <Text
@@ -182,5 +182,6 @@ const useStyles = createStyles(({ colors }) => ({
   target: { justifyContent: 'center', outlineOffset: -3 },
   name: { flex: 1, paddingLeft: spacing.md },
   lastName: { fontFamily: fonts.medium, lineHeight: 18 },
+  title: { letterSpacing: -0.4 },
   details: { fontFamily: fonts.regular, letterSpacing: -0.3 },
 }));

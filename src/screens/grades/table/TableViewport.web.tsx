@@ -37,7 +37,6 @@ export function TableViewport({
       style={{
         ...styles.container,
         gridTemplateColumns: `${rowHeaderWidth}px ${bodyWidth}px`,
-        scrollPaddingLeft: rowHeaderWidth,
       }}
     >
       <div style={styles.corner}>{corner}</div>
@@ -57,7 +56,6 @@ const styles = {
     minHeight: 0,
     overflow: 'auto',
     overscrollBehavior: 'contain',
-    scrollPaddingTop: HEADER_HEIGHT,
   },
   corner: { gridArea: '1 / 1', position: 'sticky', top: 0, left: 0, zIndex: 3 },
   columnHeaders: { gridArea: '1 / 2', position: 'sticky', top: 0, zIndex: 2 },

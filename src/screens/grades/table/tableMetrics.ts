@@ -1,6 +1,6 @@
 import { PixelRatio } from 'react-native';
 
-import { sizes } from '../../../config/tokens';
+import { sizes, WIDE_LAYOUT_MIN_WIDTH } from '../../../config/tokens';
 
 /** The table has fixed dimensions, which grow with the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 1.4;
@@ -17,14 +17,18 @@ export interface ColumnWidths {
   assessment: number;
 }
 
-export const NARROW_COLUMN_WIDTHS: ColumnWidths = {
-  name: scaleSize(108),
-  average: scaleSize(56),
-  assessment: scaleSize(75),
-};
-
-export const WIDE_COLUMN_WIDTHS: ColumnWidths = {
+const WIDE_COLUMN_WIDTHS: ColumnWidths = {
   name: scaleSize(168),
   average: scaleSize(72),
   assessment: scaleSize(96),
 };
+
+/** On a phone, a whole number of assessments fills the space beside the names. */
+export function computeColumnWidths(windowWidth: number): ColumnWidths {
+  if (windowWidth >= WIDE_LAYOUT_MIN_WIDTH) return WIDE_COLUMN_WIDTHS;
+  const name = scaleSize(98);
+  const average = scaleSize(52);
+  const remainingWidth = windowWidth - name - average;
+  const visibleCount = Math.max(1, Math.floor(remainingWidth / scaleSize(75)));
+  return { name, average, assessment: Math.floor(remainingWidth / visibleCount) };
+}
