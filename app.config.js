@@ -22,11 +22,15 @@ module.exports = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     associatedDomains: EMAIL_LINK_HOST ? [`applinks:${EMAIL_LINK_HOST}`] : [],
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#004A9A' },
     intentFilters: EMAIL_LINK_HOST
       ? [

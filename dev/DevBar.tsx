@@ -4,6 +4,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { darkPalette } from '../src/config/palettes';
 import { sizes, spacing, typography } from '../src/config/tokens';
+import { getPendingEmailItem } from '../src/storage/keys';
 import { completeSignIn, selectIsSignInExpired, selectSessionPhase } from '../src/store/session';
 import type { AppDriver } from './driver';
 import { fetchLatestEmailLink } from './emailLinks';
@@ -13,11 +14,14 @@ import { SAMPLE_TEACHER } from './sampleTeacher';
 
 async function signInSampleTeacher(driver: AppDriver): Promise<void> {
   const isNewAccount = await driver.signIn(SAMPLE_TEACHER);
-  if (isNewAccount) await driver.saveSample(SAMPLE_SIZES.oneYear);
+  if (!isNewAccount) return;
+  await driver.saveSample(SAMPLE_SIZES.oneYear);
+  await driver.saveSampleWorksheet();
 }
 
 async function openEmailLink(driver: AppDriver): Promise<void> {
-  const link = await fetchLatestEmailLink(SERVER_PORTS);
+  const requestedEmail = await getPendingEmailItem(driver.ports).read();
+  const link = await fetchLatestEmailLink(SERVER_PORTS, requestedEmail?.toLowerCase());
   if (Platform.OS === 'web') location.assign(link);
   else await driver.store.dispatch(completeSignIn(link));
 }

@@ -5,13 +5,16 @@ import { NATURAL_KEY_FIELDS, type DeriveId } from '../src/domain/records/ids';
 import type { Ports } from '../src/ports';
 import { PermissionDeniedError } from '../src/ports/libraryPorts';
 import type { AppStore } from '../src/store';
+import { addFileMaterial } from '../src/store/materials';
 import { createEditContext, saveChanges } from '../src/store/records/thunks';
 import {
   completeSignIn,
+  lockApp,
   recoverAccount,
   selectAccount,
   selectSessionPhase,
   sendSignInLink,
+  setAutoLockMinutes,
   setUpAccount,
   unlockByPin,
   type SessionPhase,
@@ -20,6 +23,7 @@ import type { DataSession } from '../src/sync/dataSession';
 import { fetchLatestEmailLink } from './emailLinks';
 import { SERVER_PORTS } from './emulatorClient';
 import { generateSample, type SampleOptions } from './sample';
+import { SAMPLE_WORKSHEET } from './sample/worksheet';
 import type { Teacher } from './sampleTeacher';
 
 export type RecordsByTable = { [T in Table]?: (FieldsOf<T> & { id: string })[] };
@@ -43,7 +47,7 @@ function resolveRecordId(
 export class AppDriver {
   constructor(
     readonly store: AppStore,
-    private readonly ports: Ports,
+    readonly ports: Ports,
   ) {}
 
   /** Signs in by e-mail link and unlocks. Resolves with whether the account is new. */
@@ -61,6 +65,14 @@ export class AppDriver {
   async unlock(pin: string): Promise<void> {
     await this.waitForPhase('locked');
     await this.store.dispatch(unlockByPin(pin));
+  }
+
+  lock(): void {
+    this.store.dispatch(lockApp());
+  }
+
+  disableAutoLock(): Promise<void> {
+    return this.store.dispatch(setAutoLockMinutes(null));
   }
 
   /** A browser never denies its file chooser, so this stands in for a phone's refusal. */
@@ -97,6 +109,18 @@ export class AppDriver {
       classIds.push(...changes.filter(({ table }) => table === 'classes').map(({ id }) => id));
     }
     return classIds;
+  }
+
+  async saveSampleWorksheet(): Promise<void> {
+    const { bytes } = await this.ports.pdf.renderDocument(SAMPLE_WORKSHEET);
+    await this.store.dispatch(
+      addFileMaterial({
+        name: `${SAMPLE_WORKSHEET.baseName}.pdf`,
+        mimeType: 'application/pdf',
+        sizeBytes: bytes.length,
+        readBytes: async () => bytes,
+      }),
+    );
   }
 
   private waitForPhase(...phases: SessionPhase[]): Promise<SessionPhase> {

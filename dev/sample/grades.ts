@@ -1,3 +1,5 @@
+import type { GradeInput } from '../../src/domain/grading/gradeChanges';
+import { convertPointsToGrade, getGradingKey } from '../../src/domain/grading/gradingKeys';
 import { SCALE_DEFINITIONS } from '../../src/domain/grading/scales';
 import type { AssessmentType, GradeScale } from '../../src/domain/records';
 import { buildInsert, type RecordChange } from '../../src/domain/records/changes';
@@ -9,13 +11,14 @@ interface AssessmentKind {
   title: string;
   type: AssessmentType;
   weight: number;
+  maxPoints?: number;
 }
 
 const ASSESSMENT_CYCLE: readonly AssessmentKind[] = [
   { title: 'Participation', type: 'oral', weight: 1 },
   { title: 'Homework', type: 'homework', weight: 0.5 },
   { title: 'Quiz', type: 'other', weight: 1 },
-  { title: 'Exam', type: 'exam', weight: 3 },
+  { title: 'Exam', type: 'exam', weight: 3, maxPoints: 50 },
   { title: 'Board work', type: 'oral', weight: 1 },
   { title: 'Worksheet', type: 'homework', weight: 0.5 },
   { title: 'Group work', type: 'oral', weight: 1 },
@@ -27,12 +30,31 @@ const MISSING_GRADE_PROBABILITY = 0.04;
 /** Maps a `result` from 0 (worst) to 1 (best) to the nearest grade on `scale`. */
 function convertToGrade(result: number, scale: GradeScale): number {
   const { best, worst, step } = SCALE_DEFINITIONS[scale];
-  const value = worst + (best - worst) * Math.min(Math.max(result, 0), 1);
+  const value = worst + (best - worst) * result;
   return Math.round(value / (step ?? 1)) * (step ?? 1);
 }
 
-function buildGrades(context: ClassContext, assessmentId: string): RecordChange[] {
-  const { classId, course, deriveId, random, students } = context;
+function drawGrade(
+  { course, random }: ClassContext,
+  { maxPoints }: AssessmentKind,
+  ability: number,
+): GradeInput {
+  const result = Math.min(Math.max(random.drawAround(ability, 0.25), 0), 1);
+  if (!maxPoints) return { value: convertToGrade(result, course.gradeScale) };
+  // Half of the points is a bare pass, so scores lie higher on their range than grades do.
+  const points = Math.round(Math.sqrt(result) * maxPoints);
+  return {
+    points,
+    value: convertPointsToGrade(points, maxPoints, getGradingKey({}, course.gradeScale)),
+  };
+}
+
+function buildGrades(
+  context: ClassContext,
+  assessmentId: string,
+  kind: AssessmentKind,
+): RecordChange[] {
+  const { classId, deriveId, random, students } = context;
   return students
     .filter(() => !random.drawBoolean(MISSING_GRADE_PROBABILITY))
     .map(({ id: studentId, ability }) =>
@@ -40,7 +62,7 @@ function buildGrades(context: ClassContext, assessmentId: string): RecordChange[
         classId,
         assessmentId,
         studentId,
-        value: convertToGrade(random.drawAround(ability, 0.25), course.gradeScale),
+        ...drawGrade(context, kind, ability),
         comment: '',
       }),
     );
@@ -60,7 +82,7 @@ export function buildAssessments(context: ClassContext, assessmentCount: number)
     const date = getItemAtFraction(dates, (index + 0.5) / assessmentCount);
     return [
       buildInsert('assessments', id, { ...kind, classId, date, note: '' }),
-      ...buildGrades(context, id),
+      ...buildGrades(context, id, kind),
     ];
   });
 }

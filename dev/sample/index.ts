@@ -66,7 +66,7 @@ function createClassContext(
     year,
     students: Array.from({ length: studentCount }, () => ({
       id: context.createId(),
-      ability: context.random.drawAround(0.64, 0.4),
+      ability: context.random.drawAround(0.62, 0.38),
     })),
     pastDays: listLessonDays({ course, year }, addDaysToDate(context.today, -1)),
   };

@@ -34,6 +34,7 @@ export function buildSeatingPlan(context: ClassContext): RecordChange {
       col: index % cols,
       studentId: id,
     })),
+    aisles: [1, 3],
     active: true,
     activatedAt: context.now,
   });

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { SAMPLE_TEACHER } from '../sampleTeacher';
 import { assertBackendCanStart, startBackend } from './backend';
-import { startMetro } from './devSite';
+import { startMetro } from './site';
 import { CACHE_DIRECTORY, DEV_PORTS, getSiteOrigin } from './environment';
 import { runMain } from './runMain';
 

@@ -81,14 +81,19 @@ export class Device {
       .toMatchObject({ pendingCount: 0, lastError: null, isOffline: false });
   }
 
+  /** Resolves once the whole site is cached. */
+  async waitForServiceWorker() {
+    await expect
+      .poll(() => this.page.evaluate(() => navigator.serviceWorker.controller?.state), {
+        timeout: 90_000,
+      })
+      .toBe('activated');
+  }
+
   /** Without a service worker, the test runner stands in for its cache and serves the site's files. */
   async goOffline() {
     if (this.hasServiceWorker) {
-      await expect
-        .poll(() => this.page.evaluate(() => navigator.serviceWorker.controller?.state), {
-          timeout: 90_000,
-        })
-        .toBe('activated');
+      await this.waitForServiceWorker();
     } else {
       // Chromium treats a page served this way as public, so it needs this to call the emulators.
       await this.context.grantPermissions(['local-network-access']);

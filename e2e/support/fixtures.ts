@@ -6,7 +6,7 @@ import {
 } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { SAMPLE_TEACHER, type Teacher } from '../../dev/sampleTeacher';
+import { createAccount, type Teacher } from '../../dev/sampleTeacher';
 import { USES_DEV_SERVER } from '../../dev/scripts/environment';
 import { Device } from './device';
 import { collectPageErrors } from './pageErrors';
@@ -29,10 +29,6 @@ interface Fixtures {
   teacher: Device;
   /** Opens another profile. Its `signIn()` enrols it in `account`, unless given another account. */
   openDevice: (options?: BrowserContextOptions & { account?: Teacher }) => Promise<Device>;
-}
-
-export function createAccount(): Teacher {
-  return { ...SAMPLE_TEACHER, email: `teacher-${randomUUID().slice(0, 13)}@example.org` };
 }
 
 export const test = base.extend<Options & Fixtures>({

@@ -2,10 +2,11 @@ import { fetchLatestEmailLink } from '../../dev/emailLinks';
 import { TEST_PORTS } from '../../dev/scripts/environment';
 
 export { expect } from '@playwright/test';
+export { createAccount } from '../../dev/sampleTeacher';
 export { TEST_PORTS, USES_DEV_SERVER } from '../../dev/scripts/environment';
 export { expectAccessible } from './accessibility';
 export { Device } from './device';
-export { createAccount, test } from './fixtures';
+export { test } from './fixtures';
 
 export const PHONE_VIEWPORT = { width: 360, height: 740 };
 export const TABLET_VIEWPORT = { width: 820, height: 1180 };

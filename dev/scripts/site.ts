@@ -2,10 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import sirv from 'sirv';
 
+import { DEV_FIREBASE_OPTIONS, LOOPBACK_HOST } from '../addresses';
 import type { RunningServer } from './emulators';
 import { DEV_DIRECTORY, OFFLINE_ENVIRONMENT, ROOT_DIRECTORY } from './environment';
 import { isPortListening } from './prerequisites';
@@ -44,18 +46,47 @@ export async function startMetro(port: number): Promise<RunningServer> {
 }
 
 /** Writes an optimised web build of the Expo root `projectDirectory`, with its service worker. */
-export async function exportSite(projectDirectory: string, outputDirectory: string): Promise<void> {
-  copyPublicDirectory();
-  await runCommand(EXPO_CLI, ['export', '--platform=web', `--output-dir=${outputDirectory}`], {
-    cwd: projectDirectory,
-  });
-  await runCommand('node', ['scripts/generateServiceWorker.js', outputDirectory]);
+async function exportSite(
+  projectDirectory: string,
+  outputDirectory: string,
+  env: Record<string, string> = {},
+): Promise<void> {
+  await runCommand(
+    EXPO_CLI,
+    ['export', '--platform=web', '--source-maps', `--output-dir=${outputDirectory}`],
+    { cwd: projectDirectory, env },
+  );
+  await generateServiceWorker(outputDirectory);
 }
 
-export async function serveSite(siteDirectory: string, port: number): Promise<RunningServer> {
+export async function generateServiceWorker(siteDirectory: string): Promise<void> {
+  await runCommand('node', ['scripts/generateServiceWorker.js', siteDirectory]);
+}
+
+export function exportDevSite(outputDirectory: string): Promise<void> {
+  copyPublicDirectory();
+  return exportSite(DEV_DIRECTORY, outputDirectory);
+}
+
+/** Exports the release entry with the demo project's settings. */
+export function exportReleaseSite(outputDirectory: string): Promise<void> {
+  return exportSite(ROOT_DIRECTORY, outputDirectory, {
+    EXPO_PUBLIC_FIREBASE_API_KEY: DEV_FIREBASE_OPTIONS.apiKey,
+    EXPO_PUBLIC_FIREBASE_APP_ID: DEV_FIREBASE_OPTIONS.appId,
+    EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN: DEV_FIREBASE_OPTIONS.authDomain,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: DEV_FIREBASE_OPTIONS.projectId,
+  });
+}
+
+/** Serves `siteDirectory` on `port`, or on a free port if `port` is 0. */
+export async function serveSite(
+  siteDirectory: string,
+  port: number,
+): Promise<RunningServer & { port: number }> {
   const server = http.createServer(sirv(siteDirectory, { dev: true, etag: true, single: true }));
-  await once(server.listen(port, 'localhost'), 'listening');
+  await once(server.listen(port, LOOPBACK_HOST), 'listening');
   return {
+    port: (server.address() as AddressInfo).port,
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');
