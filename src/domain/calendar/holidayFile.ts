@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 
 import { toLocalDate } from '../dates';
-import { decodeText } from '../imports/decodeText';
+import { localDateSchema } from '../records/fields';
 import type { Holiday } from '../records/schedule';
 import type { SchoolCalendar } from './schoolYear';
 import { isHolidayInYear, mergeHolidays } from './schoolYearEdit';
@@ -25,7 +25,12 @@ const MAX_OCCURRENCE_COUNT = 2000;
 ICAL.design.strict = false;
 
 /** Reads the whole-day events of an iCalendar file that touch `year`. Load this module on demand. */
-export function readHolidayFile(bytes: Uint8Array, year: SchoolCalendar): HolidayFileResult {
+export async function readHolidayFile(
+  bytes: Uint8Array,
+  year: SchoolCalendar,
+): Promise<HolidayFileResult> {
+  // Metro loads a module eagerly if two lazy chunks import it statically.
+  const { decodeText } = await import('../imports/decodeText');
   // ical.js fails on CR line ends and on trailing spaces. Spaces before a fold are content.
   const text = decodeText(bytes)
     .trim()
@@ -36,7 +41,7 @@ export function readHolidayFile(bytes: Uint8Array, year: SchoolCalendar): Holida
     const holidaysByEvent = parseEvents(text).map((event) =>
       listOccurrences(event, year).filter((holiday) => isHolidayInYear(holiday, year)),
     );
-    const holidays = mergeHolidays([], holidaysByEvent.flat());
+    const holidays = mergeHolidays(holidaysByEvent.flat());
     const skippedCount = holidaysByEvent.filter(({ length }) => length === 0).length;
     return holidays.length > 0 ? { holidays, skippedCount } : { error: 'noHolidaysInYear' };
   } catch {
@@ -61,7 +66,24 @@ function parseEvents(text: string): ICAL.Event[] {
   });
 }
 
+/** ical.js turns 31 February into 3 March, and loops forever on a daily rule that matches no date. */
+function assertReadable({ component, duration }: ICAL.Event): void {
+  for (const name of ['dtstart', 'dtend']) {
+    const value: string | undefined = component.getFirstProperty(name)?.toJSON().at(-1);
+    if (value) localDateSchema.parse(value.split('T')[0]);
+  }
+  if (duration.toSeconds() < 0) throw new RangeError('DTEND is before DTSTART');
+  for (const property of component.getAllProperties('rrule')) {
+    const { freq, parts } = property.getFirstValue() as ICAL.Recur;
+    const isPlainDaily = freq === 'DAILY' && Object.keys(parts).length === 0;
+    if (!isPlainDaily && !['WEEKLY', 'MONTHLY', 'YEARLY'].includes(freq)) {
+      throw new RangeError(`Unsupported recurrence: ${property.toICALString()}`);
+    }
+  }
+}
+
 function listOccurrences(event: ICAL.Event, year: SchoolCalendar): Holiday[] {
+  assertReadable(event);
   if (event.duration.toSeconds() < MIN_HOLIDAY_SECONDS && !event.startDate.isDate) return [];
   const holidays: Holiday[] = [];
   const iterator = event.iterator();

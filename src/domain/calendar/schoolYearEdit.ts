@@ -62,11 +62,9 @@ export function hasSameDates(a: Holiday, b: Holiday): boolean {
   return a.from === b.from && a.to === b.to;
 }
 
-/** Returns both lists by start date. Of holidays with equal dates, the last one added is kept. */
-export function mergeHolidays(holidays: readonly Holiday[], added: readonly Holiday[]): Holiday[] {
-  const holidaysByDates = new Map(
-    [...holidays, ...added].map((each) => [each.from + each.to, each]),
-  );
+/** Sorts the holidays of `lists` by start date. Of those with equal dates, the last is kept. */
+export function mergeHolidays(...lists: (readonly Holiday[])[]): Holiday[] {
+  const holidaysByDates = new Map(lists.flat().map((each) => [each.from + each.to, each]));
   return [...holidaysByDates].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, holiday]) => holiday);
 }
 

@@ -37,17 +37,20 @@ export function listAllSlots({ classes }: Timetable): TimetableSlot[] {
   return classes.flatMap(({ slots }) => slots);
 }
 
-/** Unless a date was chosen, an edit covers the whole year where that changes no past figure. */
-function getEditStart(timetable: Timetable, classIds: readonly string[]): LocalDate | null {
+/**
+ * The first date that an edit of `slots` affects. Unless a date was chosen, it is null (the whole
+ * year) where that changes no past figure.
+ */
+export function getEditStart(
+  timetable: Timetable,
+  slots: readonly ({ classId: string } | null)[],
+): LocalDate | null {
   const hasPastEntries = timetable.classes.some(
     (records) =>
-      classIds.includes(records.schoolClass.id) && hasEntriesBefore(records, timetable.today),
+      slots.some((slot) => slot?.classId === records.schoolClass.id) &&
+      hasEntriesBefore(records, timetable.today),
   );
   return timetable.isDateChosen || hasPastEntries ? timetable.date : null;
-}
-
-function listClassIds(replaced: readonly TimetableSlot[], values: SlotFormValues | null): string[] {
-  return [...replaced, ...(values ? [values] : [])].map(({ classId }) => classId);
 }
 
 function createDrafts(
@@ -63,7 +66,7 @@ function createDrafts(
   const draft = {
     ...fields,
     subject: fields.subject === schoolClass?.subject ? null : fields.subject,
-    validFrom: getEditStart(timetable, listClassIds(replaced, values)) ?? replaced[0]?.validFrom,
+    validFrom: getEditStart(timetable, [...replaced, values]) ?? replaced[0]?.validFrom,
     validUntil: replaced[0]?.validUntil,
   };
   return PERIODS.slice(fields.period - 1, fields.period + (isDouble ? 1 : 0)).map((period) =>
@@ -91,7 +94,7 @@ export function buildSlotEdit(
   context: EditContext,
 ): RecordChange[] {
   const { year, bellTimes } = timetable;
-  const from = getEditStart(timetable, listClassIds(replaced, values));
+  const from = getEditStart(timetable, [...replaced, values]);
   return timetable.classes.flatMap((records) => {
     const slots = replaced.filter(({ classId }) => classId === records.schoolClass.id);
     const drafts =

@@ -117,7 +117,7 @@ export const timetable: Translation<'timetable'> = {
       unreadable: 'Die Datei ließ sich nicht öffnen. Versuchen Sie es noch einmal.',
       notCalendar: 'Das ist keine Kalenderdatei. Wählen Sie eine Datei mit der Endung .ics.',
       damaged:
-        'Diese Kalenderdatei ist unvollständig oder enthält einen Termin ohne gültiges Datum. Laden Sie sie erneut herunter.',
+        'Diese Kalenderdatei ist unvollständig, oder Datum oder Wiederholung eines Termins ist nicht lesbar. Laden Sie sie erneut herunter oder tragen Sie die Ferien von Hand ein.',
       noHolidaysInYear: 'Diese Datei enthält keine ganztägigen Termine im Schuljahr {{year}}.',
     },
   },

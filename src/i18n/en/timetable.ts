@@ -113,7 +113,7 @@ export const timetable = {
       unreadable: 'The file could not be opened. Try again.',
       notCalendar: 'This is not a calendar file. Choose a file that ends in .ics.',
       damaged:
-        'This calendar file is incomplete or has an event without a valid date. Download it again.',
+        'This calendar file is incomplete, or the date or repetition of an event cannot be read. Download it again, or type the holidays.',
       noHolidaysInYear: 'This file has no whole-day events in the school year {{year}}.',
     },
   },

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Card, Icon, Text, Touchable } from '../../components';
-import { getAccent } from '../../config/palettes';
 import { sizes, spacing } from '../../config/tokens';
 import { getBlockOrigin, type AgendaEntry } from '../../domain/calendar';
+import { useClassAccent } from '../../hooks/useClassAccent';
 import { useFormat } from '../../hooks/useFormat';
 import { formatLessonName, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
-import { useAppTheme } from '../../hooks/useTheme';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from './lessonParams';
 import { StatusBadge } from './StatusBadge';
@@ -27,7 +26,7 @@ export const TopicCard = memo(function TopicCard({ entry, heading }: TopicCardPr
   const { formatDate } = useFormat();
   const { formatPeriods } = useLessonFormat();
   const { push } = useAppNavigation();
-  const accent = getAccent(useAppTheme(), entry.classId);
+  const accent = useClassAccent(entry.classId);
 
   const name = formatLessonName(entry);
   const date = formatDate(entry.date, 'weekdayDayMonth');

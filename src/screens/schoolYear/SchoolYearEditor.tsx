@@ -6,6 +6,7 @@ import {
   getTermRange,
   getWeekCycle,
   hasEntriesBefore,
+  mergeHolidays,
   type ClassSchedule,
   type SchoolCalendar,
 } from '../../domain/calendar';
@@ -44,6 +45,8 @@ export function SchoolYearEditor({ year, classes }: SchoolYearEditorProps): Reac
     setSheet({ name: 'import', file }),
   );
 
+  // Holidays added on two devices arrive unsorted, and may be the same.
+  const holidays = mergeHolidays(year.holidays);
   const cycles = [...new Set([getWeekCycle(year, year.startDate), ...(year.weekCycles ?? [])])];
   const sheetProps: SchoolYearSheetProps = {
     year,
@@ -69,11 +72,11 @@ export function SchoolYearEditor({ year, classes }: SchoolYearEditorProps): Reac
         </RowGroup>
       </Section>
       <Section title={t('holidays.title')}>
-        {year.holidays.length === 0 ? (
+        {holidays.length === 0 ? (
           <Notice tone="neutral" icon="sunny-outline" message={t('holidays.empty')} />
         ) : (
           <RowGroup>
-            {year.holidays.map((holiday) => (
+            {holidays.map((holiday) => (
               <Row
                 key={holiday.from + holiday.to}
                 icon="sunny-outline"

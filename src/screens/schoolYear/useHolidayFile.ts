@@ -32,7 +32,7 @@ export function useHolidayFile(
       if (file.sizeBytes > MAX_FILE_BYTES) return setError('tooLarge');
       setIsReading(true);
       const { readHolidayFile } = await import('../../domain/calendar/holidayFile');
-      const result = readHolidayFile(await file.readBytes(), year);
+      const result = await readHolidayFile(await file.readBytes(), year);
       if ('error' in result) return setError(result.error);
       const holidays = result.holidays.map((each) => ({
         ...each,

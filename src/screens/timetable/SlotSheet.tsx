@@ -4,14 +4,18 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Sheet } from '../../components';
+import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import {
   buildSlotEdit,
   findBlockingSlot,
+  getEditStart,
   slotFormSchema,
   type SlotFormValues,
   type Timetable,
 } from '../../domain/calendar';
+import { useFormat } from '../../hooks/useFormat';
 import { useHaptics } from '../../hooks/useHaptics';
+import { joinDetails } from '../../hooks/useLessonFormat';
 import { getClassDefaults, SlotFields } from './SlotFields';
 import { useSaveSchedule } from './useSaveSchedule';
 import { useSlotFormat, type Cell, type SlotView } from './useSlotViews';
@@ -43,6 +47,7 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
   const { timetable, views, cell, edited, onClose } = props;
   const { t } = useTranslation(['timetable', 'common']);
   const { formatCell, formatWeekPattern } = useSlotFormat(timetable);
+  const { formatDate } = useFormat();
   const haptics = useHaptics();
   const saveSchedule = useSaveSchedule();
   const initialValues = getInitialValues(props);
@@ -53,6 +58,7 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
   const currentValues = { ...initialValues, ...useWatch({ control: form.control }) };
   const blockingSlot = findBlockingSlot(timetable, replaced, currentValues);
   const blocking = views.find(({ slot }) => slot === blockingSlot);
+  const editStart = getEditStart(timetable, [...replaced, currentValues]);
 
   const saveSlot = async (values: SlotFormValues | null): Promise<void> => {
     if (values && findBlockingSlot(timetable, replaced, values)) return haptics.rejectInput();
@@ -66,7 +72,10 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
   return (
     <Sheet
       title={t(edited ? 'slot.edit' : 'slot.add')}
-      subtitle={formatCell(cell)}
+      subtitle={joinDetails(
+        formatCell(cell),
+        editStart && t('version.from', { date: formatDate(editStart, 'dayMonth') }),
+      )}
       dirty={isDirty}
       onClose={onClose}
       footer={
@@ -90,6 +99,9 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
         </>
       }
     >
+      {replaced.map((slot) => (
+        <ConflictEntries key={slot.id} table="slots" record={slot} />
+      ))}
       <SlotFields form={form} timetable={timetable} isMovable={!!edited} />
       {edited && (
         <Button variant="danger" label={t('slot.remove')} onPress={() => saveSlot(null)} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../components';
-import { getAccent } from '../../config/palettes';
 import { radii, spacing } from '../../config/tokens';
+import { useClassAccent } from '../../hooks/useClassAccent';
 import { useIsWide } from '../../hooks/useIsWide';
 import { joinDetails } from '../../hooks/useLessonFormat';
-import { createStyles, useAppTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useTheme';
 import type { SlotView } from './useSlotViews';
 
 interface SlotTileProps {
@@ -17,9 +17,9 @@ interface SlotTileProps {
 
 export function SlotTile({ view, isMuted }: SlotTileProps): ReactElement {
   const { slot, schoolClass, title, shortWeekPattern, isOverlapping } = view;
-  const styles = useStyles();
   const theme = useAppTheme();
-  const classColors = isMuted ? theme.tones.neutral : getAccent(theme, schoolClass.id);
+  const accent = useClassAccent(schoolClass.id);
+  const classColors = isMuted ? theme.tones.neutral : accent;
   const { fill, text: color } = isOverlapping ? theme.tones.error : classColors;
   const [heading, ...lines] = useIsWide()
     ? [title, joinDetails(slot.room, shortWeekPattern)]
@@ -42,7 +42,7 @@ export function SlotTile({ view, isMuted }: SlotTileProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -52,4 +52,4 @@ const useStyles = createStyles(() => ({
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { flexShrink: 1 },
-}));
+});

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, Notice, Stack } from '../../components';
 import { clampToYear, listAllSlots, listChangeDates, type Timetable } from '../../domain/calendar';
@@ -31,7 +32,7 @@ export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): 
         wrap
         role="group"
         aria-label={t('version.label')}
-        style={{ rowGap: 0 }}
+        style={styles.chips}
       >
         {startDates.length > 0 && (
           <Chip
@@ -79,3 +80,7 @@ export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): 
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, Icon, IconButton, Text, Touchable } from '../../components';
-import { getAccent } from '../../config/palettes';
 import { radii, spacing } from '../../config/tokens';
 import { getBlockOrigin, type AgendaEntry } from '../../domain/calendar';
+import { useClassAccent } from '../../hooks/useClassAccent';
 import {
   formatLessonName,
   formatPeriodRange,
@@ -33,6 +33,7 @@ export const LessonCard = memo(function LessonCard({
   const { formatPeriods, formatRoom } = useLessonFormat();
   const { navigate } = useAppNavigation();
   const theme = useAppTheme();
+  const accent = useClassAccent(entry.classId);
   const completeAttendance = useCompleteAttendance(entry);
   const recordedAttendance = useLessonAttendance(entry);
 
@@ -42,7 +43,7 @@ export const LessonCard = memo(function LessonCard({
   const absentLabel = missingCount > 0 && t('attendance.absentCount', { count: missingCount });
   const lateLabel =
     !!attendance?.lateCount && t('attendance.lateCount', { count: attendance.lateCount });
-  const { fill, text: color } = isCancelled ? theme.tones.neutral : getAccent(theme, entry.classId);
+  const { fill, text: color } = isCancelled ? theme.tones.neutral : accent;
   const topic = entry.primary.record?.topic;
   const name = joinDetails(formatLessonName(entry), formatPeriods(entry.periods));
   const details = joinDetails(
