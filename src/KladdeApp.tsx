@@ -30,7 +30,10 @@ function SessionRoot(): ReactElement {
   return (
     <SessionGate>
       <AppNavigator memory={navigationMemory} />
-      <MaterialPrefetch />
+      {/* Today reports unreadable lessons. Here they must not hide Settings and the backup. */}
+      <ErrorBoundary renderFallback={() => null}>
+        <MaterialPrefetch />
+      </ErrorBoundary>
     </SessionGate>
   );
 }

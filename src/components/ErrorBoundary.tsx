@@ -1,11 +1,19 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 
+interface ErrorBoundaryProps {
+  children: ReactNode;
+  /** Defaults to a whole screen. */
+  renderFallback?: (onRetry: () => void) => ReactNode;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
+  needsReload: boolean;
 }
 
 function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -17,16 +25,25 @@ function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-/** Replaces a screen that throws while rendering with an error screen that can retry it. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
-  override state: ErrorBoundaryState = { hasError: false };
+/** Replaces children that throw while rendering with a message that offers to retry them. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false, needsReload: false };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    // React.lazy keeps a failed download of its code, so only a new page load can retry it.
+    const isFailedImport = error instanceof Error && error.name === 'AsyncRequireError';
+    return { hasError: true, needsReload: Platform.OS === 'web' && isFailedImport };
   }
 
+  private readonly retryChildren = (): void => {
+    if (this.state.needsReload) window.location.reload();
+    else this.setState({ hasError: false });
+  };
+
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <ErrorScreen onRetry={() => this.setState({ hasError: false })} />;
+    const { children, renderFallback } = this.props;
+    if (!this.state.hasError) return children;
+    if (renderFallback) return renderFallback(this.retryChildren);
+    return <ErrorScreen onRetry={this.retryChildren} />;
   }
 }

@@ -17,6 +17,12 @@ export function PlatformChrome(): ReactElement {
       :root { color-scheme: ${dark ? 'dark' : 'light'}; }
       * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
       :where(:focus-visible), input:focus-visible { outline: 2px solid ${colors.primary}; }
+      textarea { field-sizing: content; }
+      @media (hover: hover) {
+        :is([role='button'], [role='tab'], [role='radio'], [role='checkbox']):not([aria-disabled]):hover {
+          filter: brightness(${dark ? 1.1 : 0.97});
+        }
+      }
     `}</style>
   );
 }

@@ -1,18 +1,21 @@
-import { MD3DarkTheme, MD3LightTheme, configureFonts, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme and MD3DarkTheme, so importing either would
+// bundle all of Paper.
+import { DefaultTheme, configureFonts } from 'react-native-paper';
 
 import { darkPalette, lightPalette, type Palette } from './palettes';
 import { fonts } from './tokens';
 
-export type AppTheme = MD3Theme & Palette;
+export type AppTheme = typeof DefaultTheme & Palette;
 
-function buildTheme(base: MD3Theme, palette: Palette): AppTheme {
+function buildTheme(palette: Palette): AppTheme {
   const { colors, tones } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
     ...palette,
+    dark: palette === darkPalette,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...colors,
       primaryContainer: tones.primary.fill,
       onPrimaryContainer: tones.primary.text,
@@ -33,6 +36,8 @@ function buildTheme(base: MD3Theme, palette: Palette): AppTheme {
       onSurface: colors.text,
       surfaceVariant: tones.neutral.fill,
       onSurfaceVariant: colors.textSecondary,
+      surfaceDisabled: tones.neutral.fill,
+      onSurfaceDisabled: colors.placeholder,
       outline: colors.controlBorder,
       outlineVariant: colors.border,
       backdrop: colors.scrim,
@@ -48,5 +53,5 @@ function buildTheme(base: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, lightPalette);
-export const darkTheme = buildTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = buildTheme(lightPalette);
+export const darkTheme = buildTheme(darkPalette);

@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useUnloadWarning } from './useUnloadWarning';
+
 const DEBOUNCE_MS = 500;
 
 /** Stores `text`. A result of `false` means that the write failed. */
@@ -19,6 +21,7 @@ interface AutoSave {
  */
 export function useAutoSave(value: string, onSave: SaveText): AutoSave {
   const [draft, setDraft] = useState<string | null>(null);
+  const [isUnsaved, setIsUnsaved] = useState(false);
   // An edit keeps the `onSave` of its keystroke, so it cannot reach a record shown later.
   const lastEdit = useRef<{ text: string; save: SaveText; result?: Promise<unknown> }>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -31,11 +34,16 @@ export function useAutoSave(value: string, onSave: SaveText): AutoSave {
     edit.result ??= Promise.resolve(edit.save(edit.text));
     if ((await edit.result) === false) {
       edit.result = undefined;
-    } else if (lastEdit.current === edit && !isFocused.current) {
-      lastEdit.current = null;
-      setDraft(null);
+      return;
     }
+    if (lastEdit.current !== edit) return;
+    setIsUnsaved(false);
+    if (isFocused.current) return;
+    lastEdit.current = null;
+    setDraft(null);
   }, []);
+
+  useUnloadWarning(isUnsaved);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => void flushEdit());
@@ -49,6 +57,7 @@ export function useAutoSave(value: string, onSave: SaveText): AutoSave {
     text: draft ?? value,
     onChangeText: (text) => {
       setDraft(text);
+      setIsUnsaved(true);
       lastEdit.current = { text, save: onSave };
       clearTimeout(timer.current);
       timer.current = setTimeout(() => void flushEdit(), DEBOUNCE_MS);

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '../components';
+import { StudentSearchButton } from '../components/StudentSearchButton';
 import { spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { TabButtons } from './TabButtons';
@@ -24,6 +25,9 @@ export function SideRail(): ReactElement {
           <Logo size={44} />
         </View>
         <TabButtons layout="rail" activeTab={activeTab} onSelect={(tab) => navigate(tab)} />
+        <View style={styles.search}>
+          <StudentSearchButton />
+        </View>
       </ScrollView>
     </View>
   );
@@ -32,5 +36,12 @@ export function SideRail(): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   rail: { backgroundColor: colors.surface, borderRightWidth: 1, borderRightColor: colors.border },
   content: { width: 112, padding: spacing.sm },
+  search: {
+    alignItems: 'center',
+    marginTop: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   logo: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xxl },
 }));

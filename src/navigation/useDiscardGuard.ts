@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
+import { useUnloadWarning } from '../hooks/useUnloadWarning';
 
 /**
  * Asks before the screen is left while `isDirty`.
@@ -12,6 +13,7 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const confirmDiscard = useConfirmDiscard();
   const isDisabled = useRef(false);
 
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (isDisabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

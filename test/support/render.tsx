@@ -54,10 +54,10 @@ async function unlockStore(store, ports, records) {
  *
  * - `records`: lists from `createRecord`, by table. They are pending until `session.sync.syncNow()`.
  * - `ports`: replaces individual test ports. `now`: the start of the test clock.
- * - `isLocked`: opens no account.
+ * - `isLocked`: opens no account. `hasOwnNavigator`: adds no navigation container.
  */
 export async function renderScreen(element, options = {}) {
-  const { records = {}, now, isLocked = false } = options;
+  const { records = {}, now, isLocked = false, hasOwnNavigator = false } = options;
   const ports = { ...createTestPorts(now), ...options.ports };
   const store = createStore(ports);
   openStores.push(store);
@@ -66,11 +66,15 @@ export async function renderScreen(element, options = {}) {
   const navigationActions = [];
   render(
     <AppProviders ports={ports} store={store}>
-      <NavigationContainer onUnhandledAction={(action) => navigationActions.push(action)}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Subject">{() => <Suspense>{element}</Suspense>}</Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>
+      {hasOwnNavigator ? (
+        element
+      ) : (
+        <NavigationContainer onUnhandledAction={(action) => navigationActions.push(action)}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Subject">{() => <Suspense>{element}</Suspense>}</Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      )}
     </AppProviders>,
   );
   await act(async () => {});

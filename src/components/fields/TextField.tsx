@@ -11,6 +11,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
   /** An icon button inside the field's trailing edge. */
   trailing?: ReactNode;
+  /** Wraps a long value onto further lines. It stays one paragraph, and Enter submits it. */
+  wrap?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -22,11 +24,17 @@ export function TextField({
   containerStyle,
   icon,
   trailing,
+  wrap = false,
   style,
   ...props
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const { colors, dark } = useAppTheme();
+  const wrappingProps: TextInputProps = {
+    multiline: true,
+    blurOnSubmit: true,
+    onChangeText: (text) => props.onChangeText?.(text.replace(/\s*\n\s*/g, ' ')),
+  };
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, containerStyle }}>
       <View style={styles.container}>
@@ -40,10 +48,12 @@ export function TextField({
           // Keeps students' names and grades out of the browser's unencrypted form history.
           autoComplete="off"
           {...props}
+          {...(wrap && wrappingProps)}
           style={[
             fieldStyles.box,
             fieldStyles.inputText,
             Boolean(error) && fieldStyles.invalidBox,
+            wrap && styles.wrapping,
             props.multiline && styles.multiline,
             icon && styles.afterIcon,
             Boolean(trailing) && styles.beforeTrailing,
@@ -63,8 +73,10 @@ export function TextField({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
+  wrapping: { paddingTop: 15, paddingBottom: 15 },
   multiline: {
     minHeight: 96,
+    maxHeight: 280,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

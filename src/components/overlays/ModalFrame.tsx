@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
+  AccessibilityInfo,
   Animated,
   Easing,
   KeyboardAvoidingView,
@@ -47,6 +48,9 @@ export function ModalFrame({
       useNativeDriver: Platform.OS !== 'web',
     });
     animation.start();
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      if (isReduced) translateY.setValue(0);
+    });
     return () => animation.stop();
   }, [translateY]);
 

@@ -7,6 +7,7 @@ import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useIsScreenFocused } from '../../hooks/useScreenContext';
 import { createStyles } from '../../hooks/useTheme';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { FeedbackOutlet } from './FeedbackOutlet';
@@ -54,6 +55,7 @@ function OpenSheet({
   const registry = useContext(OverlayRegistryContext);
   const sheetId = useId();
 
+  useUnloadWarning(dirty);
   useEffect(() => registry?.registerSheet(sheetId), [registry, sheetId]);
 
   const requestClose = async (): Promise<void> => {

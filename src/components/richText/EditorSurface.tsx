@@ -26,7 +26,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../../hooks/useTheme';
 import { ScrollToViewContext } from '../ScreenBody';
-import { DOCUMENT_HEIGHT, buildDocumentCss } from './documentCss';
+import { DOCUMENT_HEIGHT, buildDocumentCss } from './editorStyles';
 import type { EditorSurfaceProps } from './editorSurfaceProps';
 import { FormatToolbar, TEXT_FORMATS, type TextFormat } from './FormatToolbar';
 
@@ -87,7 +87,7 @@ export function EditorSurface({
   return (
     <View ref={container} collapsable={false}>
       <FormatToolbar
-        activeFormats={TEXT_FORMATS.filter((format) => formats[format].isActive)}
+        activeFormats={TEXT_FORMATS.filter((format) => state.isFocused && formats[format].isActive)}
         onToggle={(format) => formats[format].toggle()}
       />
       <View style={styles.document}>

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { radii } from '../../config/tokens';
 import { useAppTheme } from '../../hooks/useTheme';
-import { buildDocumentCss } from './documentCss';
+import { buildDocumentCss } from './editorStyles';
 import type { EditorSurfaceProps } from './editorSurfaceProps';
 import { FormatToolbar, TEXT_FORMATS, type TextFormat } from './FormatToolbar';
 
@@ -41,6 +41,7 @@ export function EditorSurface({
 }: EditorSurfaceProps): ReactElement {
   const theme = useAppTheme();
   const [content] = useState(initialHtml);
+  const [hasCursor, setHasCursor] = useState(false);
   const editorProps = useMemo(
     () => ({ attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label } }),
     [label],
@@ -50,7 +51,10 @@ export function EditorSurface({
     content,
     editorProps,
     onUpdate: (event) => onChange(event.editor.getHTML()),
-    onFocus,
+    onFocus: () => {
+      setHasCursor(true);
+      onFocus();
+    },
     onBlur,
   });
   const activeFormats = useEditorState({
@@ -62,7 +66,7 @@ export function EditorSurface({
     <>
       <style>{buildDocumentCss(theme) + FOCUS_RING_CSS}</style>
       <FormatToolbar
-        activeFormats={activeFormats}
+        activeFormats={hasCursor ? activeFormats : []}
         onToggle={(format) => {
           // The `focus` command waits for the next frame, and keys typed until then would be lost.
           editor.view.focus();

@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { fonts, radii, sizes } from '../../config/tokens';
-import { createStyles } from '../../hooks/useTheme';
-import { Text } from '../Text';
+import { radii, sizes } from '../../config/tokens';
+import { createStyles, useAppTheme } from '../../hooks/useTheme';
 import { Touchable } from '../Touchable';
+import { TOOLBAR_HEIGHT } from './editorStyles';
 
-const GLYPHS = {
-  bold: { text: 'B', style: { fontFamily: fonts.bold } },
-  italic: { text: 'I', style: { transform: [{ skewX: '-12deg' }] } },
-  underline: { text: 'U', style: { textDecorationLine: 'underline' } },
-  heading: { text: 'H', style: { fontFamily: fonts.semiBold } },
-  bulletList: { text: '• –', style: {} },
-  orderedList: { text: '1. –', style: {} },
-} satisfies Record<string, { text: string; style: TextStyle }>;
+/** Ionicons has no icons for text formats. These are stroked paths on a 24 × 24 grid. */
+const ICON_PATHS = {
+  bold: 'M7 12h6.5a3.5 3.5 0 0 1 0 7H7V5h5.5a3.5 3.5 0 0 1 0 7M8 5v14',
+  italic: 'M10 5h8M6 19h8M14 5l-4 14',
+  underline: 'M7 4v7a5 5 0 0 0 10 0V4M6 20h12',
+  heading: 'M7 5v14M17 5v14M7 12h10',
+  bulletList: 'M9 6h11M9 12h11M9 18h11M4 6h.5M4 12h.5M4 18h.5',
+  orderedList: 'M11 6h9M11 12h9M11 18h9M4 5l2-1v6M4 15c1-2 4-.5 2.5 1.5L4 20h3.5',
+};
 
 /** The names of the corresponding Tiptap marks and nodes. */
-export type TextFormat = keyof typeof GLYPHS;
+export type TextFormat = keyof typeof ICON_PATHS;
 
-export const TEXT_FORMATS = Object.keys(GLYPHS) as TextFormat[];
-
-export const TOOLBAR_HEIGHT = sizes.touchTarget + 5;
+export const TEXT_FORMATS = Object.keys(ICON_PATHS) as TextFormat[];
 
 interface FormatToolbarProps {
   activeFormats: readonly TextFormat[];
@@ -31,6 +31,7 @@ interface FormatToolbarProps {
 export function FormatToolbar({ activeFormats, onToggle }: FormatToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useAppTheme();
   return (
     <View role="toolbar" aria-label={t('richText.toolbar')} style={styles.toolbar}>
       {TEXT_FORMATS.map((format) => {
@@ -44,14 +45,16 @@ export function FormatToolbar({ activeFormats, onToggle }: FormatToolbarProps): 
             onPress={() => onToggle(format)}
             style={[styles.button, isActive && styles.activeButton]}
           >
-            <Text
-              aria-hidden
-              allowFontScaling={false}
-              color={isActive ? 'onPrimary' : 'textSecondary'}
-              style={GLYPHS[format].style}
-            >
-              {GLYPHS[format].text}
-            </Text>
+            <Svg aria-hidden width={22} height={22} viewBox="0 0 24 24">
+              <Path
+                d={ICON_PATHS[format]}
+                fill="none"
+                stroke={isActive ? colors.onPrimary : colors.textSecondary}
+                strokeWidth={1.8}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Svg>
           </Touchable>
         );
       })}

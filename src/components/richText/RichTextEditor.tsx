@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_RICH_TEXT_LENGTH, normalizeRichText } from '../../domain/richText';
 import { useAutoSave, type SaveText } from '../../hooks/useAutoSave';
 import { useAppTheme } from '../../hooks/useTheme';
+import { ErrorBoundary } from '../ErrorBoundary';
 import { FieldFrame, useFieldStyles } from '../fields/FieldFrame';
-import { DOCUMENT_HEIGHT } from './documentCss';
-import { TOOLBAR_HEIGHT } from './FormatToolbar';
+import { Notice } from '../Notice';
+import { DOCUMENT_HEIGHT, TOOLBAR_HEIGHT } from './editorStyles';
 
 const EditorSurface = lazy(async () => ({
   default: (await import('./EditorSurface')).EditorSurface,
@@ -42,19 +43,29 @@ export function RichTextEditor({ label, value, onSave }: RichTextEditorProps): R
 
   return (
     <FieldFrame label={label} error={isTooLong ? t('richText.tooLong') : null}>
-      <View style={[fieldStyles.box, isTooLong && fieldStyles.invalidBox, styles.box]}>
-        <Suspense fallback={<View style={styles.placeholder} />}>
-          <EditorSurface
-            // A phone's web view receives its stylesheet only when it loads.
-            key={`${surface.revision}-${dark}`}
-            label={label}
-            initialHtml={text}
-            onChange={handleChange}
-            onFocus={onFocus}
-            onBlur={onBlur}
+      <ErrorBoundary
+        renderFallback={(onRetry) => (
+          <Notice
+            tone="error"
+            message={t('richText.loadFailed')}
+            action={{ label: t('retry'), onPress: onRetry }}
           />
-        </Suspense>
-      </View>
+        )}
+      >
+        <View style={[fieldStyles.box, isTooLong && fieldStyles.invalidBox, styles.box]}>
+          <Suspense fallback={<View style={styles.placeholder} />}>
+            <EditorSurface
+              // A phone's web view receives its stylesheet only when it loads.
+              key={`${surface.revision}-${dark}`}
+              label={label}
+              initialHtml={text}
+              onChange={handleChange}
+              onFocus={onFocus}
+              onBlur={onBlur}
+            />
+          </Suspense>
+        </View>
+      </ErrorBoundary>
     </FieldFrame>
   );
 }

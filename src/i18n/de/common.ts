@@ -36,6 +36,7 @@ export const common: Translation<'common'> = {
     heading: 'Überschrift',
     bulletList: 'Aufzählung',
     orderedList: 'Nummerierung',
+    loadFailed: 'Der Editor konnte nicht geladen werden. Ihr Text ist noch da.',
     tooLong:
       'Dieser Text ist zu lang zum Speichern. Kürzen Sie ihn oder legen Sie ihn als Datei in der Bibliothek ab.',
   },

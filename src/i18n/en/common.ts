@@ -34,6 +34,7 @@ export const common = {
     heading: 'Heading',
     bulletList: 'Bulleted list',
     orderedList: 'Numbered list',
+    loadFailed: 'The editor could not be loaded. Your text is still there.',
     tooLong: 'This text is too long to be saved. Shorten it, or add it to the library as a file.',
   },
   discard: {

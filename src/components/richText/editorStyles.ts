@@ -1,7 +1,8 @@
 import type { AppTheme } from '../../config/theme';
-import { fonts, spacing, typography } from '../../config/tokens';
+import { fonts, sizes, spacing, typography } from '../../config/tokens';
 
 export const DOCUMENT_HEIGHT = 180;
+export const TOOLBAR_HEIGHT = sizes.touchTarget + 5;
 
 /** Styles the editor's document. A phone's web view has no access to Lexend and uses the fallback. */
 export function buildDocumentCss({ colors }: AppTheme): string {

@@ -1,0 +1,49 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { AppNavigator } from '../../src/navigation/AppNavigator';
+import { NavigationMemory } from '../../src/navigation/navigationMemory';
+import { preferencesChanged } from '../../src/store/preferences';
+import { createRecord } from '../support/records';
+import { pressButton, pressControl, renderScreen } from '../support/render';
+
+const renderNavigator = (memory = new NavigationMemory()) =>
+  renderScreen(<AppNavigator memory={memory} />, {
+    hasOwnNavigator: true,
+    records: { classes: [createRecord('classes')] },
+  });
+
+async function openLibraryAndUnmount() {
+  const memory = new NavigationMemory();
+  await renderNavigator(memory);
+  await pressControl('tab', 'Library');
+  screen.unmount();
+  return memory;
+}
+
+test('a class opens from its tab, and the back button returns there', async () => {
+  await renderNavigator();
+  await pressControl('tab', 'Classes');
+  await pressButton(/7b Maths/);
+  await screen.findByText('No students yet');
+  await pressButton('Back');
+
+  expect(screen.getByRole('tab', { name: 'Classes' })).toBeSelected();
+});
+
+test('the navigator resumes where it was unmounted', async () => {
+  await renderNavigator(await openLibraryAndUnmount());
+  expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
+});
+
+test('the navigator opens Today once its state is forgotten', async () => {
+  const memory = await openLibraryAndUnmount();
+  memory.forgetState();
+  await renderNavigator(memory);
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test('the tabs follow the language preference', async () => {
+  const { store } = await renderNavigator();
+  await act(async () => store.dispatch(preferencesChanged({ language: 'de' })));
+  expect(await screen.findByRole('tab', { name: 'Bibliothek' })).toBeOnTheScreen();
+});
