@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../config/tokens';
 import { createStyles } from '../../hooks/useTheme';
+import { useIsCoveredModal } from './useIsCoveredModal';
 
 interface ModalFrameProps {
   label: string;
@@ -38,6 +39,7 @@ export function ModalFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(ENTRY_DISTANCE));
+  const isCovered = useIsCoveredModal();
   const isAtBottom = placement === 'bottom';
 
   useEffect(() => {
@@ -61,6 +63,7 @@ export function ModalFrame({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView
