@@ -20,8 +20,8 @@ export const CONFLICT_FIELDS: ReadonlySet<string> = new Set([
   'topic',
 ]);
 
-/** Arrays of strings that merge element by element. */
-export const SET_FIELDS: readonly string[] = ['materialIds', 'tags'];
+/** Arrays that merge element by element. Elements are equal if their JSON is. */
+export const SET_FIELDS: readonly string[] = ['holidays', 'materialIds', 'tags'];
 
 /** The parts of a grade, which are always edited together and so win or lose together. */
 const GRADE_FIELDS: readonly string[] = ['value', 'points', 'scale'];
@@ -31,15 +31,20 @@ export function getLinkedFields(field: string): readonly string[] {
   return GRADE_FIELDS.includes(field) ? GRADE_FIELDS : [field];
 }
 
-/** Lists the elements of the set fields in `fields` as "field:element". */
+/** Lists the elements of the set fields in `fields` as "field:JSON". */
 export function listMembers(fields: Fields): string[] {
   return SET_FIELDS.flatMap((field) => {
     const elements = fields[field];
-    return Array.isArray(elements) ? elements.map((element) => `${field}:${element}`) : [];
+    return Array.isArray(elements)
+      ? elements.map((element) => `${field}:${JSON.stringify(element)}`)
+      : [];
   });
 }
 
-export function parseMember(member: string): { field: string; element: string } {
+export function parseMember(member: string): { field: string; element: unknown } {
   const separatorIndex = member.indexOf(':');
-  return { field: member.slice(0, separatorIndex), element: member.slice(separatorIndex + 1) };
+  return {
+    field: member.slice(0, separatorIndex),
+    element: JSON.parse(member.slice(separatorIndex + 1)),
+  };
 }

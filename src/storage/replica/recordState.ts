@@ -11,7 +11,7 @@ const editSchema = z.object({
   values: fieldsSchema,
   /** The initial values of a creation, among them `createdAt`. They lose to every edited value. */
   defaults: fieldsSchema.optional(),
-  /** The elements that this edit added to set fields, as "field:element". */
+  /** The elements that this edit added to set fields, as "field:JSON". */
   members: z.array(z.string()).optional(),
   /** The fields of `values` that a later edit replaced and that remain only as conflict entries. */
   superseded: z.array(z.string()).optional(),

@@ -112,6 +112,24 @@ test('different points for the same grade are a conflict', async () => {
   expect(listConflicts(await getMergedRecord(GRADE))).toEqual([['points', 40]]);
 });
 
+test('holidays added on two devices all stay, and an equal one stays once', async () => {
+  const year = { table: 'schoolYears', classId: null, id: createId() };
+  const defaults = {
+    name: '2026/27',
+    startDate: '2026-08-01',
+    secondTermStartDate: '2027-02-01',
+    endDate: '2027-07-31',
+  };
+  const [trip, easter, autumn] = ['Trip', 'Easter', 'Autumn'].map((name) => ({
+    name,
+    from: '2027-03-01',
+    to: '2027-03-05',
+  }));
+  await phone.saveChanges({ ...year, defaults, patch: { holidays: [trip, easter] } });
+  await pc.saveChanges({ ...year, defaults, patch: { holidays: [autumn, easter] } });
+  expect((await getMergedRecord(year)).holidays).toEqual([autumn, easter, trip]);
+});
+
 describe('a lesson', () => {
   test('created on two devices keeps the edited fields of both', async () => {
     await phone.saveLesson({ note: 'Restless today', status: 'held' });
