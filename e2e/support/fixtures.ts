@@ -4,7 +4,6 @@ import {
   type BrowserContext,
   type BrowserContextOptions,
 } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
 import { createAccount, type Teacher } from '../../dev/sampleTeacher';
 import { USES_DEV_SERVER } from '../../dev/scripts/environment';
