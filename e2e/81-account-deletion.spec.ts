@@ -55,7 +55,9 @@ async function confirmDeletion(page: Page) {
 }
 
 async function expectSignedOut(page: Page) {
-  await expect(page.getByRole('button', { name: 'Send sign-in link' })).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByRole('button', { name: 'Send sign-in link' })).toBeVisible({
+    timeout: 90_000,
+  });
 }
 
 test('acceptance 12: deleting the account removes its data, and the next sign-in is empty', async ({

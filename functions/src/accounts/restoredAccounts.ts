@@ -1,4 +1,4 @@
-import { users } from '../database';
+import { auth, ssoIdentities, users } from '../database';
 import { markAccountDeleted } from './deletion';
 import { findAuthUser, purgeAccount } from './purge';
 
@@ -19,4 +19,17 @@ export async function reapplyDeletions(uids: readonly string[]): Promise<void> {
     await markAccountDeleted(uid);
     await purgeAccount(uid);
   }
+}
+
+/** Without its identity, an SSO account created since the backup could not be signed in to again. */
+export async function rebuildSsoIdentities(): Promise<void> {
+  let pageToken: string | undefined;
+  do {
+    const page = await auth.listUsers(undefined, pageToken);
+    for (const { uid, customClaims } of page.users) {
+      const identityId: unknown = customClaims?.ssoIdentityId;
+      if (typeof identityId === 'string') await ssoIdentities.doc(identityId).set({ uid });
+    }
+    pageToken = page.pageToken;
+  } while (pageToken);
 }

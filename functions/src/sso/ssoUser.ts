@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { auth, deletedAccounts, firestore, ssoIdentities, users } from '../database';
 import { isAuthError } from '../authErrors';
+import { auth, deletedAccounts, firestore, ssoIdentities, users } from '../database';
 import { updateAdminIds } from '../schools/members';
 import type { SsoIdentity } from './identity';
 
@@ -19,13 +19,15 @@ function findOrCreateUid(identityId: string): Promise<string> {
 }
 
 /** The Auth user has no e-mail address, so an e-mail link can never open this account. */
-async function saveAuthUser(uid: string, displayName: string): Promise<void> {
+async function saveAuthUser(uid: string, { id, displayName }: SsoIdentity): Promise<void> {
   try {
     await auth.createUser({ uid, displayName });
   } catch (error) {
     if (!isAuthError(error, 'auth/uid-already-exists')) throw error;
     await auth.updateUser(uid, { displayName });
   }
+  // `rebuildSsoIdentities` reads this claim after Firestore is restored from a backup.
+  await auth.setCustomUserClaims(uid, { ssoIdentityId: id });
 }
 
 /** Returns the id of the school that the user administered before, if any. */
@@ -48,7 +50,7 @@ function saveUserDocument(uid: string, identity: SsoIdentity): Promise<string | 
 /** Creates or updates the account of `identity` and returns its uid. */
 export async function saveSsoUser(identity: SsoIdentity): Promise<string> {
   const uid = await findOrCreateUid(identity.id);
-  await saveAuthUser(uid, identity.displayName);
+  await saveAuthUser(uid, identity);
   const previousAdminSchoolId = await saveUserDocument(uid, identity);
   for (const schoolId of new Set([previousAdminSchoolId, identity.adminSchoolId])) {
     if (schoolId) await updateAdminIds(schoolId);

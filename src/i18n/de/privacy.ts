@@ -17,7 +17,7 @@ export const privacy: Translation<'schools'>['privacy'] = {
     },
     signIn: {
       title: 'Die Anmeldung nutzt Server in den USA',
-      text: 'Firebase Authentication verarbeitet Ihre E-Mail-Adresse oder, bei Anmeldung über die Schule, Ihren Namen und Ihre Rolle, dazu eine Kontonummer, Ihre IP-Adresse, Ihren Browser- oder Gerätetyp und die Zeitpunkte der Anmeldung. Daten Ihrer Schülerinnen und Schüler gelangen nicht dorthin.',
+      text: 'Firebase Authentication verarbeitet Ihre E-Mail-Adresse oder, bei Anmeldung über die Schule, Ihren Namen und Ihre Rolle, dazu eine Kontonummer, Ihre IP-Adresse, Ihren Browser- oder Gerätetyp und die Zeitpunkte der Anmeldung. Daten Ihrer Schülerinnen und Schüler gelangen nicht dorthin. Google entfernt diese Daten binnen 180 Tagen, nachdem Sie Ihr Konto löschen.',
     },
     school: {
       title: 'Was Ihre Schule sieht',

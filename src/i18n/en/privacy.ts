@@ -15,7 +15,7 @@ export const privacy = {
     },
     signIn: {
       title: 'Sign-in uses servers in the USA',
-      text: 'Firebase Authentication processes your e-mail address, or your name and role if you sign in through your school, together with an account number, your IP address, your browser or device type and the times you sign in. It receives nothing about your students.',
+      text: 'Firebase Authentication processes your e-mail address, or your name and role if you sign in through your school, together with an account number, your IP address, your browser or device type and the times you sign in. It receives nothing about your students. Google erases this data within 180 days after you delete your account.',
     },
     school: {
       title: 'What your school sees',

@@ -15,12 +15,13 @@ import {
   writeAccountData,
 } from './harness';
 import { PROJECT_ID } from './isolatedProject';
+import { setUpProvider } from './ssoSteps';
 
 const PROJECT_PATH = `projects/${PROJECT_ID}`;
 const DATABASE_PATH = `${PROJECT_PATH}/databases/(default)`;
 const SCRIPT_PATH = path.resolve(
   __dirname,
-  '../../../functions/lib/functions/src/scripts/reapplyDeletions.js',
+  '../../../functions/lib/functions/src/scripts/finishRestore.js',
 );
 
 async function callEmulator(method, resourcePath, body = undefined) {
@@ -82,4 +83,16 @@ test('with --apply, the script deletes again only the account that was deleted',
   expect(await listAccountData(deletedTeacher)).toEqual([]);
   expect(await listAccountData(activeTeacher)).toEqual(DATA_PATHS);
   expect((await getOverview(admin)).teachers).toMatchObject([{ uid: activeTeacher.uid }]);
+});
+
+test('a school account created after the backup keeps its uid', async () => {
+  const sso = await setUpProvider();
+  try {
+    const { uid } = await sso.signIn();
+    await restoreDatabase(exportDirectory);
+    await runScript('--apply');
+    expect((await sso.signIn()).uid).toBe(uid);
+  } finally {
+    sso.issuer.close();
+  }
 });
