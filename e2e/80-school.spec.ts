@@ -10,9 +10,13 @@ import {
   signInWithSchool,
   submitProviderForm,
 } from './support/school';
+import { openSettings, pressSettingsRow, signOut } from './support/settings';
 import { setUpAccount, signInByLink, unlock } from './support/signIn';
 
 const SCHOOL_NAME = 'Goethe School';
+
+// The emulator starts a process for each function at its first call.
+test.slow();
 
 test('an administrator creates the school, and an invited teacher joins and is removed', async ({
   teacher,
@@ -27,7 +31,7 @@ test('an administrator creates the school, and an invited teacher joins and is r
 
   await teacher.openPath(await fetchEmailLink(teacher.account.email));
   await page.getByRole('button', { name: 'Accept' }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
   await expect(page.getByText('You are a member')).toBeVisible();
 
   await adminPage.getByRole('button', { name: 'Refresh' }).click();
@@ -82,7 +86,7 @@ test('a revoked invite is refused, and a new teacher can decline another', async
   await expect(page.getByText('Your school has withdrawn this invite.')).toBeVisible();
 
   await page.goto(await fetchEmailLink(email));
-  await page.getByRole('button', { name: `Continue as ${email}` }).click();
+  await page.getByRole('button', { name: `Or continue as ${email}` }).click();
   await setUpAccount(page);
   await page.getByRole('button', { name: 'Decline' }).click();
   await expect(page.getByRole('dialog', { name: 'Join your school' })).toBeHidden();
@@ -97,9 +101,7 @@ test('a cancelled sign-in and a pupil are refused, and the local data stays', as
 }) => {
   await teacher.saveRecords({ classes: [createRecord('classes')] });
   await teacher.syncNow();
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await page.getByRole('button', { name: 'Sign in with your school' }).click();
   await submitProviderForm(await openProviderPage(page), 'Cancel');
@@ -112,4 +114,21 @@ test('a cancelled sign-in and a pupil are refused, and the local data stays', as
   await signInByLink(page, teacher.account.email);
   await unlock(page, teacher.account.pin);
   expect(await teacher.loadRecords('classes')).toHaveLength(1);
+});
+
+test('an administrator who also teaches reaches School Admin from Settings', async ({ page }) => {
+  await createSchool(page, createSchoolLogins().admin, SCHOOL_NAME);
+  await page.getByRole('button', { name: 'Open my class register' }).click();
+  await setUpAccount(page);
+  await pressSettingsRow(page, 'School Admin');
+  await expect(page.getByRole('heading', { name: SCHOOL_NAME })).toBeVisible();
+});
+
+test('the next user of a browser signs in with their own school account', async ({ page }) => {
+  const logins = createSchoolLogins();
+  await page.goto('/');
+  await signInWithSchool(page, logins.admin);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await signInWithSchool(page, logins.teacher);
+  await expect(page.getByText('Tobias Brandt')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { LOOPBACK_HOST, PROJECT_ID } from '../dev/addresses';
 import { CLASS_ID, createRecord } from '../test/support/records';
 import { expect, expectAccessible, test, TEST_PORTS } from './support';
+import { expectSignedOut, pressSettingsRow } from './support/settings';
 import { setUpAccount, signInByLink } from './support/signIn';
 
 /** Returns the names of the account's collections in the Firestore emulator. */
@@ -43,21 +44,10 @@ function countLocalData(page: Page, uid: string) {
   }, uid);
 }
 
-async function openDeletionForm(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByRole('checkbox', { name: 'I understand' }).click();
-}
-
 async function confirmDeletion(page: Page) {
+  await page.getByRole('checkbox', { name: 'I understand' }).click();
   await page.getByRole('button', { name: 'Delete account and records' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).click();
-}
-
-async function expectSignedOut(page: Page) {
-  await expect(page.getByRole('button', { name: 'Send sign-in link' })).toBeVisible({
-    timeout: 90_000,
-  });
 }
 
 test('acceptance 12: deleting the account removes its data, and the next sign-in is empty', async ({
@@ -70,7 +60,7 @@ test('acceptance 12: deleting the account removes its data, and the next sign-in
   expect(await listServerCollections(uid)).toContain('records');
   expect(Object.values(await countLocalData(page, uid))).not.toContain(0);
 
-  await openDeletionForm(page);
+  await pressSettingsRow(page, 'Delete my account');
   await expectAccessible(page);
   await confirmDeletion(page);
 
@@ -97,7 +87,7 @@ test('a second device with unsynced work is wiped and brings nothing back', asyn
   await secondDevice.goOffline();
   await secondDevice.saveRecords({ classes: [createRecord('classes')] });
 
-  await openDeletionForm(page);
+  await pressSettingsRow(page, 'Delete my account');
   await confirmDeletion(page);
   await expectSignedOut(page);
   await secondDevice.goOnline();
@@ -110,9 +100,26 @@ test('a second device with unsynced work is wiped and brings nothing back', asyn
 test('offline, the deletion is refused and the records stay', async ({ teacher, page }) => {
   await teacher.saveRecords({ classes: [createRecord('classes')] });
   await teacher.goOffline();
-  await openDeletionForm(page);
+  await pressSettingsRow(page, 'Delete my account');
   await confirmDeletion(page);
 
   await expect(page.getByText('The deletion was not confirmed.')).toBeVisible();
   expect(await teacher.loadRecords('classes')).toMatchObject([{ id: CLASS_ID }]);
+});
+
+test('a teacher without the recovery code deletes the account from a new device', async ({
+  teacher,
+  openDevice,
+}) => {
+  const uid = await teacher.getUid();
+  const { page } = await openDevice();
+  await page.goto('/');
+  await signInByLink(page, teacher.account.email);
+  expect(await listServerCollections(uid)).toContain('keys');
+
+  await page.getByRole('button', { name: 'No code and no other device?' }).click();
+  await confirmDeletion(page);
+
+  await expectSignedOut(page);
+  expect(await listServerCollections(uid)).toEqual([]);
 });

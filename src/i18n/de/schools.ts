@@ -12,8 +12,8 @@ export const schools: Translation<'schools'> = {
   invite: {
     title: '{{name}} lädt Sie ein',
     chooseAccount:
-      'Sie nutzen Kladde schon? Melden Sie sich unten wie gewohnt an, damit es bei einem Konto bleibt. Danach können Sie annehmen oder ablehnen.',
-    continueAs: 'Weiter als {{email}}',
+      'Sie haben einen Schulzugang oder nutzen Kladde schon? Melden Sie sich unten damit an, so bleibt es bei einem Konto. Danach können Sie annehmen oder ablehnen.',
+    continueAs: 'Oder weiter als {{email}}',
     sheetTitle: 'Der Schule beitreten',
     school: 'Lädt Sie ein',
     account: 'Dieses Konto tritt bei',
@@ -116,6 +116,9 @@ export const schools: Translation<'schools'> = {
     },
     backupHint: 'Für Noten und Fehlzeiten können an Ihrer Schule Aufbewahrungsfristen gelten.',
     backup: 'Zuerst eine Sicherungsdatei speichern',
+    startOver: 'Kein Code und kein anderes Gerät?',
+    startOverHint:
+      'Ohne Code und Gerät lassen sich Ihre Einträge nicht öffnen. Nach dem Löschen des Kontos können Sie neu beginnen. Öffnet sich Kladde noch auf einem Gerät, erstellen Sie stattdessen dort einen neuen Code.',
     acknowledge: 'Mir ist klar, dass sich das nicht rückgängig machen lässt',
     submit: 'Konto und Einträge löschen',
     confirmTitle: 'Ihr Konto löschen?',

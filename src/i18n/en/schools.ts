@@ -11,8 +11,8 @@ export const schools = {
   invite: {
     title: '{{name}} invites you',
     chooseAccount:
-      'Already using Kladde? Sign in below as you usually do, so that you keep one account. You can then accept or decline.',
-    continueAs: 'Continue as {{email}}',
+      'Have a school login, or already use Kladde? Sign in with that below, so that you keep one account. You can then accept or decline.',
+    continueAs: 'Or continue as {{email}}',
     sheetTitle: 'Join your school',
     school: 'Invites you',
     account: 'The account that joins',
@@ -111,6 +111,9 @@ export const schools = {
     },
     backupHint: 'Your school may require you to keep grades and absences for some time.',
     backup: 'Save a backup file first',
+    startOver: 'No code and no other device?',
+    startOverHint:
+      'Without the code or a device, your records cannot be opened. Deleting the account lets you start again. If Kladde still opens on any device, get a new code there instead.',
     acknowledge: 'I understand that this cannot be undone',
     submit: 'Delete account and records',
     confirmTitle: 'Delete your account?',

@@ -12,6 +12,7 @@ import {
   type SessionPhase,
 } from '../../store/session';
 import { SchoolGate } from '../schools/SchoolGate';
+import { StartOverButton } from '../schools/StartOverButton';
 import { AccountFooter } from './AccountFooter';
 import { AutoLock } from './AutoLock';
 import { ConfirmEmailScreen } from './ConfirmEmailScreen';
@@ -78,7 +79,17 @@ function PhaseScreen({
     case 'settingUp':
       return <SetUpScreen />;
     case 'enrolling':
-      return <RecoveryScreen purpose="enrol" footer={<AccountFooter />} />;
+      return (
+        <RecoveryScreen
+          purpose="enrol"
+          footer={
+            <>
+              <AccountFooter />
+              <StartOverButton />
+            </>
+          }
+        />
+      );
     case 'locked':
       return <UnlockScreen />;
     case 'unlocked':

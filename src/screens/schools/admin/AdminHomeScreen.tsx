@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, RowGroup, Section, Sheet } from '../../../components';
+import { Row, RowGroup, Section } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectAccount, signOut } from '../../../store/session';
-import { DeleteAccountForm } from '../DeleteAccountForm';
+import { DeleteAccountSheet } from '../DeleteAccountSheet';
 import { PrivacyButton } from '../PrivacyButton';
 import { SchoolAdminScreen } from './SchoolAdminScreen';
 
@@ -29,6 +29,7 @@ export function AdminHomeScreen({ onOpenRegister }: { onOpenRegister: () => void
             icon="log-out-outline"
             title={t('admin.signOut')}
             subtitle={account?.displayName ?? undefined}
+            trailing={null}
             onPress={() => dispatch(signOut())}
           />
           <Row
@@ -40,11 +41,7 @@ export function AdminHomeScreen({ onOpenRegister }: { onOpenRegister: () => void
         </RowGroup>
       </Section>
       <PrivacyButton />
-      {isDeletionOpen && (
-        <Sheet title={t('deletion.title')} onClose={() => setIsDeletionOpen(false)}>
-          <DeleteAccountForm />
-        </Sheet>
-      )}
+      {isDeletionOpen && <DeleteAccountSheet onClose={() => setIsDeletionOpen(false)} />}
     </SchoolAdminScreen>
   );
 }
