@@ -35,6 +35,7 @@ const defineStep = (weight, type, parameters = {}) => ({
 
 const step = fc.oneof(
   defineStep(30, 'editField', { deviceIndex, targetIndex, fieldIndex: fc.nat(2) }),
+  defineStep(6, 'editDuringUpload', { deviceIndex, targetIndex, fieldIndex: fc.nat(2) }),
   defineStep(6, 'toggleDeleted', { deviceIndex, targetIndex }),
   defineStep(6, 'resolveConflict', {
     deviceIndex,

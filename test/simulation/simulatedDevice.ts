@@ -39,6 +39,11 @@ export class SimulatedDevice {
     );
   }
 
+  async advanceToUpload() {
+    await this.startCycle();
+    while (this.waitingCall && this.waitingCall.method !== 'commitBatch') await this.answerCall();
+  }
+
   async finishCycle(fault = 'none') {
     for (let callCount = 0; this.waitingCall; callCount++) {
       if (callCount === 1000) throw new Error('The sync cycle does not terminate.');

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 
 import { deleteLocalDatabase } from '../../src/sync/dataSession';
 import { createMemoryRemote } from '../support/memoryRemote';
+import { nodeCrypto } from '../support/sessionPorts';
 import { openDevice, syncDevices, UID } from '../support/syncDevice';
 import { RecordOracle } from './oracle';
 import { DEVICE_COUNT, schedule, TARGETS } from './schedule';
@@ -24,13 +26,24 @@ export async function runSimulation({ runCount, seed = DEFAULT_SEED }) {
   return totals;
 }
 
+/** Replica ids break ties between edits, so a schedule is reproducible only if they are. */
+function createReproducibleCrypto() {
+  let callCount = 0;
+  const createRandomBytes = (byteCount) =>
+    Uint8Array.from(
+      createHash('sha256').update(String(callCount++)).digest().subarray(0, byteCount),
+    );
+  return { ...nodeCrypto, createRandomBytes };
+}
+
 async function runSchedule(steps) {
   const remote = createMemoryRemote();
+  const crypto = createReproducibleCrypto();
   const oracles = TARGETS.map(() => new RecordOracle());
   const world = { remote, oracles, devices: [], backup: undefined, valueCount: 0 };
   // The last device takes no part in the schedule, so it ends with what the server holds.
   for (let index = 0; index <= DEVICE_COUNT; index++) {
-    world.devices.push(new SimulatedDevice(await openDevice(remote)));
+    world.devices.push(new SimulatedDevice(await openDevice(remote, { crypto })));
   }
 
   try {

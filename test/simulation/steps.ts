@@ -49,6 +49,14 @@ export const STEP_HANDLERS = {
     }
   },
 
+  async editDuringUpload(world, step) {
+    const device = world.devices[step.deviceIndex];
+    await device.advanceToUpload();
+    await device.restartAfterCrash();
+    await STEP_HANDLERS.editField(world, step);
+    await device.finishCycle();
+  },
+
   async toggleDeleted(world, { deviceIndex, targetIndex }) {
     const { device, target, oracle, record } = await openRecord(world, deviceIndex, targetIndex);
     if (!record) return;
@@ -87,10 +95,7 @@ export const STEP_HANDLERS = {
 
   async disturbUpload({ devices }, { deviceIndex, fault }) {
     const device = devices[deviceIndex];
-    await device.startCycle();
-    while (device.waitingCall && device.waitingCall.method !== 'commitBatch') {
-      await device.answerCall();
-    }
+    await device.advanceToUpload();
     await device.answerCall(fault);
     await device.finishCycle('unavailable');
   },
