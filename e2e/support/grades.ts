@@ -45,7 +45,7 @@ export async function finishGradeEntry(page) {
   await page.getByRole('button', { name: 'Finish entering grades' }).click();
 }
 
-/** Types a valid grade or number of points and waits until it is stored. */
+/** Types a grade or points as a plain number and waits until it is stored. */
 export async function enterGrade(page, studentName, title, text) {
   await selectGradeCell(page, studentName, title);
   await page.keyboard.type(text);

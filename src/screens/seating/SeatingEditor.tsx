@@ -75,7 +75,7 @@ export function SeatingEditor({ plan, students, header }: SeatingEditorProps): R
       <ScreenBody width="full">
         <Stack gap={0}>
           {header}
-          <Stack direction="row" wrap gap="xs">
+          <Stack direction="row" wrap gap={6}>
             <Chip icon="shuffle" label={t('shuffle')} onPress={editor.shuffleStudents} />
             <Chip
               label={t('teacherView')}

@@ -16,7 +16,7 @@ export function StudentHero({ progress }: { progress: StudentProgress }): ReactE
   const name = formatStudentName(progress.student);
 
   return (
-    <Stack gap="sm">
+    <>
       <Hero stripFigures={figures}>
         <Stack direction="row">
           <Avatar name={name} size={52} />
@@ -27,15 +27,15 @@ export function StudentHero({ progress }: { progress: StudentProgress }): ReactE
             <Text variant="caption" color="onHeroSecondary">
               {formatClassName(schoolClass)} · {schoolClass.schoolYear}
             </Text>
+            <Text variant="label" color="onHeroSecondary">
+              {formatMethod(schoolClass)}
+            </Text>
           </Stack>
         </Stack>
       </Hero>
-      <Text variant="label" color="textSecondary" align="center">
-        {formatMethod(schoolClass)}
-      </Text>
       {isSumOpen && (
         <AverageSheet title={name} average={progress.average} onClose={() => setIsSumOpen(false)} />
       )}
-    </Stack>
+    </>
   );
 }
