@@ -3,7 +3,13 @@ import { openBackupScreen, restoreBackup, saveBackup } from './support/backup';
 import { openClass, openClassList, openClassTab, openMainTab } from './support/classes';
 import { createAssessment, enterGrade } from './support/grades';
 import { chooseFile } from './support/imports';
-import { addHoliday, getLessonCard, getStudentButton, markAbsent, openLesson } from './support/lessons';
+import {
+  addHoliday,
+  getLessonCard,
+  getStudentButton,
+  markAbsent,
+  openLesson,
+} from './support/lessons';
 import { addAbsence, choosePickerOption, getAbsenceTotals } from './support/reports';
 
 async function moveClock(teacher, time) {
@@ -27,12 +33,20 @@ async function expectEvaluation(page, { average, missedLessons, missedDays }) {
   await expect(getAbsenceTotals(page, 'Missed days')).toHaveText(missedDays);
 }
 
-test('a class lives through a school year and into the next', async ({ teacher, page, openDevice }) => {
+test('a class lives through a school year and into the next', async ({
+  teacher,
+  page,
+  openDevice,
+}) => {
   test.slow();
 
   await test.step('import the timetable and the class list', async () => {
     await moveClock(teacher, '2026-09-14T08:10:00+02:00');
-    await importTimetable(page, '07b', [[1, 1], [1, 2], [3, 3]]);
+    await importTimetable(page, '07b', [
+      [1, 1],
+      [1, 2],
+      [3, 3],
+    ]);
     await page.getByRole('button', { name: 'Import class lists' }).click();
     await chooseFile(page, 'list.csv', 'Name;Klasse\nElif Özdemir;7b\nJan Yılmaz;7b\nZoe Weiß;7b');
     await page.getByRole('button', { name: 'Add 3 students' }).click();
@@ -42,8 +56,9 @@ test('a class lives through a school year and into the next', async ({ teacher, 
   await test.step('teach a double period and grade an exam', async () => {
     await openMainTab(page, 'Today');
     await openLesson(page, '7b');
-    await page.getByRole('textbox', { name: 'Topic' }).fill('Fractions');
     await markAbsent(page, 'Jan Yılmaz');
+    await page.getByRole('tab', { name: 'Plan' }).click();
+    await page.getByRole('textbox', { name: 'Topic' }).fill('Fractions');
     await openClass(page, '7b', 'Grades');
     await createAssessment(page, { title: 'Exam 1', type: 'Exam', weight: '2' });
     await enterGrade(page, 'Elif Özdemir', 'Exam 1', '1');
@@ -65,7 +80,12 @@ test('a class lives through a school year and into the next', async ({ teacher, 
     await moveClock(teacher, '2026-11-04T14:00:00+01:00');
     await openClass(page, '7b', 'Absences');
     // One lesson on Wednesday, two days without lessons, and two lessons on the Monday after.
-    await addAbsence(page, { student: 'Jan Yılmaz', date: '2026-10-14', endDate: '2026-11-02', status: 'Excused' });
+    await addAbsence(page, {
+      student: 'Jan Yılmaz',
+      date: '2026-10-14',
+      endDate: '2026-11-02',
+      status: 'Excused',
+    });
     await importTimetable(page, '07b', [[2, 1]]);
   });
 
@@ -96,7 +116,11 @@ test('a class lives through a school year and into the next', async ({ teacher, 
     await openClass(page, '7b', 'Evaluation');
     await choosePickerOption(page, 'Period', 'First half-year');
     // (1×2 + 2×2 + 4×2 + 3×1) / 7 = 2.43. Unexcused: two lessons of Jan and one of Zoe.
-    await expectEvaluation(page, { average: '2.43', missedLessons: ['3', '3', '6'], missedDays: ['2', '0', '2'] });
+    await expectEvaluation(page, {
+      average: '2.43',
+      missedLessons: ['3', '3', '6'],
+      missedDays: ['2', '0', '2'],
+    });
   });
 
   await test.step('7b becomes 8b with its students and lesson plans', async () => {
@@ -124,6 +148,10 @@ test('a class lives through a school year and into the next', async ({ teacher, 
     await openClassList(otherDevice.page);
     await otherDevice.page.getByRole('button', { name: '2026/27 1 class' }).click();
     await openClass(otherDevice.page, '7b', 'Evaluation');
-    await expectEvaluation(otherDevice.page, { average: '2.43', missedLessons: ['3', '4', '7'], missedDays: ['2', '0', '2'] });
+    await expectEvaluation(otherDevice.page, {
+      average: '2.43',
+      missedLessons: ['3', '4', '7'],
+      missedDays: ['2', '0', '2'],
+    });
   });
 });

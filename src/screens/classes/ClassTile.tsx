@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components';
-import { getAccent } from '../../config/palettes';
 import { radii } from '../../config/tokens';
 import type { SchoolClass } from '../../domain/records';
-import { useAppTheme } from '../../hooks/useTheme';
+import { useClassAccent } from '../../hooks/useClassAccent';
 
 /** A tile in the colour that the class has in the timetable. */
 export function ClassTile({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
-  const accent = getAccent(useAppTheme(), schoolClass.id);
+  const accent = useClassAccent(schoolClass.id);
   return (
     <View style={[styles.tile, { backgroundColor: accent.fill }]}>
       <Icon name="people-outline" size={20} color={accent.text} />
