@@ -48,7 +48,7 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
   const hasTwoColumns = useIsWide(TWO_COLUMN_MIN_WIDTH) && hasTimetable;
 
   const renderContent = (): ReactElement => {
-    if (!sources || isDownloading) return <Skeleton rowCount={5} />;
+    if (!sources || (isDownloading && !hasTimetable)) return <Skeleton rowCount={5} />;
     if (!hasTimetable) return <FirstRun hasClasses={sources.classes.length > 0} />;
     const hero = <UpcomingLesson sources={sources} today={today} />;
     const schedule = (
