@@ -1,4 +1,4 @@
-import type { SchoolClass } from '../records';
+import type { LocalDate, SchoolClass } from '../records';
 import type { RecordChange } from '../records/changes';
 import type { EditContext } from '../records/ids';
 import type { LessonBlock } from './blocks';
@@ -35,16 +35,17 @@ export function buildMoveChanges(
 
 /**
  * Lists the moves that take the plan of `block`, and each plan in `laterBlocks`, one lesson on.
- * Held and cancelled lessons are skipped. Plans after the year's last free lesson stay, so that none
- * drops off the end. Empty if `block` has no plan or no later lesson is free.
+ * Past, held and cancelled lessons are skipped. Plans after the year's last free lesson stay, so
+ * that none drops off the end. Empty if `block` has no plan or no later lesson is free.
  */
 export function listPostponeMoves(
   block: LessonBlock,
   laterBlocks: readonly LessonBlock[],
+  today: LocalDate,
 ): PlanMove[] {
   if (!hasPlan(block.primary.record)) return [];
   const targets = laterBlocks
-    .filter(({ status }) => status === 'planned')
+    .filter(({ status, date }) => status === 'planned' && date >= today)
     .map(({ primary }) => primary);
   const lastFreeIndex = targets.map(({ record }) => hasPlan(record)).lastIndexOf(false);
   return targets

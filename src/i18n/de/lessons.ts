@@ -59,6 +59,7 @@ export const lessons: Translation<'lessons'> = {
     topic: 'Thema',
     topicOf: 'Thema: {{lesson}}',
     content: 'Geplanter Verlauf',
+    materials: 'Material',
     homework: 'Hausaufgaben',
     note: 'Notiz zur Stunde',
     secondary: 'Außerdem zur {{period}}. Stunde eingetragen',

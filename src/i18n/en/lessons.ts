@@ -52,6 +52,7 @@ export const lessons = {
     topic: 'Topic',
     topicOf: 'Topic: {{lesson}}',
     content: 'Planned content',
+    materials: 'Materials',
     homework: 'Homework',
     note: 'Lesson note',
     secondary: 'Also entered for period {{period}}',

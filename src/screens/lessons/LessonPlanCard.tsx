@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AutoSaveField, Card } from '../../components';
+import { FieldFrame } from '../../components/fields/FieldFrame';
 import { RichTextEditor } from '../../components/richText/RichTextEditor';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import {
@@ -31,10 +32,12 @@ export function LessonPlanCard({ lesson }: { lesson: ScheduledLesson }): ReactEl
         value={plan.content}
         onSave={(content) => savePatch({ content })}
       />
-      <LessonMaterials
-        materialIds={plan.materialIds}
-        onChange={(materialIds) => savePatch({ materialIds })}
-      />
+      <FieldFrame label={t('plan.materials')}>
+        <LessonMaterials
+          materialIds={plan.materialIds}
+          onChange={(materialIds) => savePatch({ materialIds })}
+        />
+      </FieldFrame>
       <AutoSaveField
         label={t('plan.homework')}
         multiline

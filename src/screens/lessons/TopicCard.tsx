@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   texts: { flexShrink: 1 },
-  input: { paddingHorizontal: spacing.sm },
+  input: { paddingHorizontal: spacing.md },
 });

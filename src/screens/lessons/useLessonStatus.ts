@@ -6,6 +6,7 @@ import type { LessonStatus } from '../../domain/records/schedule';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useSave } from '../../hooks/useSave';
+import { useToday } from '../../hooks/useToday';
 import type { OpenLesson } from './useClassAgenda';
 
 interface LessonStatusActions {
@@ -20,7 +21,8 @@ export function useLessonStatus({ entry, laterEntries }: OpenLesson): LessonStat
   const { formatDate } = useFormat();
   const { confirm } = useFeedback();
   const save = useSave();
-  const moves = listPostponeMoves(entry, laterEntries);
+  const today = useToday();
+  const moves = listPostponeMoves(entry, laterEntries, today);
   // A pending auto-save or a sync can change a plan while the dialog is open.
   const getLatestMoves = useLatestCallback(() => moves);
 

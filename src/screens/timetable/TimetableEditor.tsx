@@ -20,7 +20,7 @@ interface TimetableEditorProps {
 }
 
 export function TimetableEditor({ yearName, classId }: TimetableEditorProps): ReactElement {
-  const { t } = useTranslation('timetable');
+  const { t } = useTranslation(['timetable', 'lessons']);
   const { navigate } = useAppNavigation();
   const year = useSchoolYear(yearName);
   const classes = useClassSchedules(yearName, classId);
@@ -35,7 +35,17 @@ export function TimetableEditor({ yearName, classId }: TimetableEditorProps): Re
   return (
     <>
       {(hasSlots || chosenDate !== null) && (
-        <VersionPicker timetable={timetable} onChooseDate={setChosenDate} />
+        <VersionPicker timetable={timetable} onChooseDate={setChosenDate}>
+          {classId !== undefined && (
+            <Button
+              compact
+              variant="secondary"
+              icon="list-outline"
+              label={t('lessons:run.title')}
+              onPress={() => navigate('ClassLessons', { classId })}
+            />
+          )}
+        </VersionPicker>
       )}
       <EditableGrid timetable={timetable} classId={classId} />
       <RowGroup>

@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Chip, Notice, Stack } from '../../components';
+import { Button, Notice, Pills, Stack } from '../../components';
 import { clampToYear, listAllSlots, listChangeDates, type Timetable } from '../../domain/calendar';
 import { addDaysToDate, getMonday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
@@ -13,10 +12,16 @@ interface VersionPickerProps {
   timetable: Timetable;
   /** Receives null for the current timetable. */
   onChooseDate: (date: LocalDate | null) => void;
+  /** Further buttons for the same row. */
+  children?: ReactNode;
 }
 
 /** Switches between the current timetable and those that start on a later or chosen date. */
-export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): ReactElement {
+export function VersionPicker({
+  timetable,
+  onChooseDate,
+  children,
+}: VersionPickerProps): ReactElement {
   const { year, today, date, isDateChosen } = timetable;
   const { t } = useTranslation(['timetable', 'common']);
   const { formatDate } = useFormat();
@@ -26,35 +31,31 @@ export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): 
 
   return (
     <Stack gap="sm">
-      <Stack
-        direction="row"
-        gap="sm"
-        wrap
-        role="group"
-        aria-label={t('version.label')}
-        style={styles.chips}
-      >
-        {startDates.length > 0 && (
-          <Chip
-            label={t('version.current')}
-            selected={!isDateChosen}
-            onPress={() => onChooseDate(null)}
-          />
-        )}
-        {startDates.map((startDate) => (
-          <Chip
-            key={startDate}
-            label={t('version.from', { date: formatDate(startDate, 'dayMonth') })}
-            selected={isDateChosen && startDate === date}
-            onPress={() => onChooseDate(startDate)}
-          />
-        ))}
-        <Chip
+      <Stack direction="row" gap="sm" wrap>
+        {children}
+        <Button
+          compact
+          variant="secondary"
           icon="calendar-outline"
           label={t('version.create')}
           onPress={() => setIsAskingForDate(true)}
         />
       </Stack>
+      {startDates.length > 0 && (
+        <Pills
+          label={t('version.label')}
+          padded={false}
+          options={[
+            { value: null, label: t('version.current') },
+            ...startDates.map((value) => ({
+              value,
+              label: t('version.from', { date: formatDate(value, 'dayMonth') }),
+            })),
+          ]}
+          value={isDateChosen ? date : null}
+          onChange={onChooseDate}
+        />
+      )}
       {isDateChosen && (
         <Notice
           tone={date < today ? 'warning' : 'primary'}
@@ -80,7 +81,3 @@ export function VersionPicker({ timetable, onChooseDate }: VersionPickerProps): 
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

@@ -108,9 +108,9 @@ describe('lessons planned ahead, when the timetable changes', () => {
 });
 
 describe('moving the plans on after a cancellation', () => {
-  function postponeFirstLesson(records, range = AHEAD) {
+  function postponeFirstLesson(records, range = AHEAD, today = context.today) {
     const [block, ...laterBlocks] = listBlocks(records, YEAR, range);
-    const moves = listPostponeMoves(block, laterBlocks);
+    const moves = listPostponeMoves(block, laterBlocks, today);
     return applyChanges(records, buildPostponeChanges(moves, context));
   }
 
@@ -122,6 +122,11 @@ describe('moving the plans on after a cancellation', () => {
   test('a cancelled lesson is skipped', () => {
     const result = postponeFirstLesson(createPlannedClass(['A', { status: 'cancelled' }]));
     expect(listTopics(result)).toEqual(['01-18 A']);
+  });
+
+  test('a lesson cancelled afterwards leaves the topics of past lessons', () => {
+    const result = postponeFirstLesson(createPlannedClass(['A', 'B', 'C']), AHEAD, '2027-01-15');
+    expect(listTopics(result)).toEqual(['01-13 B', '01-18 A', '01-20 C']);
   });
 
   test('the note stays with its date', () => {
