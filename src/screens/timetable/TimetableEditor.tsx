@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Row, RowGroup, Skeleton, Text } from '../../components';
+import { Button, Notice, Row, RowGroup, Skeleton, Text } from '../../components';
 import { clampToYear, type Timetable } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import { useBellTimes, useClassSchedules, useSchoolYear } from '../../hooks/useCalendar';
