@@ -7,7 +7,7 @@ async function generateServiceWorker(siteDirectory) {
     swDest: path.join(siteDirectory, 'sw.js'),
     globDirectory: siteDirectory,
     // Fonts and WebAssembly lie under assets/node_modules/, which Workbox ignores by default.
-    globIgnores: ['metadata.json', '**/*.map'],
+    globIgnores: ['_headers', '_redirects', 'metadata.json', '**/*.map'],
     globPatterns: ['**/*'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
