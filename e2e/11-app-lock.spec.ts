@@ -1,13 +1,7 @@
 import { createRecord } from '../test/support/records';
 import { expect, expectAccessible, test } from './support';
 import { pressSettingsRow } from './support/settings';
-import {
-  enterRecoveryCode,
-  fillNewPin,
-  signInByLink,
-  typeBackRecoveryCode,
-  unlock,
-} from './support/signIn';
+import { enterRecoveryCode, signInByLink, typeBackRecoveryCode, unlock } from './support/signIn';
 
 const NEW_PIN = 'chalk and slate';
 
@@ -53,12 +47,18 @@ test('five wrong PINs start a wait that a reload does not end', async ({ teacher
   await unlock(page, teacher.account.pin);
 });
 
-test('a changed PIN replaces the old one', async ({ teacher, page }) => {
+test('a PIN changed by keyboard alone replaces the old one', async ({ teacher, page }) => {
   await pressSettingsRow(page, 'Change PIN');
-  await page.getByLabel('Current PIN').fill(teacher.account.pin);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await fillNewPin(page, NEW_PIN);
-  await page.getByRole('button', { name: 'Save new PIN' }).click();
+  const pinsByLabel = {
+    'Current PIN': teacher.account.pin,
+    'New PIN': NEW_PIN,
+    'Repeat PIN': NEW_PIN,
+  };
+  for (const [label, pin] of Object.entries(pinsByLabel)) {
+    await expect(page.getByLabel(label, { exact: true })).toBeFocused();
+    await page.keyboard.insertText(pin);
+    await page.keyboard.press('Enter');
+  }
   await expect(page.getByRole('dialog')).toBeHidden();
   await expectAccessible(page);
 

@@ -10,6 +10,8 @@ export async function requestSignInLink(page: Page, email: string): Promise<stri
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
   await page.getByRole('button', { name: 'Send sign-in link' }).click();
   await expect(page.getByText('Check your inbox')).toBeVisible();
+  // Leaving the page while SQLite's WebAssembly is downloading would log an error.
+  await page.waitForLoadState('networkidle');
   return fetchEmailLink(email);
 }
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Notice, Stack } from '..';
+import { spacing } from '../../config/tokens';
 import type { RecordOf, Table, TableRecord } from '../../domain/records';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
@@ -54,7 +56,7 @@ export function ConflictEntries<T extends Table>({
             time: formatDateTime(editedAt),
           })}
         >
-          <Stack direction="row" gap={0} wrap>
+          <Stack direction="row" gap={0} wrap style={styles.actions}>
             <Button
               variant="text"
               compact
@@ -75,3 +77,8 @@ export function ConflictEntries<T extends Table>({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the labels of the text buttons with the text above.
+  actions: { marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
+});

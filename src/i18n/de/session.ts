@@ -62,7 +62,7 @@ export const session: Translation<'session'> = {
     warningTitle: 'Er wird nur jetzt angezeigt',
     warning:
       'Wenn Sie diesen Code und alle Ihre Geräte verlieren, sind Ihre Daten verloren. Niemand kann sie wiederherstellen, auch nicht Ihre Schule oder Kladde.',
-    save: 'Als Datei sichern',
+    save: 'Code speichern',
     print: 'Drucken',
     exportFailed: 'Das hat nicht geklappt. Bitte schreiben Sie den Code ab.',
     fileName: 'Kladde Notfallcode.txt',

@@ -125,6 +125,8 @@ export const sync: Translation<'sync'> = {
     eraseMessage:
       '{{subject}}\n\nAlle zugehörigen Einträge, Dateien und der Verlauf werden auf allen Geräten und auf dem Server gelöscht. Das lässt sich nicht rückgängig machen.',
     erased: 'Endgültig gelöscht',
+    erasing: 'Wird gelöscht …',
+    searching: 'Gelöschte Einträge werden gesucht',
     waitForDownload: 'Warten Sie, bis dieses Gerät alle Ihre Einträge geladen hat.',
     emptyTitle: 'Nichts gelöscht',
     emptyHint: 'Was Sie löschen, bleibt hier, bis Sie es wiederherstellen oder endgültig löschen.',

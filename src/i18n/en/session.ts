@@ -60,7 +60,7 @@ export const session = {
     warningTitle: 'It is shown only now',
     warning:
       'If you lose this code and all your devices, your data is lost. Nobody can restore it, not even your school or Kladde.',
-    save: 'Save as file',
+    save: 'Save code',
     print: 'Print',
     exportFailed: 'That did not work. Please write the code down.',
     fileName: 'Kladde recovery code.txt',

@@ -116,6 +116,8 @@ export const sync = {
     eraseMessage:
       '{{subject}}\n\nThis erases it with all its records, files and history, on every device and on the server. It cannot be undone.',
     erased: 'Erased for good',
+    erasing: 'Erasing…',
+    searching: 'Looking for deleted items',
     waitForDownload: 'Wait until this device has downloaded all your records.',
     emptyTitle: 'Nothing deleted',
     emptyHint: 'What you delete stays here until you restore it or erase it for good.',

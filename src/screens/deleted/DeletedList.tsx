@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, EmptyState, IconButton, Row, RowGroup, Section, Skeleton } from '../../components';
+import { Button, EmptyState, IconButton, Row, RowGroup, Section } from '../../components';
 import { useFormatContext } from '../../components/sync/useFormatContext';
 import { listDeletedEntries, wouldOverlapAbsence } from '../../domain/deletedRecords';
 import type { Partition, TableRecord } from '../../domain/records';
@@ -11,6 +11,7 @@ import { useSave } from '../../hooks/useSave';
 import { useStoredRecords } from '../../hooks/useStoredRecords';
 import { describeRecord } from '../sync/describeRecord';
 import { DeletedEntrySheet } from './DeletedEntrySheet';
+import { LoadingProgress } from './LoadingProgress';
 import { useErase } from './useErase';
 
 const PAGE_SIZE = 30;
@@ -40,7 +41,7 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
     });
   }
 
-  if (!records) return <Skeleton />;
+  if (!records) return <LoadingProgress partitions={partitions} />;
   if (entries.length === 0) {
     return (
       <EmptyState

@@ -12,7 +12,7 @@ export type Erase = (targets: readonly TableRecord[], subject: string) => Promis
 
 export function useErase(): Erase {
   const { t } = useTranslation('sync');
-  const { confirm, showError } = useFeedback();
+  const { confirm, showError, showMessage } = useFeedback();
   const runStorageAction = useStorageAction();
   const isDownloading = useAppSelector(selectFirstDownload) !== null;
 
@@ -25,6 +25,8 @@ export function useErase(): Erase {
       message: t('deleted.eraseMessage', { subject }),
       confirmLabel: t('deleted.erase'),
     });
-    if (isConfirmed) await runStorageAction(eraseWithChildren(targets), t('deleted.erased'));
+    if (!isConfirmed) return;
+    showMessage(t('deleted.erasing'));
+    await runStorageAction(eraseWithChildren(targets), t('deleted.erased'));
   };
 }
