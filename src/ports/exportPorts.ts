@@ -2,7 +2,7 @@ import type { ReportDocument } from '../domain/reports/document';
 
 export interface RenderedPdf {
   bytes: Uint8Array;
-  /** The characters that the font lacks. Each is printed as a question mark. */
+  /** The characters that cannot be printed. Each appears as a question mark. */
   missingCharacters: string[];
 }
 

@@ -1,4 +1,4 @@
-import { countAbsences, createTeachingDayLookup, isCounted, listAbsenceEntries } from '../absences';
+import { countAbsences, indexTeachingDays, isCounted, listAbsenceEntries } from '../absences';
 import { listLessons, type SchoolCalendar } from '../calendar';
 import { isInRange } from '../dates';
 import { computeAverage } from '../grading/averages';
@@ -64,7 +64,8 @@ export function computeEvaluation(
           absencesByStudentId.has(student.id),
       );
 
-  const getTeachingDay = createTeachingDayLookup(records, year);
+  const lessons = listLessons(records, year, range);
+  const getTeachingDay = indexTeachingDays(lessons, year);
   const computeFigures = (grades: GradeEntry[] = [], missed: Absence[] = []): Figures => ({
     entries: grades,
     average: computeAverage(grades, schoolClass),
@@ -77,9 +78,7 @@ export function computeEvaluation(
 
   const terms = listTermsInRange(year, range);
   const lastPastDate = range.to < today ? range.to : today;
-  const pastLessons = listLessons(records, year, { from: range.from, to: lastPastDate }).filter(
-    (lesson) => lesson.status !== 'cancelled',
-  );
+  const pastLessons = lessons.filter(({ date, status }) => date <= today && status !== 'cancelled');
   const medianGradeCount = getLowerMedian(
     students.map(({ id }) => entriesByStudentId.get(id)?.length ?? 0),
   );

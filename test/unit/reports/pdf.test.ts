@@ -105,9 +105,9 @@ test('a German sentence may begin with an Arabic name', () => {
   ]);
 });
 
-test('characters that the font lacks are reported', async () => {
-  const { missingCharacters } = await renderPdf(buildNoteDocument('王 Wang क'), fonts);
-  expect(missingCharacters).toEqual(['王', 'क']);
+test('characters that cannot be printed are reported', async () => {
+  const { missingCharacters } = await renderPdf(buildNoteDocument('王 Wang क ⵣ'), fonts);
+  expect(missingCharacters).toEqual(['王', 'क', 'ⵣ']);
 });
 
 test('a note longer than a page loses no word', async () => {

@@ -1,3 +1,4 @@
+// Newer forks of fontkit throw on phones, whose TextDecoder supports only UTF-8.
 import fontkit, { type Font } from '@pdf-lib/fontkit';
 import type { PDFDocument, PDFFont, PDFHexString } from 'pdf-lib';
 
@@ -8,6 +9,8 @@ import { hasRightToLeftScript, splitBidiRuns, type BidiRun } from './bidiRuns';
 const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
 const NON_ASCII_CHARACTER = /[^\n -~]/gu;
+/** The font has this script, but its shaper needs a global `regeneratorRuntime`. */
+const TIFINAGH_CHARACTER = /[\u2D30-\u2D70]/;
 
 /** Splits `text` after each space and hyphen, which are where a line may break. */
 export function splitWords(text: string): string[] {
@@ -78,7 +81,8 @@ export class Typeface {
   }
 
   private substituteCharacter(character: string): string {
-    if (this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
+    const hasGlyph = this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+    if (hasGlyph && !TIFINAGH_CHARACTER.test(character)) return character;
     this.missingCharacters.add(character);
     return '?';
   }
