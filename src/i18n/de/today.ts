@@ -10,7 +10,7 @@ export const today: Translation<'today'> = {
     start: 'Beginn',
     period: 'Stunde',
     room: 'Raum',
-    students: 'Lernende',
+    students: 'Schüler/innen',
     present: 'Anwesend',
     open: 'Stunde öffnen',
     plan: 'Stunde planen',

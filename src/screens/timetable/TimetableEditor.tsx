@@ -40,7 +40,7 @@ export function TimetableEditor({ yearName, classId }: TimetableEditorProps): Re
             <Button
               compact
               variant="secondary"
-              icon="list-outline"
+
               label={t('lessons:run.title')}
               onPress={() => navigate('ClassLessons', { classId })}
             />

@@ -36,7 +36,7 @@ export function VersionPicker({
         <Button
           compact
           variant="secondary"
-          icon="calendar-outline"
+
           label={t('version.create')}
           onPress={() => setIsAskingForDate(true)}
         />

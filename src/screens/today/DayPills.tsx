@@ -26,7 +26,11 @@ export function DayPills({ days, selectedDate, today, onSelect }: DayPillsProps)
   const styles = useStyles();
 
   return (
-    <View role="tablist" aria-label={t('days.label')} style={styles.list}>
+    <View
+      role="tablist"
+      aria-label={t('days.label')}
+      style={[styles.list, days.length === 7 && styles.fullWeek]}
+    >
       {days.map(({ date, entries, holiday }) => {
         const isSelected = date === selectedDate;
         return (
@@ -80,6 +84,8 @@ const DOT_SIZE = 4;
 
 const useStyles = createStyles(({ colors }) => ({
   list: { flexDirection: 'row', gap: 6 },
+  // Keeps seven pills 44 wide on a small phone.
+  fullWeek: { gap: 3 },
   pill: {
     flex: 1,
     alignItems: 'center',

@@ -21,6 +21,8 @@ interface LessonHeroProps {
 }
 
 const COUNTDOWN_MINUTES = 60;
+/** A longer room name gets a line of its own, because it would break inside the strip of figures. */
+const MAX_ROOM_FIGURE_LENGTH = 6;
 
 function formatCountdown(t: TFunction<'today'>, entry: AgendaEntry, time: string): string {
   const minutesToStart = parseMinutes(entry.startTime) - parseMinutes(time);
@@ -38,6 +40,7 @@ export function LessonHero({ entry, today, time }: LessonHeroProps): ReactElemen
   const completeAttendance = useCompleteAttendance(entry);
 
   const isToday = entry.date === today;
+  const hasRoomFigure = entry.room.length <= MAX_ROOM_FIGURE_LENGTH;
   const studentCount = attendance?.roster.length;
   const missingCount = attendance?.missingStudents.length ?? 0;
   const openLesson = (): void => navigate('Lesson', getLessonParams(entry));
@@ -64,7 +67,7 @@ export function LessonHero({ entry, today, time }: LessonHeroProps): ReactElemen
       figures={[
         { label: t('hero.start'), value: entry.startTime },
         { label: t('hero.period'), value: formatPeriodRange(entry.periods) },
-        { label: t('hero.room'), value: entry.room || '–' },
+        ...(hasRoomFigure ? [{ label: t('hero.room'), value: entry.room || '–' }] : []),
         studentsFigure,
       ]}
       footer={<Button variant="onHero" {...action} />}
@@ -82,6 +85,11 @@ export function LessonHero({ entry, today, time }: LessonHeroProps): ReactElemen
           <Text color="onHeroSecondary" numberOfLines={2}>
             {entry.primary.record?.topic || t('lessons:noTopic')}
           </Text>
+          {!hasRoomFigure && (
+            <Text variant="captionStrong" color="onHero">
+              {entry.room}
+            </Text>
+          )}
         </View>
         <Icon name="chevron-forward-circle" size={32} color="onHeroSecondary" />
       </Touchable>

@@ -45,6 +45,7 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
   const hasTimetable = !!sources?.classes.some(
     ({ slots, lessons }) => slots.length + lessons.length > 0,
   );
+  const hasSideRail = useIsWide();
   const hasTwoColumns = useIsWide(TWO_COLUMN_MIN_WIDTH) && hasTimetable;
 
   const renderContent = (): ReactElement => {
@@ -57,8 +58,8 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
     return (
       <Stack direction="row" align="flex-start" gap="xxl">
         <Stack grow gap="lg">
-          <EmptyClassesNotice />
           {hero}
+          <EmptyClassesNotice />
           {!hasTwoColumns && schedule}
           <UnexcusedAbsencesCard />
           <PlanningLinks />
@@ -73,7 +74,7 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
       testID="today-screen"
       title={t(`greeting.${timeOfDay}`)}
       subtitle={formatDate(today, 'long')}
-      leading={<StudentSearchButton />}
+      leading={!hasSideRail && <StudentSearchButton />}
       action={<SyncBadge />}
       width={hasTwoColumns ? 'full' : 'readable'}
     >
