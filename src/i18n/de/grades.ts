@@ -57,9 +57,9 @@ export const grades: Translation<'grades'> = {
   table: {
     label: 'Noten',
     student: 'Name',
-    mean: 'Schnitt',
+    mean: 'Durchschnitt',
     hasComment: 'mit Kommentar',
-    toWrite: 'offen',
+    toWrite: 'nachschr.',
     import: 'Noten importieren',
     settings: 'Skala und Durchschnitt',
     empty: 'Noch keine Leistungen',

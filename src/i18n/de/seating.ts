@@ -20,7 +20,7 @@ export const seating: Translation<'seating'> = {
     removed: 'Kein Tisch',
   },
   hints: {
-    idle: 'Ziehen Sie einen Namen oder tippen Sie auf Name und Platz.',
+    idle: 'Namen ziehen oder Name und Platz antippen.',
     selected: 'Wählen Sie einen Platz für {{name}}.',
     editDesks: 'Ein Tipp entfernt einen Tisch oder stellt ihn wieder auf.',
   },

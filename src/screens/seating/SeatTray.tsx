@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { BottomBar, IconButton, Stack, Text } from '../../components';
-import { sizes, spacing } from '../../config/tokens';
+import { sizes, spacing, WIDE_LAYOUT_MIN_WIDTH } from '../../config/tokens';
 import type { Student } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
-import { useIsWide } from '../../hooks/useIsWide';
 import { createStyles } from '../../hooks/useTheme';
 import { useDeskStyles } from './deskStyles';
 import type { SeatEditor } from './useSeatEditor';
@@ -19,6 +18,9 @@ interface SeatTrayProps {
   ref: Ref<View>;
 }
 
+/** In a lower window, several rows of students would leave no room for the plan. */
+const MIN_HEIGHT_TO_WRAP = 700;
+
 /** Docked below the plan: the next step, the selected student's actions and those without a seat. */
 export function SeatTray({
   editor,
@@ -30,7 +32,8 @@ export function SeatTray({
   const { t } = useTranslation('seating');
   const styles = useStyles();
   const deskStyles = useDeskStyles();
-  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const wrapsTokens = width >= WIDE_LAYOUT_MIN_WIDTH && height >= MIN_HEIGHT_TO_WRAP;
   const { selectedStudent, isEditingDesks } = editor;
   const hint = selectedStudent
     ? t('hints.selected', { name: formatStudentName(selectedStudent) })
@@ -42,7 +45,7 @@ export function SeatTray({
       aria-label={t('tray.title')}
       direction="row"
       gap="xs"
-      wrap={isWide}
+      wrap={wrapsTokens}
       style={styles.tokens}
     >
       {unseatedStudents.map((student) => (
@@ -85,7 +88,7 @@ export function SeatTray({
           )}
         </Stack>
         {unseatedStudents.length > 0 &&
-          (isWide ? tokens : <ScrollView horizontal>{tokens}</ScrollView>)}
+          (wrapsTokens ? tokens : <ScrollView horizontal>{tokens}</ScrollView>)}
       </View>
     </BottomBar>
   );

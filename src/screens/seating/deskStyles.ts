@@ -19,7 +19,7 @@ export const useDeskStyles = createStyles(({ colors }) => ({
   empty: { borderStyle: 'dashed' },
   removed: { borderColor: 'transparent' },
   selected: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.tint },
-  dragged: { opacity: 0.35 },
+  dragged: { borderStyle: 'dashed', backgroundColor: 'transparent' },
   /** The frame of a student who is not on a desk. */
   token: { width: TOKEN_WIDTH, height: DESK_HEIGHT },
 }));

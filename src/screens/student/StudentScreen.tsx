@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState, IconButton, Screen, Section, Skeleton } from '../../components';
@@ -14,12 +14,52 @@ import { ReportGradesSection } from './ReportGradesSection';
 import { StudentHero } from './StudentHero';
 import { useStudentProgress, type StudentProgress } from './useStudentProgress';
 
-function StudentProfile({ progress }: { progress: StudentProgress }): ReactElement {
+interface ProfileSectionsProps {
+  progress: StudentProgress;
+  onEditStudent: () => void;
+}
+
+function ProfileSections({ progress, onEditStudent }: ProfileSectionsProps): ReactElement {
   const { t } = useTranslation(['students', 'grades']);
   const navigation = useAppNavigation();
-  const [isEditing, setIsEditing] = useState(false);
   const { student, table, entries, notes, absenceTotals } = progress;
   const { id: studentId, classId } = student;
+  // The sections below the first screenful must not delay the first paint.
+  const showsLowerSections = useDeferredValue(true, false);
+
+  return (
+    <>
+      <Section title={t('grades:trend.title')}>
+        <Card>
+          <TrendChart entries={entries} scale={table.schoolClass.gradeScale} />
+        </Card>
+      </Section>
+      <NotesSection student={student} notes={notes} onEditStudent={onEditStudent} />
+      {showsLowerSections && (
+        <>
+          <GradesSection student={student} table={table} />
+          <ReportGradesSection progress={progress} />
+          <Section title={t('absences')}>
+            <AbsenceTotalsCard totals={absenceTotals} />
+          </Section>
+          <Button
+            variant="secondary"
+            icon="people-outline"
+            label={t('parentsMeeting')}
+            onPress={() => navigation.navigate('ParentsMeeting', { classId, studentId })}
+          />
+          <StudentDataExportButton classId={classId} studentId={studentId} />
+        </>
+      )}
+    </>
+  );
+}
+
+function StudentProfile({ progress }: { progress: StudentProgress }): ReactElement {
+  const { t } = useTranslation('students');
+  const navigation = useAppNavigation();
+  const [isEditing, setIsEditing] = useState(false);
+  const { student } = progress;
   const openEditSheet = (): void => setIsEditing(true);
 
   return (
@@ -29,27 +69,10 @@ function StudentProfile({ progress }: { progress: StudentProgress }): ReactEleme
       testID="student-screen"
     >
       <StudentHero progress={progress} />
-      <Section title={t('grades:trend.title')}>
-        <Card>
-          <TrendChart entries={entries} scale={table.schoolClass.gradeScale} />
-        </Card>
-      </Section>
-      <NotesSection student={student} notes={notes} onEditStudent={openEditSheet} />
-      <GradesSection student={student} table={table} />
-      <ReportGradesSection progress={progress} />
-      <Section title={t('absences')}>
-        <AbsenceTotalsCard totals={absenceTotals} />
-      </Section>
-      <Button
-        variant="secondary"
-        icon="people-outline"
-        label={t('parentsMeeting')}
-        onPress={() => navigation.navigate('ParentsMeeting', { classId, studentId })}
-      />
-      <StudentDataExportButton classId={classId} studentId={studentId} />
+      <ProfileSections progress={progress} onEditStudent={openEditSheet} />
       {isEditing && (
         <StudentSheet
-          classId={classId}
+          classId={student.classId}
           student={student}
           onClose={() => setIsEditing(false)}
           onDeleted={navigation.goBack}
