@@ -3,14 +3,11 @@ import type { TFunction } from 'i18next';
 import { formatDecimal, formatGrade } from '../../domain/grading/format';
 import type { Absence, Grade, ReportGrade, TableRecord } from '../../domain/records';
 import { getPlainText } from '../../domain/richText';
+import { joinDetails } from '../../hooks/useLessonFormat';
 
 export interface FormatContext {
   t: TFunction<['sync', 'absences']>;
   language: string;
-}
-
-export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 function formatPoints({ t, language }: FormatContext, points: number): string {
@@ -27,14 +24,14 @@ export function formatGradeValue(
 /** "2 · 27.5 points · Good reasoning" */
 export function formatGradeState(context: FormatContext, grade: Grade): string {
   const points = typeof grade.points === 'number' && formatPoints(context, grade.points);
-  return joinParts(formatGradeValue(context, grade), points, grade.comment);
+  return joinDetails(formatGradeValue(context, grade), points, grade.comment);
 }
 
 /** "Period 1 · 10 min late · Excused · Missed the bus" */
 export function formatAbsenceState({ t }: FormatContext, absence: Absence): string {
   const { periods, lateMinutes, schoolEvent, excused, reason } = absence;
   const excuse = t(excused ? 'values.excused' : 'values.unexcused');
-  return joinParts(
+  return joinDetails(
     periods === 'day'
       ? t('absences:wholeDay')
       : t('absences:periods', { count: periods.length, periods: periods.join(', ') }),

@@ -2,12 +2,12 @@ import type { IconName } from '../../components';
 import {
   formatAbsenceState,
   formatGradeValue,
-  joinParts,
   type FormatContext,
 } from '../../components/sync/valueFormat';
 import { formatClassName } from '../../domain/classes';
 import { getClassId, type Table, type TableRecord } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
+import { joinDetails } from '../../hooks/useLessonFormat';
 import type { RecordsById } from '../../hooks/useStoredRecords';
 import { getFormat } from '../../i18n/format';
 
@@ -90,7 +90,7 @@ export function describeRecord(
     title: [context.t(`tables.${table}`), getName(context, entry, records)]
       .filter(Boolean)
       .join(': '),
-    subtitle: joinParts(
+    subtitle: joinDetails(
       getParentName(getClassId(record)),
       'assessmentId' in record && getParentName(record.assessmentId),
       'date' in record && getFormat(context.language).formatDate(record.date),
