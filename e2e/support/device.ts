@@ -5,12 +5,14 @@ import { SAMPLE_SIZES, type SampleOptions, type SampleSize } from '../../dev/sam
 import type { Teacher } from '../../dev/sampleTeacher';
 import { getSiteOrigin, TEST_PORTS } from '../../dev/scripts/environment';
 import type { Table } from '../../src/domain/records';
+import { trackRequests } from './pendingRequests';
 
-const SITE_URL_PATTERN = `${getSiteOrigin(TEST_PORTS)}/**`;
+const SITE_ORIGIN = getSiteOrigin(TEST_PORTS);
 
 /** One browser profile. Its methods arrange a test through the app's thunks, without the screens. */
 export class Device {
   readonly context: BrowserContext;
+  private readonly waitForSiteRequests: () => Promise<void>;
 
   constructor(
     readonly page: Page,
@@ -18,6 +20,7 @@ export class Device {
     private readonly hasServiceWorker: boolean,
   ) {
     this.context = page.context();
+    this.waitForSiteRequests = trackRequests(page, SITE_ORIGIN);
   }
 
   /** Opens the site, signs in, sets up or enrols the device, and ends unlocked on Today. */
@@ -97,10 +100,12 @@ export class Device {
     } else {
       // Chromium treats a page served this way as public, so it needs this to call the emulators.
       await this.context.grantPermissions(['local-network-access']);
-      await this.context.route(SITE_URL_PATTERN, async (route) =>
+      await this.context.route(`${SITE_ORIGIN}/**`, async (route) =>
         route.fulfill({ response: await route.fetch({ maxRetries: 3 }) }),
       );
     }
+    // Going offline would cut off a chunk or a font that is still loading.
+    await this.waitForSiteRequests();
     await this.context.setOffline(true);
   }
 

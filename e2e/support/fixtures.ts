@@ -30,6 +30,12 @@ interface Fixtures {
   openDevice: (options?: BrowserContextOptions & { account?: Teacher }) => Promise<Device>;
 }
 
+/** Goes online first, because an offline request for a site file fails once its route is gone. */
+async function removeRoutes(context: BrowserContext): Promise<void> {
+  if (context.pages().length > 0) await context.setOffline(false);
+  await context.unrouteAll({ behavior: 'ignoreErrors' });
+}
+
 export const test = base.extend<Options & Fixtures>({
   // A Wednesday, during the first period.
   startTime: ['2027-03-10T08:10:00+01:00', { option: true }],
@@ -52,7 +58,7 @@ export const test = base.extend<Options & Fixtures>({
   context: async ({ context, prepareContext }, use) => {
     await prepareContext(context);
     await use(context);
-    await context.unrouteAll({ behavior: 'ignoreErrors' });
+    await removeRoutes(context);
   },
 
   device: async ({ page, account, serviceWorkers }, use) =>
@@ -73,7 +79,7 @@ export const test = base.extend<Options & Fixtures>({
       return new Device(await context.newPage(), deviceAccount, hasServiceWorker);
     });
     for (const context of contexts) {
-      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await removeRoutes(context);
       await context.close();
     }
   },
