@@ -69,8 +69,8 @@ export function SiteGate({ children }: { children: ReactNode }): ReactElement | 
   if (tabStatus !== 'active' || isUpdating) return null;
   return (
     <>
-      <UpdateBar onInstall={() => setIsUpdating(true)} />
       {children}
+      <UpdateBar onInstall={() => setIsUpdating(true)} />
     </>
   );
 }

@@ -20,7 +20,9 @@ export function UpdateBar({ onInstall }: { onInstall: () => void }): ReactElemen
   if (!isVisible) return null;
   return (
     <View role="status" style={styles.bar}>
-      <Text variant="caption">{t('update.message')}</Text>
+      <Text variant="caption" style={styles.message}>
+        {t('update.message')}
+      </Text>
       <View style={styles.actions}>
         <Button
           compact
@@ -37,12 +39,13 @@ export function UpdateBar({ onInstall }: { onInstall: () => void }): ReactElemen
 const useStyles = createStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.tint,
   },
+  message: { flexShrink: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
 }));
