@@ -1,8 +1,6 @@
-import { ClassLessonsScreen } from '../../screens/lessons/ClassLessonsScreen';
+import { lazy } from 'react';
+
 import { LessonScreen } from '../../screens/lessons/LessonScreen';
-import { WeekScreen } from '../../screens/lessons/WeekScreen';
-import { SchoolYearScreen } from '../../screens/schoolYear/SchoolYearScreen';
-import { BellTimesScreen } from '../../screens/timetable/BellTimesScreen';
 import { TimetableScreen } from '../../screens/timetable/TimetableScreen';
 import { TodayScreen } from '../../screens/today/TodayScreen';
 import type { RouteTable } from './routeTable';
@@ -23,9 +21,29 @@ export type LessonParamList = {
 export const lessonRoutes: RouteTable<LessonParamList> = {
   Today: { path: '', component: TodayScreen },
   Lesson: { path: 'lessons/:classId/:date/:period', component: LessonScreen },
-  ClassLessons: { path: 'lessons/:classId', component: ClassLessonsScreen },
-  Week: { path: 'week', component: WeekScreen },
-  SchoolYear: { path: 'school-year', component: SchoolYearScreen },
+  ClassLessons: {
+    path: 'lessons/:classId',
+    component: lazy(async () => ({
+      default: (await import('../../screens/lessons/ClassLessonsScreen')).ClassLessonsScreen,
+    })),
+  },
+  Week: {
+    path: 'week',
+    component: lazy(async () => ({
+      default: (await import('../../screens/lessons/WeekScreen')).WeekScreen,
+    })),
+  },
+  SchoolYear: {
+    path: 'school-year',
+    component: lazy(async () => ({
+      default: (await import('../../screens/schoolYear/SchoolYearScreen')).SchoolYearScreen,
+    })),
+  },
   Timetable: { path: 'timetable', component: TimetableScreen },
-  BellTimes: { path: 'timetable/bell-times', component: BellTimesScreen },
+  BellTimes: {
+    path: 'timetable/bell-times',
+    component: lazy(async () => ({
+      default: (await import('../../screens/timetable/BellTimesScreen')).BellTimesScreen,
+    })),
+  },
 };
