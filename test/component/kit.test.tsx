@@ -1,5 +1,7 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { AutoSaveField, DateField, ErrorBoundary, Picker, Sheet, Text } from '../../src/components';
 import { pressButton, renderScreen } from '../support/render';
@@ -81,9 +83,16 @@ test('a picker finds an option whatever its diacritics', async () => {
   expect(screen.getByRole('radio')).toHaveTextContent('Yılmaz');
 });
 
-test('a date field announces its value', async () => {
-  await renderPart(<DateField label="Date" value="2027-03-01" onChange={jest.fn()} />);
-  expect(screen.getByRole('button', { name: 'Date: 1 Mar 2027' })).toBeOnTheScreen();
+test('a date field reports the picked instant as a local date', async () => {
+  const onChange = jest.fn();
+  await renderPart(<DateField label="Date" value="2027-02-15" onChange={onChange} />);
+  await pressButton('Date: 15 Feb 2027');
+  const picker = Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open;
+  const [{ onValueChange }] = picker.mock.lastCall;
+  act(() => onValueChange({}, new Date(2027, 2, 1, 0, 30)));
+  if (Platform.OS === 'ios') await pressButton('Done');
+
+  expect(onChange).toHaveBeenCalledWith('2027-03-01');
 });
 
 test('an error boundary renders its screen again on retry', async () => {

@@ -10,8 +10,21 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// This package publishes no mock, and fails at import without its native module.
-jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+// These packages publish no mock, and fail at import without their native modules.
+jest.mock('react-native-webview', () => {
+  const { View } = jest.requireActual('react-native');
+  return {
+    WebView: class WebView extends View {
+      postMessage() {}
+      injectJavaScript() {}
+    },
+  };
+});
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 // Lazily loaded modules are transpiled while a query waits for them.
 configure({ asyncUtilTimeout: 60_000 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '../../config/icons';
-import { sizes, spacing } from '../../config/tokens';
+import { sizes, spacing, typography } from '../../config/tokens';
 import { useAppTheme } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
@@ -14,6 +14,10 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   /** Wraps a long value onto further lines. It stays one paragraph, and Enter submits it. */
   wrap?: boolean;
   ref?: Ref<TextInput>;
+}
+
+function getMinHeight(lineCount: number = 3): number {
+  return lineCount * typography.body.lineHeight + 2 * spacing.md;
 }
 
 export function TextField({
@@ -54,7 +58,7 @@ export function TextField({
             fieldStyles.inputText,
             Boolean(error) && fieldStyles.invalidBox,
             wrap && styles.wrapping,
-            props.multiline && styles.multiline,
+            props.multiline && [styles.multiline, { minHeight: getMinHeight(props.numberOfLines) }],
             icon && styles.afterIcon,
             Boolean(trailing) && styles.beforeTrailing,
             style,
@@ -75,7 +79,6 @@ const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
   wrapping: { paddingTop: 15, paddingBottom: 15 },
   multiline: {
-    minHeight: 96,
     maxHeight: 280,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
