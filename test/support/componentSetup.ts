@@ -26,5 +26,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// On Android, tentap warns from a timer that outlives the editor. Jest fails a run that logs after
+// its last test.
+const { warn } = console;
+console.warn = (...args) => args[0] !== "Editor isn't ready yet" && warn(...args);
+
 // Lazily loaded modules are transpiled while a query waits for them.
 configure({ asyncUtilTimeout: 60_000 });

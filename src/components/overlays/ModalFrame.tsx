@@ -63,7 +63,8 @@ export function ModalFrame({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      aria-hidden={isCovered}
+      // On phones the covering modal is a descendant, and the system hides what lies behind it.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView

@@ -1,0 +1,2 @@
+// Browsers implement Intl.PluralRules, so the site does not load the polyfill.
+export {};
