@@ -19,7 +19,7 @@ import { useAverageSheet } from './useAverageSheet';
 import { useEvaluation } from './useEvaluation';
 import { useReportFormat } from './useReportFormat';
 
-const TABLE_MIN_WINDOW_WIDTH = 1180;
+const TABLE_MIN_WINDOW_WIDTH = 1260;
 const TERM_SELECTIONS = { 1: { preset: 'firstTerm' }, 2: { preset: 'secondTerm' } } as const;
 
 export function ConferenceSheetScreen({ classId }: { classId: string }): ReactElement {

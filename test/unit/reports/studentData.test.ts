@@ -14,7 +14,7 @@ const grade = createItem('grades', {
   ...ofJan,
   assessmentId: exam.id,
   comment: 'Neat',
-  updatedAt: '2027-01-05T10:00:00.000Z',
+  version: 2,
   conflicts: [{ id: 'conflict', field: 'value', value: 3, editedAt: '2027-01-05T09:00:00.000Z' }],
 });
 const classRecords = [
