@@ -4,7 +4,7 @@ import { ConflictEntries } from '../../src/components/sync/ConflictEntries';
 import { RecordHistory } from '../../src/components/sync/RecordHistory';
 import { buildUpdate } from '../../src/domain/records/changes';
 import { RemoteError } from '../../src/ports/remote';
-import { RecentlyDeletedScreen } from '../../src/screens/deleted/RecentlyDeletedScreen';
+import { RecentlyDeletedScreen } from '../../src/screens/sync/deleted/RecentlyDeletedScreen';
 import { SettingsScreen } from '../../src/screens/settings/SettingsScreen';
 import { ConflictsScreen } from '../../src/screens/sync/ConflictsScreen';
 import { SyncStatusScreen } from '../../src/screens/sync/SyncStatusScreen';

@@ -1,7 +1,6 @@
-import { RecentlyDeletedScreen } from '../../screens/deleted/RecentlyDeletedScreen';
+import { lazy } from 'react';
+
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-import { ConflictsScreen } from '../../screens/sync/ConflictsScreen';
-import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
 import type { RouteTable } from './routeTable';
 
 export type SettingsParamList = {
@@ -11,9 +10,20 @@ export type SettingsParamList = {
   RecentlyDeleted: undefined;
 };
 
+const loadSyncScreens = () => import('../../screens/sync');
+
 export const settingsRoutes: RouteTable<SettingsParamList> = {
   Settings: { path: 'settings', component: SettingsScreen },
-  SyncStatus: { path: 'settings/sync', component: SyncStatusScreen },
-  Conflicts: { path: 'settings/conflicts', component: ConflictsScreen },
-  RecentlyDeleted: { path: 'settings/deleted', component: RecentlyDeletedScreen },
+  SyncStatus: {
+    path: 'settings/sync',
+    component: lazy(async () => ({ default: (await loadSyncScreens()).SyncStatusScreen })),
+  },
+  Conflicts: {
+    path: 'settings/conflicts',
+    component: lazy(async () => ({ default: (await loadSyncScreens()).ConflictsScreen })),
+  },
+  RecentlyDeleted: {
+    path: 'settings/deleted',
+    component: lazy(async () => ({ default: (await loadSyncScreens()).RecentlyDeletedScreen })),
+  },
 };

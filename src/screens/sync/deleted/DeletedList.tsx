@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, EmptyState, IconButton, Row, RowGroup, Section } from '../../components';
-import { useFormatContext } from '../../components/sync/useFormatContext';
-import { listDeletedEntries, wouldOverlapAbsence } from '../../domain/deletedRecords';
-import type { Partition, TableRecord } from '../../domain/records';
-import { buildCascadingRestore } from '../../domain/relations';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useFormat } from '../../hooks/useFormat';
-import { useSave } from '../../hooks/useSave';
-import { useStoredRecords } from '../../hooks/useStoredRecords';
-import { describeRecord } from '../sync/describeRecord';
+import { Button, EmptyState, IconButton, Row, RowGroup, Section } from '../../../components';
+import { useFormatContext } from '../../../components/sync/useFormatContext';
+import { listDeletedEntries, wouldOverlapAbsence } from '../../../domain/deletedRecords';
+import type { Partition, TableRecord } from '../../../domain/records';
+import { buildCascadingRestore } from '../../../domain/relations';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSave } from '../../../hooks/useSave';
+import { useStoredRecords } from '../../../hooks/useStoredRecords';
+import { describeRecord } from '../describeRecord';
 import { DeletedEntrySheet } from './DeletedEntrySheet';
 import { LoadingProgress } from './LoadingProgress';
 import { useErase } from './useErase';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, Stack, Text } from '../../components';
-import type { RecordDescription } from '../sync/describeRecord';
+import { Button, Sheet, Stack, Text } from '../../../components';
+import type { RecordDescription } from '../describeRecord';
 
 interface DeletedEntrySheetProps {
   description: RecordDescription;

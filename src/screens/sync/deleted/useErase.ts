@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStorageAction } from '../../components/sync/useStorageAction';
-import type { TableRecord } from '../../domain/records';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectFirstDownload } from '../../store/sync/selectors';
-import { eraseWithChildren } from '../../store/sync/thunks';
+import { useStorageAction } from '../../../components/sync/useStorageAction';
+import type { TableRecord } from '../../../domain/records';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectFirstDownload } from '../../../store/sync/selectors';
+import { eraseWithChildren } from '../../../store/sync/thunks';
 
 /** Asks for confirmation, naming `subject`, and erases `targets` with their children. */
 export type Erase = (targets: readonly TableRecord[], subject: string) => Promise<void>;
