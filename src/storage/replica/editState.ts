@@ -34,7 +34,7 @@ export function applyEdit(state: RecordState, content: EditContent, stamp: EditS
   const values = isLive ? { deletedAt: null, ...content.values } : content.values;
   const nextFields = { ...(defaults ?? previousFields), ...values };
   const writtenMembers = listMembers({ ...defaults, ...values });
-  const hiddenEdits = listEditsHiddenByDelete(state, previousFields);
+  const hiddenEdits = defaults ? listEditsHiddenByDelete(state, previousFields) : [];
 
   const olderEdits = state.edits.map((edit): Edit => {
     const isHidden = hiddenEdits.includes(edit);

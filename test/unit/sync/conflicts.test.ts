@@ -177,6 +177,19 @@ describe('a delete', () => {
     expect(phone.getStatus().conflictNotices).toHaveLength(1);
   });
 
+  test('does not stop a conflict on the value from being settled', async () => {
+    await phone.saveGrade({ value: 2 });
+    pc.ports.clock.advance(-DAY_MS);
+    await pc.saveGrade({ value: 3 });
+    pc.ports.clock.advance(DAY_MS);
+    await pc.deleteRecord(GRADE);
+    const { conflicts } = await getMergedRecord(GRADE);
+    await pc.session.records.resolveConflict(GRADE, conflicts[0].id, 'take');
+    const grade = await getMergedRecord(GRADE);
+    expect(grade.value).toBe(3);
+    expect(listConflicts(grade)).toEqual([['deletedAt', null]]);
+  });
+
   test('on both devices is no conflict', async () => {
     await phone.deleteRecord(GRADE);
     await pc.deleteRecord(GRADE);
