@@ -34,8 +34,8 @@ export interface AgendaWeek {
   days: AgendaDay[];
 }
 
-/** Day counts of the searches for the next lesson. The first one almost always finds it. */
-const SEARCH_DAY_COUNTS = [4, 21, 120];
+/** How many days ahead each search for the next lesson looks. Only holidays need the last. */
+const SEARCH_DAY_COUNTS = [0, 7, 120];
 
 /** Lists the lessons of all classes in `range`, by date and period. */
 export function listAgenda(

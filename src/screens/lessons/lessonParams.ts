@@ -12,6 +12,6 @@ export function getLessonParams(
 
 /** Returns the date in a route param, or undefined if the URL holds none or a mistyped one. */
 export function parseDateParam(param: string | undefined): LocalDate | undefined {
-  const date = localDateSchema.safeParse(param).data;
-  return date && date >= '1900' && date < '3000' ? date : undefined;
+  const isPlausible = !!param && param >= '1900' && param < '3000';
+  return isPlausible ? localDateSchema.safeParse(param).data : undefined;
 }

@@ -1,0 +1,42 @@
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+
+import { Stack } from '../../components';
+import { findUpcomingEntry, type AgendaSources } from '../../domain/calendar';
+import { toLocalTime } from '../../domain/dates';
+import type { LocalDate } from '../../domain/records';
+import { useClockValue } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
+import { UnexcusedAbsencesCard } from '../absences/UnexcusedAbsencesCard';
+import { DaySchedule } from './DaySchedule';
+import { EmptyClassesNotice } from './EmptyClassesNotice';
+import { LessonHero } from './LessonHero';
+import { PlanningLinks } from './PlanningLinks';
+
+interface TodayAgendaProps {
+  sources: AgendaSources;
+  /** The day whose lessons are listed. Undefined means today. */
+  date: LocalDate | undefined;
+  hasTwoColumns: boolean;
+}
+
+/** Today for a teacher who has a timetable. The lessons are painted first, and the rest follows. */
+export function TodayAgenda({ sources, date, hasTwoColumns }: TodayAgendaProps): ReactElement {
+  const today = useToday();
+  const time = useClockValue(toLocalTime);
+  const hasPainted = useDeferredValue(true, false);
+  const entry = useMemo(() => findUpcomingEntry(sources, today, time), [sources, today, time]);
+  const schedule = <DaySchedule sources={sources} date={date ?? today} today={today} />;
+
+  return (
+    <Stack direction="row" align="flex-start" gap="xxl">
+      <Stack grow gap="lg">
+        {entry && <LessonHero entry={entry} today={today} time={time} />}
+        {hasPainted && <EmptyClassesNotice />}
+        {!hasTwoColumns && schedule}
+        <UnexcusedAbsencesCard />
+        {hasPainted && <PlanningLinks />}
+      </Stack>
+      {hasTwoColumns && <Stack grow>{schedule}</Stack>}
+    </Stack>
+  );
+}
