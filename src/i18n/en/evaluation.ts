@@ -97,7 +97,7 @@ export const evaluation = {
     action: 'Export all data',
     title: 'Stored personal data',
     intro:
-      'For a request of access: everything this class holds on the student, including your notes, deleted entries and earlier values.',
+      'For a subject access request: everything this class holds on the student, including your notes, deleted entries and earlier values.',
     mentionsTitle: 'Other notes mention this name',
     mentions:
       'They are left out, since they may be about classmates too. Check the notes of {{dates}}.',

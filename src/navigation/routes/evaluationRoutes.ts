@@ -1,7 +1,5 @@
-import { UnexcusedAbsencesScreen } from '../../screens/absences/UnexcusedAbsencesScreen';
-import { ConferenceSheetScreen } from '../../screens/evaluation/ConferenceSheetScreen';
-import { ParentsMeetingScreen } from '../../screens/evaluation/ParentsMeetingScreen';
-import { StudentSearchScreen } from '../../screens/evaluation/StudentSearchScreen';
+import { lazy } from 'react';
+
 import type { RouteTable } from './routeTable';
 
 export type EvaluationParamList = {
@@ -11,9 +9,23 @@ export type EvaluationParamList = {
   ConferenceSheet: { classId: string };
 };
 
+const loadViews = () => import('../../screens/evaluation/lazyViews');
+
 export const evaluationRoutes: RouteTable<EvaluationParamList> = {
-  UnexcusedAbsences: { path: 'unexcused', component: UnexcusedAbsencesScreen },
-  StudentSearch: { path: 'search', component: StudentSearchScreen },
-  ParentsMeeting: { path: 'classes/:classId/meeting/:studentId', component: ParentsMeetingScreen },
-  ConferenceSheet: { path: 'classes/:classId/conference', component: ConferenceSheetScreen },
+  UnexcusedAbsences: {
+    path: 'unexcused',
+    component: lazy(async () => ({ default: (await loadViews()).UnexcusedAbsencesScreen })),
+  },
+  StudentSearch: {
+    path: 'search',
+    component: lazy(async () => ({ default: (await loadViews()).StudentSearchScreen })),
+  },
+  ParentsMeeting: {
+    path: 'classes/:classId/meeting/:studentId',
+    component: lazy(async () => ({ default: (await loadViews()).ParentsMeetingScreen })),
+  },
+  ConferenceSheet: {
+    path: 'classes/:classId/conference',
+    component: lazy(async () => ({ default: (await loadViews()).ConferenceSheetScreen })),
+  },
 };

@@ -70,5 +70,5 @@ export function RangePicker({
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexBasis: 220 },
 });

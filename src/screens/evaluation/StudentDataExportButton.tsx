@@ -1,23 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Sheet, Text } from '../../components';
-import { listEvaluationNotes, listMentionDates, NOTE_TABLES } from '../../domain/evaluation';
-import { formatStudentName } from '../../domain/students';
-import { useClassRecords } from '../../hooks/useRecords';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
-import { loadStudentData } from '../../store/studentData';
-import { buildStudentDataDocument } from './documents/studentDataDocument';
-import { ExportButtons } from './ExportButtons';
-import { useReportFormat } from './useReportFormat';
+import { Button } from '../../components';
 
 interface StudentDataProps {
   classId: string;
   studentId: string;
 }
 
-const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
+const StudentDataSheet = lazy(async () => ({
+  default: (await import('./lazyViews')).StudentDataSheet,
+}));
 
 /** Exports everything that is stored about one student. */
 export function StudentDataExportButton(props: StudentDataProps): ReactElement {
@@ -31,43 +24,9 @@ export function StudentDataExportButton(props: StudentDataProps): ReactElement {
         label={t('studentData.action')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <StudentDataSheet {...props} onClose={() => setIsOpen(false)} />}
+      <Suspense>
+        {isOpen && <StudentDataSheet {...props} onClose={() => setIsOpen(false)} />}
+      </Suspense>
     </>
-  );
-}
-
-function StudentDataSheet({
-  classId,
-  studentId,
-  onClose,
-}: StudentDataProps & { onClose: () => void }): ReactElement | null {
-  const { t, formatDate } = useReportFormat();
-  const dispatch = useAppDispatch();
-  const today = useToday();
-  const records = useClassRecords(classId, NOTE_TABLES);
-  const student = records?.students.find(({ id }) => id === studentId);
-  if (!records || !student) return null;
-
-  const subject = { schoolClass: records.schoolClass, student, today };
-  const dates = listMentionDates(listEvaluationNotes(records, ALL_DATES, null), student)
-    .map((date) => formatDate(date))
-    .join(', ');
-
-  return (
-    <Sheet title={t('studentData.action')} subtitle={formatStudentName(student)} onClose={onClose}>
-      <Text color="textSecondary">{t('studentData.intro')}</Text>
-      {dates !== '' && (
-        <Notice
-          tone="warning"
-          title={t('studentData.mentionsTitle')}
-          message={t('studentData.mentions', { dates })}
-        />
-      )}
-      <ExportButtons
-        buildDocument={async (format) =>
-          buildStudentDataDocument(format, subject, await dispatch(loadStudentData(student)))
-        }
-      />
-    </Sheet>
   );
 }

@@ -60,22 +60,24 @@ export function ConferenceList({
           <Text variant="bodyStrong" align="left" style={styles.name}>
             {name}
           </Text>
-          <AverageButton
-            format={format}
-            name={name}
-            label={format.t('columns.average')}
-            average={row.average}
-            isOverall
-            showAverage={showAverage}
-          />
-          {evaluation.terms.map((term) => (
-            <ReportGradeControl
-              key={term}
-              classId={student.classId}
-              student={student}
-              term={term}
+          <Stack direction="row" gap="sm">
+            <AverageButton
+              format={format}
+              name={name}
+              label={format.t('columns.average')}
+              average={row.average}
+              isOverall
+              showAverage={showAverage}
             />
-          ))}
+            {evaluation.terms.map((term) => (
+              <ReportGradeControl
+                key={term}
+                classId={student.classId}
+                student={student}
+                term={term}
+              />
+            ))}
+          </Stack>
         </Stack>
         <Text variant="caption">{formatTypeAverages(format, row)}</Text>
         <Text variant="caption" color="textSecondary">

@@ -90,7 +90,7 @@ function buildRow(context: Context, item: TableRecord, isSuperseded: boolean): R
   ];
 }
 
-/** Builds the answer to a request of access: every stored value about one student. */
+/** Builds the answer to a subject access request: every stored value about one student. */
 export function buildStudentDataDocument(
   format: ReportFormat,
   subject: DocumentSubject & { student: Student },
