@@ -8,6 +8,9 @@ async function expectStoredContent(teacher, content) {
   await expect.poll(() => teacher.loadRecords('lessons', CLASS_ID)).toMatchObject([{ content }]);
 }
 
+// The editor has to drop pasted scripts by itself, also on a host that sends no policy.
+test.use({ bypassCSP: true });
+
 test.beforeEach(({ teacher }) => openLessonPlan(teacher));
 
 test('formatted text is saved while typing and survives a reload', async ({ teacher, page }) => {

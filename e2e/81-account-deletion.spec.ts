@@ -92,6 +92,8 @@ test('a second device with unsynced work is wiped and brings nothing back', asyn
   await expectSignedOut(page);
   await secondDevice.goOnline();
 
+  // The timeout covers one back-off of the sync cycle that discovers the deletion.
+  await expect(secondDevice.page.getByTestId('session-unlocked')).toBeHidden({ timeout: 90_000 });
   await expectSignedOut(secondDevice.page);
   expect(await countLocalData(secondDevice.page, uid)).toEqual({ entryCount: 0, databaseCount: 0 });
   expect(await listServerCollections(uid)).toEqual([]);

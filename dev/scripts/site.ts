@@ -12,6 +12,7 @@ import type { RunningServer } from './emulators';
 import { DEV_DIRECTORY, OFFLINE_ENVIRONMENT, ROOT_DIRECTORY } from './environment';
 import { isPortListening } from './prerequisites';
 import { runCommand } from './runCommand';
+import { setSecurityHeaders } from './securityHeaders';
 
 const EXPO_CLI = path.join(ROOT_DIRECTORY, 'node_modules/.bin/expo');
 const POLL_INTERVAL_MS = 250;
@@ -83,7 +84,9 @@ export async function serveSite(
   siteDirectory: string,
   port: number,
 ): Promise<RunningServer & { port: number }> {
-  const server = http.createServer(sirv(siteDirectory, { dev: true, etag: true, single: true }));
+  const server = http.createServer(
+    sirv(siteDirectory, { dev: true, etag: true, single: true, setHeaders: setSecurityHeaders }),
+  );
   await once(server.listen(port, LOOPBACK_HOST), 'listening');
   return {
     port: (server.address() as AddressInfo).port,
