@@ -82,7 +82,7 @@ export const classes: Translation<'classes'> = {
     schoolYear: 'Schuljahr',
   },
   students: {
-    add: 'Person hinzufügen',
+    add: 'Schüler/in anlegen',
     paste: 'Liste einfügen',
     importFile: 'Aus Datei importieren',
     copy: 'Aus anderer Klasse übernehmen',
@@ -96,7 +96,7 @@ export const classes: Translation<'classes'> = {
     from: 'ab {{date}}',
   },
   student: {
-    editTitle: 'Person bearbeiten',
+    editTitle: 'Schüler/in bearbeiten',
     firstName: 'Vorname',
     lastName: 'Nachname',
     nameMissing: 'Geben Sie einen Namen ein',
@@ -104,8 +104,8 @@ export const classes: Translation<'classes'> = {
     leftOn: 'Letzter Tag, bei Abgang',
     leftBeforeJoining: 'Der letzte Tag liegt vor dem ersten',
     notes: 'Bemerkung',
-    addAnother: 'Hinzufügen und nächste Person',
-    delete: 'Person löschen',
+    addAnother: 'Hinzufügen und weiter',
+    delete: 'Schüler/in löschen',
     deleteTitle: '{{name}} löschen?',
     deleteMessage:
       'Noten, Fehlzeiten und Notizen werden mit gelöscht. Tragen Sie bei einem Abgang besser den letzten Tag ein: Dann bleiben die Einträge erhalten.',

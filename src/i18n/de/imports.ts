@@ -26,7 +26,7 @@ export const imports: Translation<'imports'> = {
       'In Zeile {{rowNumber}} steht ein Anführungszeichen, das keine ganze Zelle umschließt. Entfernen oder ergänzen Sie es.',
     emptyFile: 'Die Datei ist leer.',
     noNameColumns:
-      'Es wurden keine Namen gefunden. Überschreiben Sie die Spalten mit „Vorname“ und „Nachname“, darunter eine Person pro Zeile.',
+      'Es wurden keine Namen gefunden. Überschreiben Sie die Spalten mit „Vorname“ und „Nachname“, darunter ein Name pro Zeile.',
     noGradeHeader:
       'Es wurde keine Kopfzeile gefunden. Sie braucht „Name“ oder „Vorname“ und „Nachname“, danach den Titel jeder Leistung.',
     noTimetableRows:
@@ -66,7 +66,7 @@ export const imports: Translation<'imports'> = {
     unnamed: 'Ohne Klasse',
     className: 'Name der Klasse',
     classNameHint:
-      'Die Datei nennt für diese Personen keine Klasse. Sie kommen in Ihre Klasse dieses Namens oder in eine neue.',
+      'Die Datei nennt für diese Schüler/innen keine Klasse. Sie kommen in Ihre Klasse dieses Namens oder in eine neue.',
     tooMany: 'Die Klassenspalte nennt mehr als {{limit}} Klassen. Prüfen Sie die Spalten.',
   },
   paste: {
@@ -78,12 +78,12 @@ export const imports: Translation<'imports'> = {
     title: 'Klassenlisten importieren',
     prompt: 'Eine Klasse oder die ganze Schule',
     hint: 'Eine .xlsx-, CSV- oder Textdatei aus WebUntis, SchILD, ASV, IServ, Moodle, Google Classroom, OneRoster oder Untis, oder Ihre eigene Tabelle. Bis 5 MB.',
-    add_one: '{{count}} Person hinzufügen',
-    add_other: '{{count}} Personen hinzufügen',
-    added_one: '{{count}} Person hinzugefügt',
-    added_other: '{{count}} Personen hinzugefügt',
+    add_one: '{{count}} Schüler/in hinzufügen',
+    add_other: '{{count}} Schüler/innen hinzufügen',
+    added_one: '{{count}} Schüler/in hinzugefügt',
+    added_other: '{{count}} Schüler/innen hinzugefügt',
     tooMany:
-      'Eine Klasse kann nicht mehr als {{limit}} Personen auf einmal aufnehmen. Wählen Sie die Spalte, in der die Klasse steht.',
+      'Eine Klasse kann nicht mehr als {{limit}} Schüler/innen auf einmal aufnehmen. Wählen Sie die Spalte, in der die Klasse steht.',
   },
   timetable: {
     title: 'Stundenplan importieren',
@@ -113,7 +113,7 @@ export const imports: Translation<'imports'> = {
   grades: {
     title: 'Noten importieren',
     prompt: 'Ihre eigene Notentabelle',
-    hint: 'Eine .xlsx- oder CSV-Datei mit einer Zeile pro Person und einer Spalte pro Leistung. Zeilen mit „Datum“ und „Gewicht“ werden mitgelesen.',
+    hint: 'Eine .xlsx- oder CSV-Datei mit einer Zeile pro Schüler/in und einer Spalte pro Leistung. Zeilen mit „Datum“ und „Gewicht“ werden mitgelesen.',
     columns: 'Leistungen',
     unmatched: 'Namen zuordnen',
     addStudent: 'Neu in die Klasse aufnehmen',
