@@ -141,6 +141,7 @@ test('a table of 40 by 100 keeps its names in view and renders few columns', asy
     ],
   });
   await openClass(page, '7b Maths', 'Grades');
+  await expect(getGradeCell(page, 'Student 49', 'Newest')).toBeAttached();
   await getGradeCell(page, 'Student 10', 'Newest').hover();
   await expect(page.getByRole('button', { name: 'Student 10', exact: true })).toBeInViewport();
 

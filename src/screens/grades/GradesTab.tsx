@@ -31,9 +31,9 @@ function GradesContent({ table }: { table: GradeTable }): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
   const openNewAssessment = (): void => setOpenSheet('assessment');
   const openImport = (): void => navigation.navigate('ImportGrades', { classId });
-  const openDetails = (): void => {
+  const openDetails = useLatestCallback((): void => {
     if (editor.commitDraft()) setOpenSheet('details');
-  };
+  });
   const startEntry = (assessmentId: string, date: LocalDate): void => {
     const firstStudent = table.students.find((student) => isEnrolledOn(student, date));
     if (firstStudent) editor.selectCell({ assessmentId, studentId: firstStudent.id });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { typography } from '../../../config/tokens';
 import { formatStudentName } from '../../../domain/students';
 import { useAppTheme } from '../../../hooks/useTheme';
+import { hasTouchInput } from './hasTouchInput';
 import type { TableEditor } from './useTableEditor';
 
 const ARROW_OFFSETS: Partial<Record<string, [rowOffset: number, columnOffset: number]>> = {
@@ -45,7 +46,9 @@ export function CellCursor({ editor }: { editor: TableEditor }): ReactElement {
   const selectedKey = selection?.key;
 
   useEffect(() => {
-    if (selectedKey) input.current?.focus({ preventScroll: true });
+    // On a touch screen the focus stays on the pressed key, where a screen reader needs it next.
+    const isKeyFocused = hasTouchInput() && document.activeElement instanceof HTMLButtonElement;
+    if (selectedKey && !isKeyFocused) input.current?.focus({ preventScroll: true });
   }, [selectedKey]);
 
   const handleKeyDown = (event: KeyboardEvent): void => {

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomBar, IconButton, Stack, Text } from '../../../components';
+import { BottomBar, Stack, Text } from '../../../components';
 import { KeypadKey, ScaleKeypad } from '../../../components/grades/Keypad';
 import { contentWidths, spacing } from '../../../config/tokens';
 import type { GradeScale } from '../../../domain/records';
@@ -11,6 +11,7 @@ import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { createStyles } from '../../../hooks/useTheme';
 import { MAX_FONT_SCALE } from '../table/tableMetrics';
 import { DigitKeypad } from './DigitKeypad';
+import { EntryActions } from './EntryActions';
 import type { CellSelection } from './selection';
 import type { TableEditor } from './useTableEditor';
 
@@ -66,23 +67,12 @@ export function EntryPanel({
               {hasKeypad ? assessment.title : `${assessment.title} · ${t('entry.keyboardHint')}`}
             </Text>
           </View>
-          <IconButton
-            icon="chatbubble-outline"
-            label={t('entry.comment')}
-            onPress={onOpenDetails}
-          />
-          <IconButton icon="trash-outline" label={t('clearGrade')} onPress={editor.clearCell} />
-          <IconButton
-            icon="arrow-undo-outline"
-            label={t('entry.undo')}
-            disabled={!editor.canUndo}
-            onPress={editor.undoLastWrite}
-          />
-          <IconButton
-            icon="checkmark"
-            tinted
-            label={t('entry.finish')}
-            onPress={() => editor.selectCell(null)}
+          <EntryActions
+            canUndo={editor.canUndo}
+            clearCell={editor.clearCell}
+            undoLastWrite={editor.undoLastWrite}
+            selectCell={editor.selectCell}
+            onOpenDetails={onOpenDetails}
           />
         </Stack>
         {editor.isDraftRefused && (

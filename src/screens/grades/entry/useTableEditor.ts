@@ -28,13 +28,12 @@ export interface TableEditor {
   setDraft: (text: string) => void;
   /** Saves the draft. Returns false and keeps it if it is outside the scale. */
   commitDraft: () => boolean;
-  /** Keeps its identity across renders. */
   selectCell: (key: GradeKey | null) => void;
   selectLatestColumn: () => void;
   moveSelection: (rowOffset: number, columnOffset: number) => void;
-  /** Saves `value` and selects the next student. Keeps its identity across renders. */
+  /** Saves `value` and selects the next student. */
   enterValue: (value: number) => void;
-  /** Saves the draft and selects the next student. Keeps its identity across renders. */
+  /** Saves the draft and selects the next student. */
   selectNextStudent: () => void;
   clearCell: () => void;
   pasteText: (text: string) => Promise<void>;
@@ -42,7 +41,10 @@ export interface TableEditor {
   retryFailedEdits: () => void;
 }
 
-/** The input state of the grade table, shared by the keypad and the keyboard. */
+/**
+ * The input state of the grade table, shared by the keypad and the keyboard.
+ * The functions that memoised components receive keep their identity across renders.
+ */
 export function useTableEditor(table: GradeTable): TableEditor {
   const { t } = useTranslation('grades');
   const { showError, showMessage } = useFeedback();
@@ -126,7 +128,7 @@ export function useTableEditor(table: GradeTable): TableEditor {
     selectNextStudent: useLatestCallback(() => {
       if (commitDraft()) advanceSelection();
     }),
-    clearCell: () => writeSelectedCell(null),
+    clearCell: useLatestCallback(() => writeSelectedCell(null)),
     pasteText: async (text) => {
       if (!selection) return;
       const result = parsePastedGrades(text, table, selection);
@@ -136,11 +138,11 @@ export function useTableEditor(table: GradeTable): TableEditor {
         showMessage(t('entry.pasted', { count: result.edits.length }));
       }
     },
-    undoLastWrite: async () => {
+    undoLastWrite: useLatestCallback(async () => {
       if (draft !== '') return setDraft('');
       const key = await writer.undoLastWrite();
       if (key) setSelectedKey(key);
-    },
+    }),
     retryFailedEdits: () => void writer.writeEdits(writer.failedEdits),
   };
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -23,6 +23,9 @@ interface GradeTableViewProps {
   onOpenAssessment: (assessment: Assessment) => void;
 }
 
+/** The least height of the headers and tabs above the first row. */
+const MIN_BODY_OFFSET = 220;
+
 export function GradeTableView({
   table,
   editor,
@@ -33,13 +36,21 @@ export function GradeTableView({
   const { t } = useTranslation('grades');
   const styles = useStyles();
   const { formatAverage } = useGradeFormat();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const widths = useMemo(() => computeColumnWidths(windowWidth), [windowWidth]);
   const columnCount = table.assessments.length;
   const { startIndex, endIndex, onHorizontalScroll } = useVisibleColumns(columnCount, widths);
+  // The rows below the first screenful must not delay the first paint.
+  const rowCount = useDeferredValue(
+    Infinity,
+    Math.ceil((windowHeight - MIN_BODY_OFFSET) / ROW_HEIGHT),
+  );
   const rows = useMemo(
-    () => table.students.map((student) => ({ student, average: table.getAverage(student).value })),
-    [table],
+    () =>
+      table.students
+        .slice(0, rowCount)
+        .map((student) => ({ student, average: table.getAverage(student).value })),
+    [table, rowCount],
   );
 
   const { selection } = editor;
@@ -104,6 +115,7 @@ export function GradeTableView({
         <View style={visibleColumnsStyle}>
           <TableBody
             table={table}
+            rowCount={rowCount}
             startIndex={startIndex}
             endIndex={endIndex}
             onSelect={editor.selectCell}

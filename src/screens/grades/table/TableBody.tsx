@@ -12,6 +12,7 @@ import { MeanCell, TableCell } from './TableCell';
 
 interface TableBodyProps {
   table: GradeTable;
+  rowCount: number;
   startIndex: number;
   endIndex: number;
   onSelect: (key: GradeKey) => void;
@@ -20,6 +21,7 @@ interface TableBodyProps {
 /** The cells of the columns from `startIndex` up to `endIndex`, with a last row of means. */
 export const TableBody = memo(function TableBody({
   table,
+  rowCount,
   startIndex,
   endIndex,
   onSelect,
@@ -62,7 +64,7 @@ export const TableBody = memo(function TableBody({
 
   return (
     <View role="table" aria-label={t('table.label')}>
-      {table.students.map((student) => (
+      {table.students.slice(0, rowCount).map((student) => (
         <View key={student.id} role="row" style={styles.row}>
           {assessments.map((assessment) => renderCell(student, assessment))}
         </View>
