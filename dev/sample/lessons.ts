@@ -4,6 +4,7 @@ import type { FieldsOf, LocalDate } from '../../src/domain/records';
 import { buildInsert, type RecordChange } from '../../src/domain/records/changes';
 import { deriveRecordId } from '../../src/domain/records/ids';
 import type { ClassContext, LessonDay } from './context';
+import { SAMPLE_COURSES } from './courses';
 import { getItemAtFraction } from './random';
 import { LESSON_CONTENT, LESSON_NOTES, LESSON_PHASES, TOPICS } from './texts';
 
@@ -23,7 +24,9 @@ export function listLessonDays(
 function createLessonFields(context: ClassContext, date: LocalDate): FieldsOf<'lessons'> {
   const { classId, course, random, today, year } = context;
   const yearFraction = countDaysBetween(year.startDate, date) / MAX_DAYS_PER_YEAR;
-  const unit = getItemAtFraction(TOPICS[course.subject], yearFraction);
+  // Classes of one subject start at different units.
+  const startFraction = SAMPLE_COURSES.indexOf(course) / SAMPLE_COURSES.length;
+  const unit = getItemAtFraction(TOPICS[course.subject], (startFraction + yearFraction) % 1);
   const pageNumber = 10 + Math.round(yearFraction * 200);
   return {
     classId,
