@@ -10,7 +10,7 @@ interface SectionHeadingProps {
   action?: Action | ReactElement | false | null;
 }
 
-export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
+function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <Text headingLevel={2} variant="label" color="textSecondary" style={styles.title}>

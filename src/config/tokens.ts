@@ -15,6 +15,8 @@ export const sizes = {
 export const contentWidths = { narrow: 480, readable: 800, full: '100%' } as const;
 
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
+/** The window width from which a screen has room for several columns. */
+export const MULTI_COLUMN_MIN_WIDTH = 1100;
 
 /** Each weight is a font family of its own, so styles set `fontFamily` and never `fontWeight`. */
 export const fonts = {

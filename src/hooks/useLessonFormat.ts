@@ -27,11 +27,6 @@ export interface LessonFormat {
 
 const REFERENCE_MONDAY = '2024-01-01';
 
-/** Joins the non-empty `parts` into one line. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** "3" or "1–2". `periods` are consecutive. */
 export function formatPeriodRange(periods: readonly number[]): string {
   return [...new Set([periods[0], periods.at(-1)])].join('–');

@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { memoize } from '../domain/memoize';
+import type { DateRange } from '../domain/records';
 
 const DATE_STYLES = {
   /** 08/01/2027 */
@@ -72,3 +73,14 @@ function createFormat(language: string): Format {
 }
 
 export const getFormat = memoize(createFormat);
+
+/** Joins the non-empty `parts` into one line. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "1 Mar 2027 – 31 Mar 2027", or a single date if both ends are equal. */
+export function formatDateRange(format: Format, range: DateRange, style?: DateStyle): string {
+  const dates = range.from === range.to ? [range.from] : [range.from, range.to];
+  return dates.map((date) => format.formatDate(date, style)).join(' – ');
+}

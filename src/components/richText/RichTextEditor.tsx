@@ -1,4 +1,4 @@
-import { Suspense, lazy, useState, type ReactElement } from 'react';
+import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,12 +7,11 @@ import { useAutoSave, type SaveText } from '../../hooks/useAutoSave';
 import { useAppTheme } from '../../hooks/useTheme';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { FieldFrame, useFieldStyles } from '../fields/FieldFrame';
+import { createLazyComponent } from '../lazyComponent';
 import { Notice } from '../Notice';
 import { DOCUMENT_HEIGHT, TOOLBAR_HEIGHT } from './editorStyles';
 
-const EditorSurface = lazy(async () => ({
-  default: (await import('./EditorSurface')).EditorSurface,
-}));
+const EditorSurface = createLazyComponent(() => import('./EditorSurface'), 'EditorSurface');
 
 interface RichTextEditorProps {
   label: string;

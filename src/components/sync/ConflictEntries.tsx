@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useStorageAction } from '../../hooks/useStorageAction';
 import { Button, Notice, Stack } from '..';
 import { spacing } from '../../config/tokens';
 import type { RecordOf, Table, TableRecord } from '../../domain/records';
@@ -9,7 +10,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { resolveConflict } from '../../store/sync/thunks';
 import { getFieldLabel } from './fieldLabel';
 import { useFormatContext } from './useFormatContext';
-import { useStorageAction } from './useStorageAction';
 import { formatFieldValue } from './valueFormat';
 
 interface ConflictEntriesProps<T extends Table> {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { formatDecimal, formatGrade } from '../../domain/grading/format';
 import type { Absence, Grade, ReportGrade, TableRecord } from '../../domain/records';
 import { getPlainText } from '../../domain/richText';
-import { joinDetails } from '../../hooks/useLessonFormat';
+import { joinDetails } from '../../i18n/format';
 
 export interface FormatContext {
   t: TFunction<['sync', 'absences']>;

@@ -21,6 +21,7 @@ export const common: Translation<'common'> = {
   clearSearch: 'Text löschen',
   dismissMessage: 'Meldung ausblenden',
   noMatches: 'Nichts passt zu Ihrer Suche',
+  showMore: '{{count}} weitere anzeigen',
   tabs: {
     label: 'Hauptnavigation',
     Today: 'Heute',

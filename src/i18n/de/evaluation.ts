@@ -18,7 +18,6 @@ export const evaluation: Translation<'evaluation'> = {
   gradeCount_other: '{{count}} Noten',
   reportGrade1: 'Zeugnis 1. Halbjahr',
   reportGrade2: 'Zeugnis 2. Halbjahr',
-  showMore: '{{count}} weitere anzeigen',
   sections: {
     averages: 'Durchschnitte',
     distribution: 'Notenverteilung',

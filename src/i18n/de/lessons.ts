@@ -87,7 +87,6 @@ export const lessons: Translation<'lessons'> = {
     target: 'In die Stunde am',
     noLessons:
       'Diese Klasse hat keine kommenden Stunden. Tragen Sie sie zuerst in den Stundenplan ein.',
-    showMore: 'Spätere Stunden',
     replaceTitle: 'Planung ersetzen?',
     replaceMessage: 'Die Stunde am {{date}} ist schon geplant.',
     replace: 'Ersetzen',

@@ -113,7 +113,6 @@ export const sync: Translation<'sync'> = {
       '{{count}} Note, Fehlzeit oder Notiz wurde mitgelöscht und kommt ebenfalls zurück.',
     children_other:
       '{{count}} Noten, Fehlzeiten und Notizen wurden mitgelöscht und kommen ebenfalls zurück.',
-    showMore: 'Mehr anzeigen',
     restore: 'Wiederherstellen',
     restoreNamed: '{{title}} wiederherstellen',
     restored: 'Wiederhergestellt',

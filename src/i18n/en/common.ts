@@ -19,6 +19,7 @@ export const common = {
   clearSearch: 'Clear text',
   dismissMessage: 'Dismiss message',
   noMatches: 'Nothing matches your search',
+  showMore: 'Show {{count}} more',
   tabs: {
     label: 'Main navigation',
     Today: 'Today',

@@ -16,7 +16,6 @@ export const evaluation = {
   gradeCount_other: '{{count}} grades',
   reportGrade1: 'Report grade, 1st half',
   reportGrade2: 'Report grade, 2nd half',
-  showMore: 'Show {{count}} more',
   sections: {
     averages: 'Averages',
     distribution: 'Grade distribution',

@@ -79,7 +79,6 @@ export const lessons = {
     class: 'Class',
     target: 'Copy into the lesson on',
     noLessons: 'This class has no coming lessons. Add it to the timetable first.',
-    showMore: 'Later lessons',
     replaceTitle: 'Replace that plan?',
     replaceMessage: 'The lesson on {{date}} has a plan already.',
     replace: 'Replace',

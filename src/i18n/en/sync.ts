@@ -104,7 +104,6 @@ export const sync = {
     deletedAt: 'Deleted {{time}}',
     children_one: '{{count}} grade, absence or note was deleted with it and comes back too.',
     children_other: '{{count}} grades, absences and notes were deleted with it and come back too.',
-    showMore: 'Show more',
     restore: 'Restore',
     restoreNamed: 'Restore {{title}}',
     restored: 'Restored',

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { createLazyComponent } from '../../components/lazyComponent';
 import { ClassesScreen } from '../../screens/classes/ClassesScreen';
 import { ClassFormScreen } from '../../screens/classes/ClassFormScreen';
 import { ClassScreen } from '../../screens/classes/ClassScreen';
@@ -29,18 +28,18 @@ export const classRoutes: RouteTable<ClassParamList> = {
   NewSchoolYear: { path: 'new-school-year', component: NewSchoolYearScreen },
   PasteStudents: {
     path: 'classes/:classId/paste',
-    component: lazy(async () => ({ default: (await loadImportScreens()).PasteStudentsScreen })),
+    component: createLazyComponent(loadImportScreens, 'PasteStudentsScreen'),
   },
   ImportStudents: {
     path: 'import/students',
-    component: lazy(async () => ({ default: (await loadImportScreens()).ImportStudentsScreen })),
+    component: createLazyComponent(loadImportScreens, 'ImportStudentsScreen'),
   },
   ImportGrades: {
     path: 'classes/:classId/import-grades',
-    component: lazy(async () => ({ default: (await loadImportScreens()).ImportGradesScreen })),
+    component: createLazyComponent(loadImportScreens, 'ImportGradesScreen'),
   },
   ImportTimetable: {
     path: 'import/timetable',
-    component: lazy(async () => ({ default: (await loadImportScreens()).ImportTimetableScreen })),
+    component: createLazyComponent(loadImportScreens, 'ImportTimetableScreen'),
   },
 };

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { createLazyComponent } from '../../components/lazyComponent';
 import type { RouteTable } from './routeTable';
 
 export type EvaluationParamList = {
@@ -14,18 +13,18 @@ const loadViews = () => import('../../screens/evaluation/lazyViews');
 export const evaluationRoutes: RouteTable<EvaluationParamList> = {
   UnexcusedAbsences: {
     path: 'unexcused',
-    component: lazy(async () => ({ default: (await loadViews()).UnexcusedAbsencesScreen })),
+    component: createLazyComponent(loadViews, 'UnexcusedAbsencesScreen'),
   },
   StudentSearch: {
     path: 'search',
-    component: lazy(async () => ({ default: (await loadViews()).StudentSearchScreen })),
+    component: createLazyComponent(loadViews, 'StudentSearchScreen'),
   },
   ParentsMeeting: {
     path: 'classes/:classId/meeting/:studentId',
-    component: lazy(async () => ({ default: (await loadViews()).ParentsMeetingScreen })),
+    component: createLazyComponent(loadViews, 'ParentsMeetingScreen'),
   },
   ConferenceSheet: {
     path: 'classes/:classId/conference',
-    component: lazy(async () => ({ default: (await loadViews()).ConferenceSheetScreen })),
+    component: createLazyComponent(loadViews, 'ConferenceSheetScreen'),
   },
 };

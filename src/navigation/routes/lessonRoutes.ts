@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { createLazyComponent } from '../../components/lazyComponent';
 import { LessonScreen } from '../../screens/lessons/LessonScreen';
 import { TimetableScreen } from '../../screens/timetable/TimetableScreen';
 import { TodayScreen } from '../../screens/today/TodayScreen';
@@ -23,27 +22,28 @@ export const lessonRoutes: RouteTable<LessonParamList> = {
   Lesson: { path: 'lessons/:classId/:date/:period', component: LessonScreen },
   ClassLessons: {
     path: 'lessons/:classId',
-    component: lazy(async () => ({
-      default: (await import('../../screens/lessons/ClassLessonsScreen')).ClassLessonsScreen,
-    })),
+    component: createLazyComponent(
+      () => import('../../screens/lessons/ClassLessonsScreen'),
+      'ClassLessonsScreen',
+    ),
   },
   Week: {
     path: 'week',
-    component: lazy(async () => ({
-      default: (await import('../../screens/lessons/WeekScreen')).WeekScreen,
-    })),
+    component: createLazyComponent(() => import('../../screens/lessons/WeekScreen'), 'WeekScreen'),
   },
   SchoolYear: {
     path: 'school-year',
-    component: lazy(async () => ({
-      default: (await import('../../screens/schoolYear/SchoolYearScreen')).SchoolYearScreen,
-    })),
+    component: createLazyComponent(
+      () => import('../../screens/schoolYear/SchoolYearScreen'),
+      'SchoolYearScreen',
+    ),
   },
   Timetable: { path: 'timetable', component: TimetableScreen },
   BellTimes: {
     path: 'timetable/bell-times',
-    component: lazy(async () => ({
-      default: (await import('../../screens/timetable/BellTimesScreen')).BellTimesScreen,
-    })),
+    component: createLazyComponent(
+      () => import('../../screens/timetable/BellTimesScreen'),
+      'BellTimesScreen',
+    ),
   },
 };

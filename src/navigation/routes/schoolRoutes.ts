@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { createLazyComponent } from '../../components/lazyComponent';
 import { DeleteAccountScreen } from '../../screens/schools/DeleteAccountScreen';
 import { PrivacyScreen } from '../../screens/schools/PrivacyScreen';
 import type { RouteTable } from './routeTable';
@@ -14,16 +13,18 @@ export type SchoolParamList = {
 export const schoolRoutes: RouteTable<SchoolParamList> = {
   SchoolAdmin: {
     path: 'settings/school',
-    component: lazy(async () => ({
-      default: (await import('../../screens/schools/admin')).SchoolAdminScreen,
-    })),
+    component: createLazyComponent(
+      () => import('../../screens/schools/admin'),
+      'SchoolAdminScreen',
+    ),
   },
   DeleteAccount: { path: 'settings/delete-account', component: DeleteAccountScreen },
   Privacy: { path: 'settings/privacy', component: PrivacyScreen },
   Backup: {
     path: 'settings/backup',
-    component: lazy(async () => ({
-      default: (await import('../../screens/backup/BackupScreen')).BackupScreen,
-    })),
+    component: createLazyComponent(
+      () => import('../../screens/backup/BackupScreen'),
+      'BackupScreen',
+    ),
   },
 };

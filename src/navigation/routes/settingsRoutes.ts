@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { createLazyComponent } from '../../components/lazyComponent';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { RouteTable } from './routeTable';
 
@@ -16,14 +15,14 @@ export const settingsRoutes: RouteTable<SettingsParamList> = {
   Settings: { path: 'settings', component: SettingsScreen },
   SyncStatus: {
     path: 'settings/sync',
-    component: lazy(async () => ({ default: (await loadSyncScreens()).SyncStatusScreen })),
+    component: createLazyComponent(loadSyncScreens, 'SyncStatusScreen'),
   },
   Conflicts: {
     path: 'settings/conflicts',
-    component: lazy(async () => ({ default: (await loadSyncScreens()).ConflictsScreen })),
+    component: createLazyComponent(loadSyncScreens, 'ConflictsScreen'),
   },
   RecentlyDeleted: {
     path: 'settings/deleted',
-    component: lazy(async () => ({ default: (await loadSyncScreens()).RecentlyDeletedScreen })),
+    component: createLazyComponent(loadSyncScreens, 'RecentlyDeletedScreen'),
   },
 };

@@ -3,6 +3,7 @@ import { useController, type Control, type UseFormReturn } from 'react-hook-form
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips, DateField, FormTextField, MultiChoiceChips, Picker } from '../../components';
+import { listStudentOptions } from '../../components/fields/recordOptions';
 import {
   ABSENCE_STATUSES,
   absenceDraftSchema,
@@ -13,9 +14,8 @@ import {
 } from '../../domain/absences';
 import { PERIODS } from '../../domain/calendar';
 import type { Student } from '../../domain/records';
-import { formatPeriods } from './absenceFormat';
+import { formatPeriods } from '../../i18n/absenceFormat';
 import { STATUS_APPEARANCES } from './AbsenceRow';
-import { listStudentOptions } from './studentOptions';
 
 interface AbsenceFieldsProps {
   form: UseFormReturn<AbsenceDraft>;

@@ -11,7 +11,7 @@ import {
   type GetTeachingDay,
 } from '../../domain/absences';
 import { useFormat } from '../../hooks/useFormat';
-import { formatMissedTime, formatPeriods } from './absenceFormat';
+import { formatMissedTime, formatPeriods } from '../../i18n/absenceFormat';
 
 interface AbsenceOutcomeProps {
   /** Undefined while a field is invalid. */

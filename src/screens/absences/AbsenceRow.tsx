@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, type IconName, type Tone } from '../../components';
 import { getAbsenceStatus, type AbsenceEntry, type AbsenceStatus } from '../../domain/absences';
-import { formatEntryDetails } from './absenceFormat';
+import { formatEntryDetails } from '../../i18n/absenceFormat';
 
 interface AbsenceRowProps {
   entry: AbsenceEntry;

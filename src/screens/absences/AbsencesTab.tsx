@@ -12,6 +12,8 @@ import {
   Stack,
 } from '../../components';
 import { CardList } from '../../components/CardList';
+import { listStudentOptions } from '../../components/fields/recordOptions';
+import { NoStudents } from '../../components/NoStudents';
 import { listAbsenceEntries, type AbsenceEntry } from '../../domain/absences';
 import { clampToYear } from '../../domain/calendar';
 import { groupBy } from '../../domain/groupBy';
@@ -22,8 +24,6 @@ import { useClassRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { AbsenceSheet, type AbsenceLocation } from './AbsenceSheet';
 import { AbsenceRow } from './AbsenceRow';
-import { NoStudents } from './NoStudents';
-import { listStudentOptions } from './studentOptions';
 
 interface DaySectionProps {
   date: string;

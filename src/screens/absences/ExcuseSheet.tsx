@@ -8,7 +8,7 @@ import { formatStudentName } from '../../domain/students';
 import { useFormat } from '../../hooks/useFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useTeachingDays } from '../../hooks/useTeachingDays';
-import { formatUnexcusedTime } from './absenceFormat';
+import { formatUnexcusedTime } from '../../i18n/absenceFormat';
 import { AbsenceRow } from './AbsenceRow';
 import { DateRangeFields } from './DateRangeFields';
 import { useExcuse } from './useExcuse';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { buildExcuseChanges, type UnexcusedAbsences } from '../../domain/absences';
 import { formatStudentName } from '../../domain/students';
 import { useSave } from '../../hooks/useSave';
-import { formatUnexcusedTime } from './absenceFormat';
+import { formatUnexcusedTime } from '../../i18n/absenceFormat';
 
 /** Resolves with whether the excuse was stored. */
 type Excuse = (unexcused: UnexcusedAbsences, reason: string) => Promise<boolean>;

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, ProgressBar, RowGroup, SwitchRow } from '../../components';
-import { TopicCard } from '../../components/TopicCard';
+import { Button, InfoCard, Notice, ProgressBar, RowGroup, SwitchRow } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch } from '../../hooks/useStore';
 import { createBackup, type CreatedBackup } from '../../store/backup/createBackup';
@@ -28,7 +27,7 @@ export function CreateBackupCard({ classId, name }: CreateBackupCardProps): Reac
   const scope = classId ? 'class' : 'account';
 
   return (
-    <TopicCard
+    <InfoCard
       icon={classId ? 'people-outline' : 'save-outline'}
       title={t(`${scope}.heading`)}
       text={t(`${scope}.description`)}
@@ -53,6 +52,6 @@ export function CreateBackupCard({ classId, name }: CreateBackupCardProps): Reac
           onClose={() => setBackup(undefined)}
         />
       )}
-    </TopicCard>
+    </InfoCard>
   );
 }

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '../../components';
-import { TopicCard } from '../../components/TopicCard';
+import { Button, InfoCard, Notice } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { RestoreResult } from '../../store/backup/restoreBackup';
@@ -27,7 +26,7 @@ export function RestoreCard(): ReactElement {
   };
 
   return (
-    <TopicCard
+    <InfoCard
       icon="folder-open-outline"
       title={t('restore.heading')}
       text={t('restore.description')}
@@ -49,6 +48,6 @@ export function RestoreCard(): ReactElement {
           onClose={() => setPickedBackup(null)}
         />
       )}
-    </TopicCard>
+    </InfoCard>
   );
 }

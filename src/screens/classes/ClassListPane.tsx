@@ -12,9 +12,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ArchivedClasses } from './ArchivedClasses';
 import { ClassTile } from './ClassTile';
 
-/** Below this window width, the class tabs need the room that the list would take. */
-export const SPLIT_MIN_WIDTH = 1100;
-
 interface ClassListPaneProps {
   selectedClassId?: string;
   /** The tab on which a chosen class opens. */

@@ -1,7 +1,9 @@
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListDetail, Pills, Screen, ScreenBody, Skeleton } from '../../components';
+import { createLazyComponent } from '../../components/lazyComponent';
+import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { formatClassName } from '../../domain/classes';
 import { useAccountRecords } from '../../hooks/useRecords';
 import type { ClassParamList, ClassTab } from '../../navigation/routes/classRoutes';
@@ -10,7 +12,7 @@ import { AbsencesTab } from '../absences/AbsencesTab';
 import { EvaluationTab } from '../evaluation/EvaluationTab';
 import { TimetableTab } from '../timetable/TimetableTab';
 import { GradesTab } from '../grades/GradesTab';
-import { ClassListPane, SPLIT_MIN_WIDTH } from './ClassListPane';
+import { ClassListPane } from './ClassListPane';
 import { ClassMenu } from './ClassMenu';
 import { StudentsTab } from './StudentsTab';
 
@@ -20,9 +22,7 @@ interface TabDefinition {
   isFullWidth?: boolean;
 }
 
-const SeatingTab = lazy(async () => ({
-  default: (await import('../seating/SeatingTab')).SeatingTab,
-}));
+const SeatingTab = createLazyComponent(() => import('../seating/SeatingTab'), 'SeatingTab');
 
 const TABS: readonly [TabDefinition, ...TabDefinition[]] = [
   { name: 'students', Content: StudentsTab },
@@ -44,7 +44,7 @@ export function ClassScreen({ classId, tab: tabName }: ClassParamList['Class']):
   return (
     <ListDetail
       primary="detail"
-      minWidth={tab.isFullWidth ? Infinity : SPLIT_MIN_WIDTH}
+      minWidth={tab.isFullWidth ? Infinity : MULTI_COLUMN_MIN_WIDTH}
       list={<ClassListPane selectedClassId={classId} tab={tab.name} />}
       detail={<ClassDetail classId={classId} tab={tab} />}
     />

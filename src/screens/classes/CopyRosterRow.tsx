@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerSheet, Row } from '../../components';
-import { formatClassName } from '../../domain/classes';
+import { listClassOptions } from '../../components/fields/recordOptions';
 import { buildRosterCopy, ROSTER_TABLES } from '../../domain/rosterCopy';
 import { useActiveClasses } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -38,10 +38,7 @@ export function CopyRosterRow({ classId }: { classId: string }): ReactElement {
       {isPickerOpen && (
         <PickerSheet
           title={t('students.copy')}
-          options={otherClasses.map((schoolClass) => ({
-            value: schoolClass.id,
-            label: formatClassName(schoolClass),
-          }))}
+          options={listClassOptions(otherClasses)}
           onChange={copyRoster}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Section } from '../../components';
+import { PagedRows, Section } from '../../components';
 import type { Evaluation } from '../../domain/evaluation';
 import { AbsenceRow } from '../absences/AbsenceRow';
 import { AbsenceTotalsCard } from '../absences/AbsenceTotalsCard';
-import { ExpandableRows } from './ExpandableRows';
 import { useReportFormat } from './useReportFormat';
 
 export function AbsenceSections({ evaluation }: { evaluation: Evaluation }): ReactElement {
@@ -17,7 +16,7 @@ export function AbsenceSections({ evaluation }: { evaluation: Evaluation }): Rea
       </Section>
       {absenceEntries.length > 0 && (
         <Section title={t('sections.absenceEntries')}>
-          <ExpandableRows
+          <PagedRows
             items={[...absenceEntries].reverse()}
             renderItem={(entry) => (
               <AbsenceRow key={entry.id} entry={entry} title={formatDate(entry.date, 'long')} />

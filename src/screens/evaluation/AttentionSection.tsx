@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Notice, Row, Section } from '../../components';
+import { Notice, PagedRows, Row, Section } from '../../components';
 import type {
   AttentionReason,
   Evaluation,
@@ -8,10 +8,9 @@ import type {
   StudentFigures,
 } from '../../domain/evaluation';
 import { formatStudentName } from '../../domain/students';
+import { formatMissedTime, formatUnexcusedTime } from '../../i18n/absenceFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { formatMissedTime, formatUnexcusedTime } from '../absences/absenceFormat';
 import type { ReportFormat } from './documents/reportFormat';
-import { ExpandableRows } from './ExpandableRows';
 import { useReportFormat } from './useReportFormat';
 
 interface AttentionSectionProps {
@@ -83,7 +82,7 @@ export function AttentionSection({
   return (
     <Section title={format.t('attention.title')} testID="evaluation-attention">
       {rows.length > 0 ? (
-        <ExpandableRows items={rows} renderItem={renderRow} />
+        <PagedRows items={rows} renderItem={renderRow} />
       ) : (
         <Notice tone="success" message={format.t('attention.none')} />
       )}

@@ -9,7 +9,7 @@ import { useSchoolYear } from '../../hooks/useCalendar';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { formatDateRange } from '../absences/absenceFormat';
+import { formatDateRange } from '../../i18n/format';
 import { ConferenceList } from './conference/ConferenceList';
 import { ConferenceTable } from './conference/ConferenceTable';
 import { buildConferenceDocument } from './documents/evaluationDocuments';

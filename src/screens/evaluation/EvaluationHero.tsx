@@ -5,7 +5,7 @@ import { countMissedDays, countMissedLessons } from '../../domain/absences';
 import { formatClassName } from '../../domain/classes';
 import type { Evaluation, EvaluationScope } from '../../domain/evaluation';
 import { formatStudentName } from '../../domain/students';
-import { formatDateRange } from '../absences/absenceFormat';
+import { formatDateRange } from '../../i18n/format';
 import { useAverageSheet } from './useAverageSheet';
 import { useReportFormat } from './useReportFormat';
 

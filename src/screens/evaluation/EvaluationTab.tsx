@@ -11,6 +11,8 @@ import {
   Skeleton,
   Stack,
 } from '../../components';
+import { listStudentOptions } from '../../components/fields/recordOptions';
+import { NoStudents } from '../../components/NoStudents';
 import {
   EVALUATION_TOPICS,
   type Evaluation,
@@ -18,8 +20,6 @@ import {
   type RangeSelection,
 } from '../../domain/evaluation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { NoStudents } from '../absences/NoStudents';
-import { listStudentOptions } from '../absences/studentOptions';
 import { AbsenceSections } from './AbsenceSections';
 import { AttentionSection } from './AttentionSection';
 import { buildEvaluationDocument } from './documents/evaluationDocuments';

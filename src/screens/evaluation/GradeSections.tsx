@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Card, Row, RowGroup, Section, Text } from '../../components';
+import { Card, PagedRows, Row, RowGroup, Section, Text } from '../../components';
 import { DistributionChart } from '../../components/grades/DistributionChart';
 import { TrendChart } from '../../components/grades/TrendChart';
 import type { Evaluation } from '../../domain/evaluation';
 import { getCellText } from '../../domain/reports/document';
+import { joinDetails } from '../../i18n/format';
 import {
   listAverageLines,
   listGradeLines,
   listReportGradeLines,
   type GradeLine,
 } from './documents/figures';
-import { ExpandableRows } from './ExpandableRows';
 import { useAverageSheet } from './useAverageSheet';
 import { useReportFormat } from './useReportFormat';
 
@@ -27,11 +27,11 @@ export function GradeSections({ evaluation }: { evaluation: Evaluation }): React
     <Row
       key={assessment.id}
       title={assessment.title}
-      subtitle={[
+      subtitle={joinDetails(
         format.formatDate(assessment.date),
         tGrades(`types.${assessment.type}`),
         tGrades('assessment.weightValue', { weight: format.formatDecimal(assessment.weight) }),
-      ].join(' · ')}
+      )}
       trailing={<Text variant="bodyStrong">{getCellText(result)}</Text>}
     />
   );
@@ -85,7 +85,7 @@ export function GradeSections({ evaluation }: { evaluation: Evaluation }): React
       )}
       {gradeLines.length > 0 && (
         <Section title={t('sections.grades')}>
-          <ExpandableRows items={gradeLines} renderItem={renderGrade} />
+          <PagedRows items={gradeLines} renderItem={renderGrade} />
         </Section>
       )}
     </>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, Section, Text } from '../../components';
+import { Notice, PagedRows, Section, Text } from '../../components';
 import { spacing } from '../../config/tokens';
 import type { Evaluation, EvaluationNote } from '../../domain/evaluation';
+import { joinDetails } from '../../i18n/format';
 import { formatNoteSubject } from './documents/figures';
-import { ExpandableRows } from './ExpandableRows';
 import { useReportFormat } from './useReportFormat';
 
 export function NotesSection({ evaluation }: { evaluation: Evaluation }): ReactElement {
@@ -16,7 +16,7 @@ export function NotesSection({ evaluation }: { evaluation: Evaluation }): ReactE
     return (
       <View key={note.id} style={styles.note}>
         <Text variant="label" color="textSecondary">
-          {[date, formatNoteSubject(note, evaluation)].filter(Boolean).join(' · ')}
+          {joinDetails(date, formatNoteSubject(note, evaluation))}
         </Text>
         <Text>{note.text}</Text>
       </View>
@@ -26,7 +26,7 @@ export function NotesSection({ evaluation }: { evaluation: Evaluation }): ReactE
   return (
     <Section title={t('sections.notes')}>
       {evaluation.notes.length > 0 ? (
-        <ExpandableRows items={evaluation.notes} renderItem={renderNote} />
+        <PagedRows items={evaluation.notes} renderItem={renderNote} />
       ) : (
         <Notice tone="neutral" message={t('noNotes')} />
       )}

@@ -1,16 +1,15 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
+import { createLazyComponent } from '../../components/lazyComponent';
 
 interface StudentDataProps {
   classId: string;
   studentId: string;
 }
 
-const StudentDataSheet = lazy(async () => ({
-  default: (await import('./lazyViews')).StudentDataSheet,
-}));
+const StudentDataSheet = createLazyComponent(() => import('./lazyViews'), 'StudentDataSheet');
 
 /** Exports everything that is stored about one student. */
 export function StudentDataExportButton(props: StudentDataProps): ReactElement {

@@ -1,14 +1,21 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, Row, Screen, SearchField, Skeleton } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  PagedRows,
+  Row,
+  Screen,
+  SearchField,
+  Skeleton,
+} from '../../components';
 import { formatClassName } from '../../domain/classes';
 import type { Student } from '../../domain/records';
 import { createSearchMatcher } from '../../domain/search';
 import { compareStudents, formatStudentName } from '../../domain/students';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ExpandableRows } from './ExpandableRows';
 
 interface Candidate {
   student: Student;
@@ -93,7 +100,7 @@ export function StudentSearchScreen(): ReactElement {
         />
       )}
       {matches && matches.length > 0 && (
-        <ExpandableRows key={query} items={matches} renderItem={renderMatch} />
+        <PagedRows key={query} items={matches} renderItem={renderMatch} />
       )}
     </Screen>
   );

@@ -7,6 +7,7 @@ import type { RowProps } from '../../components/Row';
 import type { GradeCell } from '../../domain/grading/gradeTable';
 import type { Assessment } from '../../domain/records';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { joinDetails } from '../../i18n/format';
 import type { CellDescription } from './useCellDescription';
 
 interface GradeRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'onPress'> {
@@ -40,7 +41,7 @@ export function GradeRow({
     <Row
       {...row}
       dense
-      subtitle={[subtitle, points, cell.grade?.comment].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(subtitle, points, cell.grade?.comment)}
       trailing={
         <Text
           variant={cell.status === 'graded' ? 'bodyStrong' : 'label'}

@@ -4,12 +4,12 @@ import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState, Notice, ScreenBody, Skeleton, Stack } from '../../components';
 import { AverageSheet } from '../../components/grades/AverageSheet';
+import { NoStudents } from '../../components/NoStudents';
 import type { GradeTable } from '../../domain/grading/gradeTable';
 import type { Assessment, LocalDate, Student } from '../../domain/records';
 import { formatStudentName, isEnrolledOn } from '../../domain/students';
 import { useGradeTable } from '../../hooks/useGradeTable';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { NoStudents } from '../absences/NoStudents';
 import { AssessmentSheet } from './assessment/AssessmentSheet';
 import { EntryPanel } from './entry/EntryPanel';
 import { useTableEditor } from './entry/useTableEditor';

@@ -5,6 +5,7 @@ import { Button, Picker, Row, RowGroup, Sheet } from '../../components';
 import type { ClassList } from '../../domain/imports/classList';
 import { assignColumn, findMappingWarning, type ColumnMapping } from '../../domain/imports/columns';
 import { countColumns } from '../../domain/imports/sheet';
+import { joinDetails } from '../../i18n/format';
 
 const EDITABLE_ROLES = ['firstName', 'lastName', 'fullName', 'className'] as const;
 
@@ -29,10 +30,7 @@ export function ColumnsCard({
   const options = Array.from({ length: columnCount }, (_, index) => ({
     value: index,
     label: headerRow?.[index] || t('columns.numbered', { number: index + 1 }),
-    subtitle: sampleRows
-      .map((row) => row[index])
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinDetails(...sampleRows.map((row) => row[index])),
   }));
   const summary = EDITABLE_ROLES.flatMap((role) => {
     const option = options.find(({ value }) => value === mapping[role]);

@@ -2,20 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Picker, Row, RowGroup, Section } from '../../components';
+import { listClassOptions } from '../../components/fields/recordOptions';
 import { formatClassName } from '../../domain/classes';
-import { addDaysToDate, getMonday } from '../../domain/dates';
 import type { CourseAssignment } from '../../domain/imports/timetableImport';
 import type { SkippedPeriod } from '../../domain/imports/untisTimetable';
 import type { SchoolClass } from '../../domain/records';
-import { useFormat } from '../../hooks/useFormat';
-import { useToday } from '../../hooks/useToday';
+import { useLessonFormat } from '../../hooks/useLessonFormat';
 
 /** Returns a function that names a cell of the timetable: "Mon 2". */
 function useCellName(): (cell: { weekday: number; period: number }) => string {
-  const { formatDate } = useFormat();
-  const monday = getMonday(useToday());
-  return ({ weekday, period }) =>
-    `${formatDate(addDaysToDate(monday, weekday - 1), 'weekdayShort')} ${period}`;
+  const { formatWeekday } = useLessonFormat();
+  return ({ weekday, period }) => `${formatWeekday(weekday, 'weekdayShort')} ${period}`;
 }
 
 interface CourseCardProps {
@@ -31,16 +28,13 @@ export function CourseCard({
 }: CourseCardProps): ReactElement {
   const { t } = useTranslation('imports');
   const getCellName = useCellName();
-  const classOptions = classes.map((schoolClass) => ({
-    value: schoolClass.id,
-    label: formatClassName(schoolClass),
-  }));
+
   return (
     <Card>
       <Picker<string | null>
         label={formatClassName(course)}
         hint={course.slots.map(getCellName).join(' · ')}
-        options={[{ value: null, label: t('timetable.newClass') }, ...classOptions]}
+        options={[{ value: null, label: t('timetable.newClass') }, ...listClassOptions(classes)]}
         value={classId}
         onChange={onChange}
       />

@@ -2,11 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Stack, Text, TextField, Touchable } from '../../components';
+import { Icon, PagedRows, Stack, Text, TextField, Touchable } from '../../components';
 import { sizes, spacing } from '../../config/tokens';
 import type { ClassListEntry } from '../../domain/imports/classList';
 import { isTaken } from '../../domain/imports/studentImport';
-import { PagedRows } from './PagedRows';
 import type { CorrectEntry } from './useClassListDraft';
 
 const NAME_FIELDS = ['firstName', 'lastName'] as const;
@@ -22,6 +21,7 @@ export function EntryList({ entries, newEntries, onCorrect }: EntryListProps): R
   const { t } = useTranslation('imports');
   return (
     <PagedRows
+      initialRowCount={60}
       header={
         <Stack direction="row" gap="sm" style={[styles.row, styles.header]}>
           {NAME_FIELDS.map((field) => (

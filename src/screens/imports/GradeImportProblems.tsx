@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Picker, Row, Section } from '../../components';
+import { Card, PagedRows, Picker, Row, Section } from '../../components';
 import type { ClassListEntry } from '../../domain/imports/classList';
 import {
   matchStudents,
@@ -10,7 +10,6 @@ import {
   type StudentMatch,
 } from '../../domain/imports/gradeImport';
 import { formatStudentName } from '../../domain/students';
-import { PagedRows } from './PagedRows';
 
 interface RejectedCellsProps {
   cells: readonly RejectedCell[];
@@ -34,6 +33,7 @@ export function RejectedCells({ cells, skippedRows }: RejectedCellsProps): React
   return (
     <Section title={t('leftOut')}>
       <PagedRows
+        initialRowCount={60}
         items={problems}
         renderItem={(problem, index) => (
           <Row key={index} icon="alert-circle-outline" tone="warning" {...problem} />

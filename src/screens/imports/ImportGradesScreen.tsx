@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, Section } from '../../components';
+import { Button, PagedRows, Screen, Section } from '../../components';
 import {
   buildGradeImport,
   matchStudents,
@@ -21,7 +21,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ChosenFile, FilePrompt } from './FileChooser';
 import { GradeColumnRow } from './GradeColumnRow';
 import { RejectedCells, UnmatchedStudents } from './GradeImportProblems';
-import { PagedRows } from './PagedRows';
 import { SheetPicker } from './SheetPicker';
 import { useImportFile } from './useImportFile';
 
@@ -96,6 +95,7 @@ function GradePreview({ sheet, records, children }: GradePreviewProps): ReactEle
       {gradeSheet.columns.length > 0 && (
         <Section title={t('grades.columns')}>
           <PagedRows
+            initialRowCount={60}
             items={gradeSheet.columns}
             renderItem={(column) => (
               <GradeColumnRow key={column.columnIndex} column={column} onChange={updateColumn} />

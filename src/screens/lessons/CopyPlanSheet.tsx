@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Picker, Row, RowGroup, Section, Sheet, Skeleton } from '../../components';
+import { Notice, PagedRows, Picker, Row, Section, Sheet, Skeleton } from '../../components';
+import { listClassOptions } from '../../components/fields/recordOptions';
 import { buildPlanCopy, getBlockKey, hasPlan, type AgendaEntry } from '../../domain/calendar';
 import { formatClassName } from '../../domain/classes';
 import { getMonday } from '../../domain/dates';
 import type { SchoolClass } from '../../domain/records';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/format';
 import { useClassAgenda } from './useClassAgenda';
 
 interface CopyPlanSheetProps {
@@ -19,8 +21,6 @@ interface CopyPlanSheetProps {
   initialClassId: string;
   onClose: () => void;
 }
-
-const PAGE_SIZE = 12;
 
 export function CopyPlanSheet({
   source,
@@ -35,7 +35,6 @@ export function CopyPlanSheet({
   const save = useSave();
   const firstDate = getMonday(useToday());
   const [classId, setClassId] = useState(initialClassId);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const targets = useClassAgenda(classId)?.filter(
     ({ date, status }) => date >= firstDate && status !== 'cancelled',
   );
@@ -59,7 +58,7 @@ export function CopyPlanSheet({
     <Sheet title={t('copy.title')} subtitle={source.primary.record?.topic} onClose={onClose}>
       <Picker
         label={t('copy.class')}
-        options={classes.map((each) => ({ value: each.id, label: formatClassName(each) }))}
+        options={listClassOptions(classes)}
         value={classId}
         onChange={setClassId}
       />
@@ -67,8 +66,10 @@ export function CopyPlanSheet({
       {targets?.length === 0 && <Notice message={t('copy.noLessons')} />}
       {!!targets?.length && (
         <Section title={t('copy.target')}>
-          <RowGroup>
-            {targets.slice(0, visibleCount).map((target) => (
+          <PagedRows
+            items={targets}
+            initialRowCount={12}
+            renderItem={(target) => (
               <Row
                 key={getBlockKey(target)}
                 dense
@@ -79,15 +80,8 @@ export function CopyPlanSheet({
                 subtitle={target.primary.record?.topic || t('noTopic')}
                 onPress={() => copyPlan(target)}
               />
-            ))}
-          </RowGroup>
-          {targets.length > visibleCount && (
-            <Button
-              variant="text"
-              label={t('copy.showMore')}
-              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-            />
-          )}
+            )}
+          />
         </Section>
       )}
     </Sheet>

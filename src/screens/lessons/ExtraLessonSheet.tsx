@@ -11,6 +11,7 @@ import {
   Picker,
   Sheet,
 } from '../../components';
+import { listClassOptions } from '../../components/fields/recordOptions';
 import {
   buildExtraLessons,
   extraLessonSchema,
@@ -21,7 +22,6 @@ import {
   type AgendaSources,
   type ExtraLessonDraft,
 } from '../../domain/calendar';
-import { formatClassName } from '../../domain/classes';
 import { isInRange } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
@@ -96,7 +96,7 @@ export function ExtraLessonSheet({
     >
       <Picker
         label={t('extra.class')}
-        options={classes.map((each) => ({ value: each.id, label: formatClassName(each) }))}
+        options={listClassOptions(classes)}
         value={classId.value}
         onChange={classId.onChange}
         error={errors.classId && t('extra.missingClass')}

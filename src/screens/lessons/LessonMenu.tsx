@@ -18,7 +18,7 @@ import type { LessonTab } from '../../navigation/routes/lessonRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CopyPlanSheet } from './CopyPlanSheet';
 import { getLessonParams } from './lessonParams';
-import type { OpenLesson } from './useClassAgenda';
+import type { OpenLesson } from './useOpenLesson';
 
 interface LessonMenuProps {
   lesson: OpenLesson;

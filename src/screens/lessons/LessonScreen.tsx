@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, IconButton, Pills, Screen, ScreenBody, Skeleton } from '../../components';
+import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { getBlockKey } from '../../domain/calendar';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
-import { formatLessonName, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import { formatLessonName, useLessonFormat } from '../../hooks/useLessonFormat';
 import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/format';
 import type { LessonParamList, LessonTab } from '../../navigation/routes/lessonRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AttendanceBar } from './attendance/AttendanceBar';
@@ -15,9 +17,7 @@ import { StudentsPanel } from './attendance/StudentsPanel';
 import { LessonMenu } from './LessonMenu';
 import { LessonSummary } from './LessonSummary';
 import { PlanPanel } from './PlanPanel';
-import { useOpenLesson, type OpenLesson } from './useClassAgenda';
-
-const TWO_COLUMN_MIN_WIDTH = 1100;
+import { useOpenLesson, type OpenLesson } from './useOpenLesson';
 
 export function LessonScreen({
   classId,
@@ -59,7 +59,7 @@ function LessonView({ lesson, requestedTab }: LessonViewProps): ReactElement {
   const { formatPeriods } = useLessonFormat();
   const { setParams } = useAppNavigation();
   const today = useToday();
-  const hasTwoColumns = useIsWide(TWO_COLUMN_MIN_WIDTH);
+  const hasTwoColumns = useIsWide(MULTI_COLUMN_MIN_WIDTH);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const tabs: LessonTab[] = hasTwoColumns ? ['attendance', 'oral'] : ['attendance', 'oral', 'plan'];

@@ -6,10 +6,11 @@ import { Button, Card, ChoiceChips, Notice, Stack, Text } from '../../components
 import { spacing } from '../../config/tokens';
 import { getBlockOrigin } from '../../domain/calendar';
 import { lessonStatusSchema } from '../../domain/records/schedule';
-import { formatTimes, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import { formatTimes, useLessonFormat } from '../../hooks/useLessonFormat';
+import { joinDetails } from '../../i18n/format';
 import { STATUS_APPEARANCE } from './StatusBadge';
-import type { OpenLesson } from './useClassAgenda';
 import { useLessonStatus } from './useLessonStatus';
+import type { OpenLesson } from './useOpenLesson';
 
 interface LessonSummaryProps {
   lesson: OpenLesson;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '../../components';
 import { LastLessonCard } from './LastLessonCard';
 import { LessonPlanCard } from './LessonPlanCard';
-import type { OpenLesson } from './useClassAgenda';
+import type { OpenLesson } from './useOpenLesson';
 
 export const PlanPanel = memo(function PlanPanel({ lesson }: { lesson: OpenLesson }): ReactElement {
   const { entry, lastEntry } = lesson;

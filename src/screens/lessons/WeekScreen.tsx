@@ -2,13 +2,14 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Notice, Screen, Section, Skeleton, Stack } from '../../components';
+import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { getAgendaWeek, getBlockKey, type AgendaDay } from '../../domain/calendar';
 import { getMonday } from '../../domain/dates';
 import { useAgendaSources } from '../../hooks/useCalendar';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
-import { joinDetails } from '../../hooks/useLessonFormat';
 import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/format';
 import type { LessonParamList } from '../../navigation/routes/lessonRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AddExtraLessonButton } from './AddExtraLessonButton';
@@ -16,13 +17,11 @@ import { parseDateParam } from './lessonParams';
 import { TopicCard } from './TopicCard';
 import { WeekNavigator } from './WeekNavigator';
 
-const DAY_COLUMNS_MIN_WIDTH = 1100;
-
 /** The lessons of all classes in one week, for planning their topics. */
 export function WeekScreen(params: LessonParamList['Week']): ReactElement {
   const { t } = useTranslation('lessons');
   const { setParams } = useAppNavigation();
-  const hasDayColumns = useIsWide(DAY_COLUMNS_MIN_WIDTH);
+  const hasDayColumns = useIsWide(MULTI_COLUMN_MIN_WIDTH);
   const sources = useAgendaSources();
   const today = useToday();
   const date = parseDateParam(params.date) ?? today;

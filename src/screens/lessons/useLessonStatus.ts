@@ -7,7 +7,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
-import type { OpenLesson } from './useClassAgenda';
+import type { OpenLesson } from './useOpenLesson';
 
 interface LessonStatusActions {
   setStatus: (status: LessonStatus) => Promise<void>;

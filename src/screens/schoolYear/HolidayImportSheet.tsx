@@ -6,8 +6,7 @@ import { hasSameDates, mergeHolidays } from '../../domain/calendar';
 import type { HolidayFile } from '../../domain/calendar/holidayFile';
 import type { Holiday } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../hooks/useLessonFormat';
-import { formatDateRange } from '../absences/absenceFormat';
+import { formatDateRange, joinDetails } from '../../i18n/format';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 
 /** Previews the holidays of a file, and adds those that stay ticked. */

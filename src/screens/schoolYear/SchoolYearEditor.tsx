@@ -13,9 +13,8 @@ import {
 import type { HolidayFile } from '../../domain/calendar/holidayFile';
 import type { Holiday } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../hooks/useLessonFormat';
 import { useToday } from '../../hooks/useToday';
-import { formatDateRange } from '../absences/absenceFormat';
+import { formatDateRange, joinDetails } from '../../i18n/format';
 import { HolidayImportSheet } from './HolidayImportSheet';
 import { HolidaySheet } from './HolidaySheet';
 import { TermDatesSheet } from './TermDatesSheet';

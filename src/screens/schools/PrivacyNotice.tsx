@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Stack } from '../../components';
-import { TopicCard } from '../../components/TopicCard';
+import { InfoCard, Stack } from '../../components';
 
 const TOPICS = [
   { key: 'access', icon: 'lock-closed-outline' },
@@ -20,7 +19,7 @@ export function PrivacyNotice(): ReactElement {
     // The text has no control, so it takes the focus itself to be scrollable by keyboard.
     <Stack tabIndex={0}>
       {TOPICS.map(({ key, icon }) => (
-        <TopicCard
+        <InfoCard
           key={key}
           icon={icon}
           title={t(`privacy.topics.${key}.title`)}

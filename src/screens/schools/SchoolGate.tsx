@@ -1,15 +1,14 @@
-import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Screen, Skeleton } from '../../components';
+import { createLazyComponent } from '../../components/lazyComponent';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectAccount, selectSessionPhase, type SessionPhase } from '../../store/session';
 import { InvitePrompt } from './InvitePrompt';
 import { useDeletedAccountWipe } from './useDeletedAccountWipe';
 import { useInviteLinks } from './useInviteLinks';
 
-const AdminHomeScreen = lazy(async () => ({
-  default: (await import('./admin')).AdminHomeScreen,
-}));
+const AdminHomeScreen = createLazyComponent(() => import('./admin'), 'AdminHomeScreen');
 
 const PHASES_WITHOUT_KEYS: SessionPhase[] = [
   'checkingKey',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ScreenBody, Skeleton } from '../../components';
+import { NoStudents } from '../../components/NoStudents';
 import type { ClassRecords, SeatingPlan } from '../../domain/records';
 import { buildDelete, buildUpdate } from '../../domain/records/changes';
 import { pickEditedFields } from '../../domain/records/editedFields';
@@ -16,7 +17,6 @@ import { usePorts } from '../../hooks/usePorts';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
-import { NoStudents } from '../absences/NoStudents';
 import { LayoutBar } from './LayoutBar';
 import { LayoutSheet } from './LayoutSheet';
 import { NoSeatingPlan } from './NoSeatingPlan';

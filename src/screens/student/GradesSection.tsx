@@ -8,6 +8,7 @@ import { spacing } from '../../config/tokens';
 import type { Assessment } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { joinDetails } from '../../i18n/format';
 import { GradeDetailsSheet } from '../grades/GradeDetailsSheet';
 import { GradeRow } from '../grades/GradeRow';
 import { hasLosingValues } from '../grades/hasLosingValues';
@@ -39,8 +40,10 @@ export function GradesSection({
   if (results.length === 0 && !editedAssessment) return null;
 
   const formatDetails = ({ type, date, weight }: Assessment): string =>
-    [t(`grades:types.${type}`), formatDate(date, 'dayMonth'), `×${formatDecimal(weight)}`].join(
-      ' · ',
+    joinDetails(
+      t(`grades:types.${type}`),
+      formatDate(date, 'dayMonth'),
+      `×${formatDecimal(weight)}`,
     );
 
   return (

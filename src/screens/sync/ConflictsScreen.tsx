@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen, Skeleton, Text } from '../../components';
-import { useStorageAction } from '../../components/sync/useStorageAction';
+import { useStorageAction } from '../../hooks/useStorageAction';
 import { useAppSelector } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectConflictNotices } from '../../store/sync/selectors';

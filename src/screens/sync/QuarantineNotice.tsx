@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
-import { useStorageAction } from '../../components/sync/useStorageAction';
 import { useRequest } from '../../hooks/useRequest';
+import { useStorageAction } from '../../hooks/useStorageAction';
 import { dismissQuarantinedDownloads, listQuarantinedDownloads } from '../../store/sync/thunks';
 
 const LIST_DOWNLOADS = listQuarantinedDownloads();

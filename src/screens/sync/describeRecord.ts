@@ -7,9 +7,8 @@ import {
 import { formatClassName } from '../../domain/classes';
 import { getClassId, type Table, type TableRecord } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
-import { joinDetails } from '../../hooks/useLessonFormat';
 import type { RecordsById } from '../../hooks/useStoredRecords';
-import { getFormat } from '../../i18n/format';
+import { getFormat, joinDetails } from '../../i18n/format';
 
 const MAX_EXCERPT_LENGTH = 60;
 

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Row, RowGroup, Screen, Skeleton } from '../../components';
 import { buildBellTimeChanges, parseMinutes, type BellTimes } from '../../domain/calendar';
 import { useBellTimes } from '../../hooks/useCalendar';
-import { formatTimes, joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import { formatTimes, useLessonFormat } from '../../hooks/useLessonFormat';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
+import { joinDetails } from '../../i18n/format';
 import { PeriodTimesSheet } from './PeriodTimesSheet';
 
 export function BellTimesScreen(): ReactElement {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceChips, FormTextField, Picker, RowGroup, Stack, SwitchRow } from '../../components';
+import { listClassOptions } from '../../components/fields/recordOptions';
 import { PERIODS, WEEKDAYS, type SlotFormValues, type Timetable } from '../../domain/calendar';
-import { formatClassName } from '../../domain/classes';
 import { weekPatternSchema } from '../../domain/records/schedule';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { useSlotFormat } from './useSlotViews';
@@ -40,7 +40,7 @@ export function SlotFields({ form, timetable, isMovable }: SlotFieldsProps): Rea
     <>
       <ChoiceChips
         label={t('slot.class')}
-        options={classes.map((each) => ({ value: each.id, label: formatClassName(each) }))}
+        options={listClassOptions(classes)}
         value={classId.value}
         onChange={chooseClass}
         error={classState.error && t('slot.missingClass')}

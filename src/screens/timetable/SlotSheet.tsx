@@ -15,7 +15,7 @@ import {
 } from '../../domain/calendar';
 import { useFormat } from '../../hooks/useFormat';
 import { useHaptics } from '../../hooks/useHaptics';
-import { joinDetails } from '../../hooks/useLessonFormat';
+import { joinDetails } from '../../i18n/format';
 import { getClassDefaults, SlotFields } from './SlotFields';
 import { useSaveSchedule } from './useSaveSchedule';
 import { useSlotFormat, type Cell, type SlotView } from './useSlotViews';

@@ -5,8 +5,8 @@ import { Icon, Text } from '../../components';
 import { radii, spacing } from '../../config/tokens';
 import { useClassAccent } from '../../hooks/useClassAccent';
 import { useIsWide } from '../../hooks/useIsWide';
-import { joinDetails } from '../../hooks/useLessonFormat';
 import { useAppTheme } from '../../hooks/useTheme';
+import { joinDetails } from '../../i18n/format';
 import type { SlotView } from './useSlotViews';
 
 interface SlotTileProps {

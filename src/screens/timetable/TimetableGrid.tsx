@@ -6,8 +6,9 @@ import { Card, Text, Touchable } from '../../components';
 import { radii, sizes, spacing } from '../../config/tokens';
 import { getPeriodTimes, PERIODS, WEEKDAYS, type Timetable } from '../../domain/calendar';
 import { useIsWide } from '../../hooks/useIsWide';
-import { joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { createStyles } from '../../hooks/useTheme';
+import { joinDetails } from '../../i18n/format';
 import { SlotTile } from './SlotTile';
 import { isInCell, useSlotFormat, type Cell, type SlotView } from './useSlotViews';
 

@@ -12,7 +12,8 @@ import { formatClassName } from '../../domain/classes';
 import type { SchoolClass, TimetableSlot } from '../../domain/records';
 import type { WeekPattern } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails, useLessonFormat } from '../../hooks/useLessonFormat';
+import { useLessonFormat } from '../../hooks/useLessonFormat';
+import { joinDetails } from '../../i18n/format';
 
 export interface Cell {
   weekday: number;

@@ -7,8 +7,8 @@ import { radii, spacing } from '../../config/tokens';
 import { getBlockKey, type AgendaDay } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../hooks/useLessonFormat';
 import { createStyles } from '../../hooks/useTheme';
+import { joinDetails } from '../../i18n/format';
 
 interface DayPillsProps {
   days: readonly AgendaDay[];

@@ -11,8 +11,8 @@ import {
 import { isInRange } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { formatDateRange } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { formatDateRange } from '../absences/absenceFormat';
 import { AddExtraLessonButton } from '../lessons/AddExtraLessonButton';
 import { WeekNavigator } from '../lessons/WeekNavigator';
 import { DayPills } from './DayPills';

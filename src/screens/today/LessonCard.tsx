@@ -10,14 +10,15 @@ import {
   formatLessonName,
   formatPeriodRange,
   formatTimes,
-  joinDetails,
   useLessonFormat,
 } from '../../hooks/useLessonFormat';
 import { useAppTheme } from '../../hooks/useTheme';
+import { joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from '../lessons/lessonParams';
 import { StatusBadge } from '../lessons/StatusBadge';
-import { useCompleteAttendance, useLessonAttendance } from '../lessons/useLessonAttendance';
+import { useCompleteAttendance } from '../lessons/useCompleteAttendance';
+import { useLessonAttendance } from '../lessons/useLessonAttendance';
 
 interface LessonCardProps {
   entry: AgendaEntry;

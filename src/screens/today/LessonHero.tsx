@@ -11,7 +11,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { formatLessonName, formatPeriodRange } from '../../hooks/useLessonFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from '../lessons/lessonParams';
-import { useCompleteAttendance, useLessonAttendance } from '../lessons/useLessonAttendance';
+import { useCompleteAttendance } from '../lessons/useCompleteAttendance';
+import { useLessonAttendance } from '../lessons/useLessonAttendance';
 
 interface LessonHeroProps {
   entry: AgendaEntry;

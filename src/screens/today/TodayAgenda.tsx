@@ -4,7 +4,7 @@ import { Stack } from '../../components';
 import { findUpcomingEntry, type AgendaSources } from '../../domain/calendar';
 import { toLocalTime } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
-import { useClockValue } from '../../hooks/useNow';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useToday } from '../../hooks/useToday';
 import { UnexcusedAbsencesCard } from '../absences/UnexcusedAbsencesCard';
 import { DaySchedule } from './DaySchedule';

@@ -7,12 +7,12 @@ import { StudentSearchButton } from '../../components/StudentSearchButton';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { FirstDownloadProgress } from '../../components/sync/FirstDownloadProgress';
 import { SyncBadge } from '../../components/sync/SyncBadge';
-import { contentWidths } from '../../config/tokens';
+import { contentWidths, MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import type { LocalDate } from '../../domain/records';
 import { useAgendaSources } from '../../hooks/useCalendar';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useClockValue } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import type { LessonParamList } from '../../navigation/routes/lessonRoutes';
@@ -20,8 +20,6 @@ import { selectFirstDownload } from '../../store/sync/selectors';
 import { parseDateParam } from '../lessons/lessonParams';
 import { FirstRun } from './FirstRun';
 import { TodayAgenda } from './TodayAgenda';
-
-const TWO_COLUMN_WIDTH = 1100;
 
 function getTimeOfDay(now: Date): 'morning' | 'afternoon' | 'evening' {
   if (now.getHours() < 12) return 'morning';
@@ -57,7 +55,7 @@ function TodayContent({ date }: { date: LocalDate | undefined }): ReactElement {
   const hasTimetable = !!sources?.classes.some(
     ({ slots, lessons }) => slots.length + lessons.length > 0,
   );
-  const hasTwoColumns = useIsWide(TWO_COLUMN_WIDTH) && hasTimetable;
+  const hasTwoColumns = useIsWide(MULTI_COLUMN_MIN_WIDTH) && hasTimetable;
 
   const renderAgenda = (): ReactElement => {
     if (!sources || (isDownloading && !hasTimetable)) return <Skeleton rowCount={5} />;
@@ -76,5 +74,5 @@ function TodayContent({ date }: { date: LocalDate | undefined }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: contentWidths.readable, alignSelf: 'center' },
-  twoColumns: { maxWidth: TWO_COLUMN_WIDTH },
+  twoColumns: { maxWidth: MULTI_COLUMN_MIN_WIDTH },
 });

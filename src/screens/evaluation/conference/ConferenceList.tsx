@@ -13,7 +13,8 @@ import {
 } from '../../../domain/absences';
 import type { StudentFigures } from '../../../domain/evaluation';
 import { formatStudentName } from '../../../domain/students';
-import { formatMissedTime, formatUnexcusedTime } from '../../absences/absenceFormat';
+import { formatMissedTime, formatUnexcusedTime } from '../../../i18n/absenceFormat';
+import { joinDetails } from '../../../i18n/format';
 import type { ReportFormat } from '../documents/reportFormat';
 import { useReportFormat } from '../useReportFormat';
 import { AverageButton } from './AverageButton';
@@ -40,7 +41,7 @@ function formatAbsences({ t, tAbsences }: ReportFormat, totals: AbsenceTotals): 
     totals.lateCount > 0 &&
       t('conference.lateness', { count: totals.lateCount, minutes: totals.lateMinutes }),
   ];
-  return parts.filter(Boolean).join(' · ') || t('conference.noAbsences');
+  return joinDetails(...parts) || t('conference.noAbsences');
 }
 
 /** The conference sheet for narrow windows: each row wraps instead of scrolling sideways. */

@@ -2,7 +2,7 @@ import { formatClassName } from '../../../domain/classes';
 import { FIGURES_SCOPE, type Evaluation, type EvaluationScope } from '../../../domain/evaluation';
 import type { ReportDocument, ReportTable } from '../../../domain/reports/document';
 import { formatStudentName } from '../../../domain/students';
-import { formatDateRange } from '../../absences/absenceFormat';
+import { formatDateRange } from '../../../i18n/format';
 import { buildAbsenceTotalsTable } from '../../absences/totalsTable';
 import { listReportGradeLines } from './figures';
 import type { ReportFormat } from './reportFormat';

@@ -11,6 +11,7 @@ import { sortAssessments } from '../../../domain/grading/entries';
 import type { Assessment } from '../../../domain/records';
 import { createCountCell, type ReportCell, type ValueCell } from '../../../domain/reports/document';
 import { formatStudentName } from '../../../domain/students';
+import { joinDetails } from '../../../i18n/format';
 import type { ReportFormat } from './reportFormat';
 
 export interface AverageLine {
@@ -137,5 +138,5 @@ export function listStudentColumns(
 /** Names the student and the assessment or lesson that `note` is about, as far as they are set. */
 export function formatNoteSubject(note: EvaluationNote, evaluation: Evaluation): string {
   const name = !evaluation.student && note.student && formatStudentName(note.student);
-  return [name, note.topic].filter(Boolean).join(' · ');
+  return joinDetails(name, note.topic);
 }

@@ -4,8 +4,9 @@ import type { Assessment, Grade, Student, Table, TableRecord } from '../../../do
 import type { ReportCell, ReportDocument } from '../../../domain/reports/document';
 import { formatStudentName } from '../../../domain/students';
 import { compareText } from '../../../domain/text';
+import { formatEntryDetails } from '../../../i18n/absenceFormat';
+import { joinDetails } from '../../../i18n/format';
 import type { StudentData } from '../../../store/studentData';
-import { formatEntryDetails } from '../../absences/absenceFormat';
 import { buildDocument, type DocumentSubject } from './evaluationDocuments';
 import type { ReportFormat } from './reportFormat';
 
@@ -84,7 +85,7 @@ function buildRow(context: Context, item: TableRecord, isSuperseded: boolean): R
   const currentState = deletedAt ? 'deleted' : 'current';
   return [
     date && context.createDateCell(date),
-    [...describeRecord(context, item), ...conflictingValues].filter(Boolean).join(' · '),
+    joinDetails(...describeRecord(context, item), ...conflictingValues),
     context.formatDateTime(updatedAt),
     t(`studentData.states.${isSuperseded ? 'superseded' : currentState}`),
   ];

@@ -2,7 +2,7 @@ import { getAbsenceStatus } from '../../../domain/absences';
 import type { Evaluation, EvaluationScope } from '../../../domain/evaluation';
 import { computeDistribution } from '../../../domain/grading/statistics';
 import { createCountCell, type ReportTable } from '../../../domain/reports/document';
-import { formatPeriods } from '../../absences/absenceFormat';
+import { formatPeriods } from '../../../i18n/absenceFormat';
 import { formatNoteSubject, listAverageLines, listGradeLines, listStudentColumns } from './figures';
 import type { ReportFormat } from './reportFormat';
 

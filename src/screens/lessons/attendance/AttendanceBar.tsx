@@ -11,7 +11,7 @@ import {
 } from '../../../domain/lessonAttendance';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { createStyles } from '../../../hooks/useTheme';
-import { useCompleteAttendance } from '../useLessonAttendance';
+import { useCompleteAttendance } from '../useCompleteAttendance';
 
 /** The actions that end the roll call. Renders nothing if none of them would change anything. */
 export function AttendanceBar({ entry }: { entry: LessonBlock }): ReactElement | null {

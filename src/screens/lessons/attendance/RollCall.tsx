@@ -11,8 +11,9 @@ import {
   type LessonAttendance,
 } from '../../../domain/lessonAttendance';
 import type { Student } from '../../../domain/records';
-import { joinDetails, useLessonFormat } from '../../../hooks/useLessonFormat';
-import type { OpenLesson } from '../useClassAgenda';
+import { useLessonFormat } from '../../../hooks/useLessonFormat';
+import { joinDetails } from '../../../i18n/format';
+import type { OpenLesson } from '../useOpenLesson';
 import { AttendanceSheet } from './AttendanceSheet';
 import type { StudentStatus } from './StudentControls';
 import { StudentLayout } from './StudentLayout';

@@ -15,8 +15,8 @@ import {
 import { fonts, radii, sizes, spacing } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
-import { joinDetails } from '../../../hooks/useLessonFormat';
 import { createStyles, useAppTheme } from '../../../hooks/useTheme';
+import { joinDetails } from '../../../i18n/format';
 
 /** What the list and the seating plan show of a student. The fields are primitives, for `memo`. */
 export interface StudentStatus {

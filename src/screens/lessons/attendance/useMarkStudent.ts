@@ -5,7 +5,7 @@ import type { Absence, Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useSave } from '../../../hooks/useSave';
-import type { OpenLesson } from '../useClassAgenda';
+import type { OpenLesson } from '../useOpenLesson';
 import { useStateLabel } from './useStateLabel';
 
 /** Sets the state of a student in all periods of the lesson. A null `mark` means present. */

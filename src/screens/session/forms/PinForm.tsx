@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Button, Notice } from '../../../components';
 import { PinField } from './PinField';
 import { useCredentialForm } from './useCredentialForm';
-import { usePinDelaySeconds } from './usePinDelay';
+import { usePinDelaySeconds } from './usePinDelaySeconds';
 
 interface PinFormProps {
   label: string;

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, EmptyState, IconButton, Row, RowGroup, Section } from '../../../components';
+import { EmptyState, IconButton, PagedRows, Row, Section } from '../../../components';
 import { useFormatContext } from '../../../components/sync/useFormatContext';
 import { listDeletedEntries, wouldOverlapAbsence } from '../../../domain/deletedRecords';
 import type { Partition, TableRecord } from '../../../domain/records';
@@ -14,8 +14,6 @@ import { DeletedEntrySheet } from './DeletedEntrySheet';
 import { LoadingProgress } from './LoadingProgress';
 import { useErase } from './useErase';
 
-const PAGE_SIZE = 30;
-
 /** Lists the deleted records of `partitions`. */
 export function DeletedList({ partitions }: { partitions: readonly Partition[] }): ReactElement {
   const context = useFormatContext();
@@ -24,7 +22,6 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
   const { showError } = useFeedback();
   const save = useSave();
   const erase = useErase();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const records = useStoredRecords(partitions);
@@ -58,8 +55,10 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
       title={countText}
       action={{ label: t('deleted.eraseAll'), onPress: () => erase(entries, countText) }}
     >
-      <RowGroup>
-        {deletedEntries.slice(0, rowCount).map(({ entry, deletedAt }) => {
+      <PagedRows
+        items={deletedEntries}
+        initialRowCount={30}
+        renderItem={({ entry, deletedAt }) => {
           const { icon, title, subtitle } = describeRecord(context, entry, records);
           const deletionTime = t('deleted.deletedAt', { time: formatDateTime(deletedAt) });
           return (
@@ -79,15 +78,8 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
               }
             />
           );
-        })}
-      </RowGroup>
-      {entries.length > rowCount && (
-        <Button
-          variant="text"
-          label={t('deleted.showMore')}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-        />
-      )}
+        }}
+      />
       {selectedEntry && (
         <DeletedEntrySheet
           description={describeRecord(context, selectedEntry, records)}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStorageAction } from '../../../components/sync/useStorageAction';
 import type { TableRecord } from '../../../domain/records';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useStorageAction } from '../../../hooks/useStorageAction';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectFirstDownload } from '../../../store/sync/selectors';
 import { eraseWithChildren } from '../../../store/sync/thunks';

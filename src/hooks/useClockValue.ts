@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { usePorts } from './usePorts';
 
@@ -27,10 +27,4 @@ export function useClockValue<T extends string | number>(deriveValue: (now: Date
     [clock, lifecycle],
   );
   return useSyncExternalStore(subscribe, () => deriveValue(clock.getNow()));
-}
-
-/** The current time, truncated to the minute. */
-export function useNow(): Date {
-  const minuteIndex = useClockValue((now) => Math.floor(now.getTime() / MINUTE_MS));
-  return useMemo(() => new Date(minuteIndex * MINUTE_MS), [minuteIndex]);
 }

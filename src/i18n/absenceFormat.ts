@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { AbsenceEntry, AbsencePeriods, AbsenceTotals } from '../../domain/absences';
-import type { DateRange } from '../../domain/records';
-import type { DateStyle, Format } from '../../i18n/format';
+import type { AbsenceEntry, AbsencePeriods, AbsenceTotals } from '../domain/absences';
+import { joinDetails } from './format';
 
 type Translate = TFunction<'absences'>;
 
@@ -15,7 +14,7 @@ export function formatPeriods(t: Translate, periods: AbsencePeriods): string {
 /** "Period 1 · 10 min late · Missed the bus" */
 export function formatEntryDetails(t: Translate, entry: AbsenceEntry): string {
   const lateness = entry.kind === 'late' && t('minutesLate', { count: entry.lateMinutes });
-  return [formatPeriods(t, entry.periods), lateness, entry.reason].filter(Boolean).join(' · ');
+  return joinDetails(formatPeriods(t, entry.periods), lateness, entry.reason);
 }
 
 /** "4 lessons", "1 day" or "4 lessons and 1 day" */
@@ -28,10 +27,4 @@ export function formatMissedTime(t: Translate, lessonCount: number, dayCount: nu
 
 export function formatUnexcusedTime(t: Translate, totals: AbsenceTotals): string {
   return formatMissedTime(t, totals.unexcusedLessons, totals.unexcusedDays);
-}
-
-/** "1 Mar 2027 – 31 Mar 2027", or a single date if both ends are equal. */
-export function formatDateRange(format: Format, range: DateRange, style?: DateStyle): string {
-  const dates = range.from === range.to ? [range.from] : [range.from, range.to];
-  return dates.map((date) => format.formatDate(date, style)).join(' – ');
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../hooks/useFeedback';
-import { useAppDispatch } from '../../hooks/useStore';
-import type { AppThunk } from '../../store/thunk';
+import type { AppThunk } from '../store/thunk';
+import { useFeedback } from './useFeedback';
+import { useAppDispatch } from './useStore';
 
 type RunStorageAction = (thunk: AppThunk<Promise<void>>, successMessage?: string) => Promise<void>;
 

@@ -6,7 +6,7 @@ import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-interface TopicCardProps {
+interface InfoCardProps {
   icon: IconName;
   title: string;
   text: string;
@@ -14,7 +14,7 @@ interface TopicCardProps {
 }
 
 /** A card with a heading and an explanation, followed by `children`. */
-export function TopicCard({ icon, title, text, children }: TopicCardProps): ReactElement {
+export function InfoCard({ icon, title, text, children }: InfoCardProps): ReactElement {
   return (
     <Card>
       <Stack>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { EmptyState } from './EmptyState';
 
 export function NoStudents({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation('absences');
