@@ -82,3 +82,15 @@ test('the grade import lists a value outside the scale', async () => {
   );
   expect(await screen.findByText('Ben Otto, Test: 9')).toBeOnTheScreen();
 });
+
+test('a first timetable starts today if the class has past absences', async () => {
+  const absences = [createRecord('absences', { studentId: records.students[0].id })];
+  const { ports, loadRecords } = await renderScreen(<ImportTimetableScreen />, {
+    records: { ...records, absences },
+  });
+  ports.filePicker.queuedFiles.push(createPickedFile('GPU001.txt', '1;7b;ABC;M;101;1;1'));
+  await pressButton('Choose file');
+  await pressButton('Import 1 course');
+  await screen.findByText('Timetable imported');
+  expect(await loadRecords('slots', CLASS_ID)).toMatchObject([{ validFrom: '2027-01-08' }]);
+});

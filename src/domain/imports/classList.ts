@@ -1,11 +1,12 @@
 import type { StudentName } from '../students';
 import { detectColumns, type ColumnMapping } from './columns';
 import { isLabel } from './headings';
-import { splitFullName, stripListMarker } from './names';
-import { countColumns, getCell, isBlankRow, type Sheet } from './sheet';
+import { normalizeLayout } from './layouts';
+import { cleanName, isMisdecoded, splitFullName } from './names';
+import { getCell, holdsForMost, isBlankRow, type Sheet } from './sheet';
 
 export type ExclusionReason =
-  'noName' | 'incompleteName' | 'notStudent' | 'repeatedHeader' | 'deselected';
+  'noName' | 'incompleteName' | 'misdecoded' | 'notStudent' | 'repeatedHeader' | 'deselected';
 
 export interface ClassList {
   sheet: Sheet;
@@ -25,15 +26,9 @@ const STUDENT_ROLE_PATTERN = /student|sch(ü|ue)ler|teilnehm|pupil|learner|lerne
 const DEACTIVATED_PATTERN =
   /^(deaktiviert|inaktiv|gesperrt|deactivated|disabled|inactive|suspended|tobedeleted)$/i;
 
-export function detectClassList(sheet: Sheet): ClassList {
-  const mapping = detectColumns(sheet.rows);
-  const headingCount = sheet.rows[mapping.headerRowIndex]?.length ?? 0;
-  if (sheet.delimiter !== ',' || headingCount > 1 || countColumns(sheet.rows) > 2) {
-    return { sheet, mapping };
-  }
-  // In a plain list of names, the comma of "Weiß, Anna" is part of the name.
-  const rows = sheet.rows.map((row) => [row.filter(Boolean).join(', ')]);
-  return { sheet: { ...sheet, rows }, mapping: detectColumns(rows) };
+export function detectClassList(sourceSheet: Sheet): ClassList {
+  const sheet = normalizeLayout(sourceSheet);
+  return { sheet, mapping: detectColumns(sheet.rows) };
 }
 
 /** The first sheet with a recognised header, so that a cover sheet is passed over. */
@@ -42,8 +37,7 @@ export function findClassListSheet(sheets: readonly [Sheet, ...Sheet[]]): Sheet 
 }
 
 function readName(row: readonly string[], mapping: ColumnMapping): StudentName {
-  const readCell = (columnIndex: number | null): string =>
-    stripListMarker(getCell(row, columnIndex));
+  const readCell = (columnIndex: number | null): string => cleanName(getCell(row, columnIndex));
   if (mapping.firstName === null && mapping.lastName === null) {
     return splitFullName(readCell(mapping.fullName), mapping.isLastNameFirst);
   }
@@ -53,43 +47,49 @@ function readName(row: readonly string[], mapping: ColumnMapping): StudentName {
   };
 }
 
+function listNameCells(row: readonly string[], mapping: ColumnMapping): string[] {
+  const partColumns = [mapping.firstName, mapping.lastName].filter((index) => index !== null);
+  const nameColumns = partColumns.length > 0 ? partColumns : [mapping.fullName];
+  return nameColumns.map((index) => getCell(row, index));
+}
+
+function hasDigitInName(row: readonly string[], mapping: ColumnMapping): boolean {
+  return listNameCells(row, mapping).some((cell) => /\d/.test(cleanName(cell)));
+}
+
 function findExclusionReason(
   row: readonly string[],
   { sheet, mapping }: ClassList,
+  allowsDigits: boolean,
 ): ExclusionReason | null {
-  const partColumns = [mapping.firstName, mapping.lastName].filter((index) => index !== null);
-  const nameColumns = partColumns.length > 0 ? partColumns : [mapping.fullName];
-  const nameCells = nameColumns
-    .map((index) => stripListMarker(getCell(row, index)))
-    .filter((cell) => /\p{L}/u.test(cell));
-  const headerRow = sheet.rows[mapping.headerRowIndex];
+  const cells = listNameCells(row, mapping);
+  const filledCells = cells.filter((cell) => /\p{L}/u.test(cleanName(cell)));
+  const headings = listNameCells(sheet.rows[mapping.headerRowIndex] ?? [], mapping);
   const role = getCell(row, mapping.role);
 
-  if (nameCells.every(isLabel)) return 'noName';
-  if (nameCells.length < nameColumns.length) return 'incompleteName';
-  if (
-    headerRow &&
-    nameColumns.every((index) => getCell(row, index) === getCell(headerRow, index))
-  ) {
-    return 'repeatedHeader';
-  }
+  if (filledCells.every(isLabel) || cells.some((cell) => cell.endsWith(':'))) return 'noName';
+  if (filledCells.length < cells.length) return 'incompleteName';
+  if (cells.join().toLowerCase() === headings.join().toLowerCase()) return 'repeatedHeader';
   if (role !== '' && !STUDENT_ROLE_PATTERN.test(role)) return 'notStudent';
-  return null;
+  if (cells.some(isMisdecoded)) return 'misdecoded';
+  return !allowsDigits && hasDigitInName(row, mapping) ? 'noName' : null;
 }
 
 /** One entry for each row below the header that is not blank. */
 export function listEntries(classList: ClassList): ClassListEntry[] {
   const { sheet, mapping } = classList;
-  return sheet.rows.flatMap((row, rowIndex) => {
-    if (rowIndex <= mapping.headerRowIndex || isBlankRow(row)) return [];
-    return {
-      ...readName(row, mapping),
-      rowIndex,
-      className: getCell(row, mapping.className),
-      isDeactivated:
-        DEACTIVATED_PATTERN.test(getCell(row, mapping.status)) ||
-        getCell(row, mapping.isEnabled).toLowerCase() === 'false',
-      exclusionReason: findExclusionReason(row, classList),
-    };
-  });
+  const bodyRows = [...sheet.rows.entries()].filter(
+    ([rowIndex, row]) => rowIndex > mapping.headerRowIndex && !isBlankRow(row),
+  );
+  // Among names, "Mathe 7b" is a title. A list of pseudonyms has digits in most rows.
+  const allowsDigits = holdsForMost(bodyRows, ([, row]) => hasDigitInName(row, mapping));
+  return bodyRows.map(([rowIndex, row]) => ({
+    ...readName(row, mapping),
+    rowIndex,
+    className: getCell(row, mapping.className),
+    isDeactivated:
+      DEACTIVATED_PATTERN.test(getCell(row, mapping.status)) ||
+      getCell(row, mapping.isEnabled).toLowerCase() === 'false',
+    exclusionReason: findExclusionReason(row, classList, allowsDigits),
+  }));
 }

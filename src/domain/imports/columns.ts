@@ -6,8 +6,8 @@ import {
   normalizeHeading,
   type ColumnRole,
 } from './headings';
-import { startsWithParticle, stripListMarker } from './names';
-import { countColumns, getCell, isBlankRow } from './sheet';
+import { cleanName, isFullName, isNameLike, startsWithParticle } from './names';
+import { countColumns, getCell, holdsForMost, isBlankRow } from './sheet';
 
 /** Which column of a sheet holds what. `fullName` applies only if no other name column is set. */
 export type ColumnMapping = Record<ColumnRole, number | null> & {
@@ -34,14 +34,6 @@ const EMPTY_MAPPING: ColumnMapping = {
 /** The Untis student export, GPU010, has no header. */
 const UNTIS_COLUMNS = { lastName: 1, firstName: 7, className: 9 };
 
-function isNameLike(cell: string): boolean {
-  return /^\p{L}[\p{L}\p{M} .,'’-]+$/u.test(cell);
-}
-
-function holdsForMost<T>(items: readonly T[], predicate: (item: T) => boolean): boolean {
-  return items.filter(predicate).length > items.length / 2;
-}
-
 function mapHeaderRow(row: readonly string[], headerRowIndex: number): ColumnMapping {
   const firstName = findColumn(row, 'firstName');
   const fullName = findColumn(row, 'fullName');
@@ -65,8 +57,23 @@ export function hasNameColumn({ firstName, lastName, fullName }: ColumnMapping):
   return firstName !== null || lastName !== null || fullName !== null;
 }
 
+/** "Schüler" is also a last name. As a heading it would drop every row above it. */
+function isAmongNames(
+  rows: readonly string[][],
+  { headerRowIndex, fullName }: ColumnMapping,
+): boolean {
+  const row = rows[headerRowIndex] ?? [];
+  if (normalizeHeading(getCell(row, fullName)) !== 'schueler') return false;
+  const getShape = (cells: readonly string[] = []): string => cells.map(isNameLike).join();
+  const previousRow = rows[headerRowIndex - 1] ?? [];
+  return row.length > 1 && getShape(row) === getShape(previousRow) && !previousRow.some(isLabel);
+}
+
 function findHeader(rows: readonly string[][]): ColumnMapping | undefined {
-  const mappings = rows.slice(0, SAMPLE_ROW_COUNT).map(mapHeaderRow).filter(hasNameColumn);
+  const mappings = rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(mapHeaderRow)
+    .filter((mapping) => hasNameColumn(mapping) && !isAmongNames(rows, mapping));
   const countCells = ({ headerRowIndex }: ColumnMapping): number =>
     rows[headerRowIndex]?.filter(Boolean).length ?? 0;
   // A title such as "Students" also reads as a heading, but has fewer cells than the header.
@@ -88,7 +95,7 @@ function inferFromCells(rows: readonly string[][]): ColumnMapping {
     .slice(0, SAMPLE_ROW_COUNT);
   const columns = Array.from({ length: countColumns(sampleRows) }, (_, index) => ({
     index,
-    cells: sampleRows.map((row) => stripListMarker(getCell(row, index))).filter(Boolean),
+    cells: sampleRows.map((row) => cleanName(getCell(row, index))).filter(Boolean),
   }));
   const nameColumns = columns.filter(({ cells }) => holdsForMost(cells, isNameLike));
   const nameIndexes = nameColumns.map(({ index }) => index);
@@ -108,10 +115,7 @@ function inferFromCells(rows: readonly string[][]): ColumnMapping {
   const [left, right] = nameColumns;
   if (!left) return mapping;
 
-  const holdsFullNames = holdsForMost(
-    left.cells,
-    (cell) => cell.includes(' ') && !startsWithParticle(cell),
-  );
+  const holdsFullNames = holdsForMost(left.cells, isFullName);
   if (!right || (holdsFullNames && left.cells.length > 2))
     return { ...mapping, fullName: left.index };
 
@@ -120,9 +124,26 @@ function inferFromCells(rows: readonly string[][]): ColumnMapping {
     : { ...mapping, lastName: left.index, firstName: right.index };
 }
 
+/** A heading "Name" may be merged across the columns of the last and the first name. */
+function resolveMergedHeading(rows: readonly string[][], mapping: ColumnMapping): ColumnMapping {
+  const { headerRowIndex, fullName } = mapping;
+  if (fullName === null || rows[headerRowIndex]?.[fullName + 1]) return mapping;
+  const sampleRows = rows
+    .slice(headerRowIndex + 1, headerRowIndex + 1 + SAMPLE_ROW_COUNT)
+    .filter((row) => !isBlankRow(row));
+  const leftCells = sampleRows.map((row) => getCell(row, fullName));
+  const rightCells = sampleRows.map((row) => getCell(row, fullName + 1));
+  if (holdsForMost(leftCells, isFullName) || !holdsForMost(rightCells, isNameLike)) return mapping;
+  const merged = { ...mapping, fullName: null, lastName: fullName, firstName: fullName + 1 };
+  return scoreAsLastNames(rightCells) > scoreAsLastNames(leftCells)
+    ? swapNameOrder(merged)
+    : merged;
+}
+
 /** Finds the columns of a class list by its header or, without one, by its cells. */
 export function detectColumns(rows: readonly string[][]): ColumnMapping {
-  return findHeader(rows) ?? inferFromCells(rows);
+  const mapping = findHeader(rows);
+  return mapping ? resolveMergedHeading(rows, mapping) : inferFromCells(rows);
 }
 
 export function swapNameOrder(mapping: ColumnMapping): ColumnMapping {

@@ -41,7 +41,8 @@ export function parseDelimitedText(rawText: string): Sheet {
       if (errors.some(({ type }) => type === 'Quotes')) {
         throw new ImportError('unclosedQuote', rows.length + 1);
       }
-      const row = data.map(normalizeSpacing);
+      // Exports for Excel write ="07b" to keep a cell as text.
+      const row = data.map((cell) => normalizeSpacing(cell.replace(/^="(.*)"$/, '$1')));
       rows.push(row);
       if (!isBlankRow(row)) filledRowCount += 1;
       if (filledRowCount > MAX_ROW_COUNT) throw new ImportError('tooManyRows');

@@ -4,7 +4,7 @@ import { groupBy } from '../groupBy';
 import type { Assessment, ClassRecords } from '../records';
 import { buildInsert, type RecordChange } from '../records/changes';
 import type { EditContext } from '../records/ids';
-import { buildStudentInsert, getNameKey } from '../students';
+import { buildStudentInsert, getNameKey, type StudentName } from '../students';
 import type { ClassListEntry } from './classList';
 import type { GradeColumn, GradeSheet } from './gradeSheet';
 
@@ -32,17 +32,23 @@ export interface GradeImportPlan {
   rejectedCells: RejectedCell[];
 }
 
+/** Equal for "Weiß Anna" and "Anna Weiß". */
+function getUnorderedNameKey(name: StudentName): string {
+  return getNameKey(name).split(' ').sort().join(' ');
+}
+
 /** Matches rows to students by name. A name that occurs twice, on either side, is not guessed. */
 export function matchStudents(
   rows: readonly ClassListEntry[],
   { students }: GradeRecords,
 ): StudentMatch[] {
-  const studentsByName = groupBy(students, getNameKey);
-  const rowsByName = groupBy(rows, getNameKey);
+  const studentsByName = groupBy(students, getUnorderedNameKey);
+  const rowsByName = groupBy(rows, getUnorderedNameKey);
   return rows.map((row) => {
-    const candidates = studentsByName.get(getNameKey(row));
+    const candidates = studentsByName.get(getUnorderedNameKey(row));
     if (!candidates) return 'new';
-    const isUnique = candidates.length === 1 && rowsByName.get(getNameKey(row))?.length === 1;
+    const isUnique =
+      candidates.length === 1 && rowsByName.get(getUnorderedNameKey(row))?.length === 1;
     return isUnique ? { id: candidates[0].id } : 'ambiguous';
   });
 }

@@ -1,12 +1,18 @@
 import { getSchoolYearName } from '../dates';
 import { parseGrade } from '../grades';
 import { parseDecimal } from '../grading/decimals';
-import { tableSchemas, type AssessmentType, type LocalDate, type SchoolClass } from '../records';
+import {
+  tableSchemas,
+  type AssessmentType,
+  type GradeScale,
+  type LocalDate,
+  type SchoolClass,
+} from '../records';
 import { localDateSchema } from '../records/fields';
 import { detectClassList, listEntries, type ClassListEntry } from './classList';
 import { detectColumns } from './columns';
 import { normalizeHeading } from './headings';
-import { countColumns, getCell, ImportError, isBlankRow, type Sheet } from './sheet';
+import { countColumns, getCell, holdsForMost, ImportError, isBlankRow, type Sheet } from './sheet';
 import { isTaken, MAX_STUDENTS_PER_CLASS } from './studentImport';
 
 /** A column of a grade sheet, read as an assessment. */
@@ -17,6 +23,8 @@ export interface GradeColumn {
   /** Null if the sheet gives no unambiguous date. */
   date: LocalDate | null;
   weight: number;
+  /** The text in the weight row if it is no weight, or else empty. */
+  unreadableWeight: string;
   isIncluded: boolean;
   /** The text of the cell in each of the sheet's `studentRows`. */
   cells: string[];
@@ -34,12 +42,12 @@ type GradedClass = Pick<SchoolClass, 'gradeScale' | 'schoolYear'>;
 const TYPE_PATTERNS: readonly [AssessmentType, RegExp][] = [
   ['homework', /hausaufg|homework|^ha(?![a-z])/i],
   ['oral', /m(ü|ue)ndl|mdl|mitarbeit|somi|oral|referat|abfrage/i],
-  ['exam', /arbeit|klausur|schulaufg|exam|^(ka|sa)(?![a-z])/i],
+  ['exam', /(\b|klassen|kurs|schul)arbeit(?!s)|klausur|schulaufg|exam|^(ka|sa)(?![a-z])/i],
 ];
 
 /** Columns that hold row numbers or computed figures, although their cells can read as grades. */
 const NON_ASSESSMENT_PATTERN =
-  /^(lfd\.? ?)?(nr|no|id|nummer|number|#)\.?$|[ø⌀]|\b(durch)?schnitt\b|mittelwert|gesamt|summe|zeugnis|endnote|average|\bmean\b|overall|total/i;
+  /^(lfd\.? ?)?(nr|no|id|nummer|number|#)\.?$|[ø⌀]|(\b|durch|noten)schnitt\b|mittelwert|gesamt|summe|zeugnis|endnote|jahresnote|fehl(tage|stunden|zeiten)|absences|average|\bmean\b|overall|total/i;
 
 const GERMAN_DATE_PATTERN = /\b(\d{1,2})\.(\d{1,2})\.(\d{4}|\d{2})?/;
 
@@ -60,6 +68,21 @@ export function findDate(text: string, schoolYear: string): LocalDate | null {
 
 export function parseWeight(text: string): number | null {
   return tableSchemas.assessments.shape.weight.safeParse(parseDecimal(text)).data ?? null;
+}
+
+/** Also reads "2x", "×2" and "2-fach" as 2, and "25 %" as 0.25. */
+function parseWeightCell(text: string): number | null {
+  const percent = text.endsWith('%') ? parseDecimal(text.slice(0, -1)) : null;
+  return parseWeight(
+    percent ? (percent / 100).toFixed(4) : text.replace(/^[x×]|([x×]|-?fach)$/i, ''),
+  );
+}
+
+/** In a column of raw points, a few low results read as grades too. */
+function holdsGrades(cells: readonly string[], scale: GradeScale): boolean {
+  const isGrade = (cell: string): boolean => parseGrade(cell, scale) !== null;
+  const results = cells.filter((cell) => isGrade(cell) || parseDecimal(cell) !== null);
+  return results.length > 0 && !holdsForMost(results, (cell) => !isGrade(cell));
 }
 
 /** The sheets that have a header naming the students' column, at least one. */
@@ -94,7 +117,7 @@ export function parseGradeSheet(sourceSheet: Sheet, schoolClass: GradedClass): G
       (row) => row !== headerRow && labels.includes(normalizeHeading(row.find(Boolean) ?? '')),
     ) ?? [];
   const dateRow = findLabelledRow(['datum', 'date']);
-  const weightRow = findLabelledRow(['gewicht', 'gewichtung', 'weight']);
+  const weightRow = findLabelledRow(['gewicht', 'gewichtung', 'faktor', 'weight']);
   const entries = listEntries({ sheet, mapping }).filter(
     ({ rowIndex }) => sheet.rows[rowIndex] !== dateRow && sheet.rows[rowIndex] !== weightRow,
   );
@@ -107,16 +130,19 @@ export function parseGradeSheet(sourceSheet: Sheet, schoolClass: GradedClass): G
       getCell(sheet.rows[rowIndex] ?? [], columnIndex),
     );
     const cells = mayHoldFractions ? convertFractionsToPercent(rawCells) : rawCells;
+    const weightText = getCell(weightRow, columnIndex);
+    const weight = parseWeightCell(weightText);
     return {
       columnIndex,
       title,
       type: TYPE_PATTERNS.find(([, pattern]) => pattern.test(title))?.[0] ?? 'other',
       date: findDate(`${getCell(dateRow, columnIndex)} ${title}`, schoolClass.schoolYear),
-      weight: parseWeight(getCell(weightRow, columnIndex)) ?? 1,
+      weight: weight ?? 1,
+      unreadableWeight: weight === null ? weightText : '',
       isIncluded:
         title !== '' &&
         !NON_ASSESSMENT_PATTERN.test(title) &&
-        cells.some((cell) => parseGrade(cell, schoolClass.gradeScale) !== null),
+        holdsGrades(cells, schoolClass.gradeScale),
       cells,
     };
   };

@@ -26,6 +26,8 @@ const HEADINGS = {
     'givenname',
     'givennames',
     'first',
+    'vorn',
+    'vornamefirstname',
   ],
   lastName: [
     'nachname',
@@ -37,6 +39,8 @@ const HEADINGS = {
     'langname',
     'zuname',
     'last',
+    'nachn',
+    'nachnamelastname',
   ],
   fullName: [
     ...LAST_NAME_FIRST_HEADINGS,
@@ -74,12 +78,13 @@ const HEADINGS = {
 
 export type ColumnRole = keyof typeof HEADINGS;
 
-/** "Schüler Vorname" and "Student first name" name the same column as "Vorname". */
-const OWNER_PREFIX_PATTERN = /^(schuelerin|schueler|student|pupil)(?=.*name)/;
+/** "Student first name" and "Vorname des Schülers" name the same column as "Vorname". */
+const QUALIFIER_PATTERN =
+  /^(schuelerin|schueler|student|pupil|legal)(?=.*name)|\B(des|der)?(schueler(s|in)?|kind(es)?|required)$/g;
 
 export function findColumn(headerRow: readonly string[], role: ColumnRole): number | null {
   const headings = headerRow.map((cell) =>
-    /\d/.test(cell) ? '' : normalizeHeading(cell).replace(OWNER_PREFIX_PATTERN, ''),
+    /\d/.test(cell) ? '' : normalizeHeading(cell).replace(QUALIFIER_PATTERN, ''),
   );
   const match = HEADINGS[role].find((heading) => headings.includes(heading));
   return match === undefined ? null : headings.indexOf(match);
@@ -89,6 +94,7 @@ export function findColumn(headerRow: readonly string[], role: ColumnRole): numb
 const LABEL_WORDS = new Set(
   `klasse klassenliste kurs kursliste schuelerliste notenliste schuljahr stand seite summe gesamt
   insgesamt anzahl durchschnitt schnitt mittelwert datum punkte gewicht gewichtung erstellt export
+  faktor klassenschnitt klassendurchschnitt notendurchschnitt
   class roster page total sum count average mean date points weight exported generated sep`.split(
     /\s+/,
   ),
@@ -96,5 +102,7 @@ const LABEL_WORDS = new Set(
 
 export function isLabel(text: string): boolean {
   const [firstWord = ''] = text.split(/[\s=]/);
-  return LABEL_WORDS.has(normalizeHeading(firstWord)) || /^#|:|^[Øø⌀]$/.test(text);
+  // Before a comma the word is a last name: "Page, Elliot".
+  const hasLabelWord = !firstWord.endsWith(',') && LABEL_WORDS.has(normalizeHeading(firstWord));
+  return hasLabelWord || /^#|:|^[ø⌀]$|^max\. |^\d+ (schüler(\S+)?|students|pupils)$/i.test(text);
 }

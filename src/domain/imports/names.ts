@@ -9,6 +9,12 @@ const PARTICLES = new Set(
 
 const LIST_MARKER_PATTERN = /^(\d+\s*[.):-]+|\d+\s|[-–•*·])\s*/;
 
+/** An e-mail address, a date, or a remark with a digit such as "(7b)". */
+const DETAIL_PATTERN = /(^| )(\S+@\S+|(geb\. ?|\* ?)?\d+[./-]\d+[./-]\d+|\([^()\d]*\d[^()]*\))/g;
+
+/** What umlauts and ß become in a file from an old Mac or MS-DOS, or in UTF-8 encoded twice. */
+const MISDECODED_PATTERN = /[\uFFFD§¶⁄£©]|\p{L}[„”]\p{L}|\p{Ll}[ŠŸŽÃ]/u;
+
 /** A lower-case word among capitalised ones is a particle too: "auf der Heide". */
 function isParticle(word: string, words: readonly string[]): boolean {
   const isCapitalised = (text: string): boolean => text !== text.toLowerCase();
@@ -25,6 +31,23 @@ export function startsWithParticle(text: string): boolean {
 /** Removes the number or bullet of a list item: "12. Anna" becomes "Anna". */
 export function stripListMarker(text: string): string {
   return text.replace(LIST_MARKER_PATTERN, '');
+}
+
+/** Removes from a cell what is no part of a name, and so must not be stored. */
+export function cleanName(cell: string): string {
+  return stripListMarker(cell.replace(DETAIL_PATTERN, '').trim());
+}
+
+export function isNameLike(text: string): boolean {
+  return /^\p{L}[\p{L}\p{M} .,'’-]+$/u.test(text);
+}
+
+export function isFullName(text: string): boolean {
+  return text.includes(' ') && !startsWithParticle(text);
+}
+
+export function isMisdecoded(text: string): boolean {
+  return MISDECODED_PATTERN.test(text);
 }
 
 /**

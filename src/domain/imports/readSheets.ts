@@ -9,10 +9,13 @@ interface SourceFile {
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
+/** PDF, RTF, and the HTML or XML that some school software saves as ".xls". */
+const MARKUP_PATTERN = /^\s*(%PDF|\{\\rtf|<[a-z?!])/i;
+
 async function parseTextFile(bytes: Uint8Array): Promise<Sheet[]> {
   const { decodeText } = await import('./decodeText');
   const text = decodeText(bytes);
-  if (text.includes('\0') || text.startsWith('%PDF')) throw new ImportError('unsupportedFormat');
+  if (text.includes('\0') || MARKUP_PATTERN.test(text)) throw new ImportError('unsupportedFormat');
   return [parseDelimitedText(text)];
 }
 

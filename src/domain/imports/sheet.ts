@@ -44,3 +44,7 @@ export function getCell(row: readonly string[], columnIndex: number | null): str
 export function countColumns(rows: readonly string[][]): number {
   return rows.reduce((columnCount, row) => Math.max(columnCount, row.length), 0);
 }
+
+export function holdsForMost<T>(items: readonly T[], predicate: (item: T) => boolean): boolean {
+  return items.filter(predicate).length > items.length / 2;
+}

@@ -46,6 +46,8 @@ export const imports: Translation<'imports'> = {
   exclusions: {
     noName: 'Kein Name',
     incompleteName: 'Vor- oder Nachname fehlt',
+    misdecoded:
+      'Unlesbare Buchstaben. Speichern Sie die Datei als .xlsx oder „CSV UTF-8“ oder korrigieren Sie den Namen',
     notStudent: 'Keine Schülerin, kein Schüler',
     repeatedHeader: 'Wiederholte Kopfzeile',
     deselected: 'Nicht ausgewählt',
@@ -126,6 +128,7 @@ export const imports: Translation<'imports'> = {
     noDate: 'Kein eindeutiges Datum in der Datei: heute',
     weight: 'Gewicht',
     weightValue: 'Gewicht {{weight}}',
+    weightUnreadable: '„{{text}}“ ist kein Gewicht von 0,1 bis 10: Gewicht 1',
     weightInvalid: 'Geben Sie ein Gewicht von 0,1 bis 10 ein',
     import_one: '{{count}} Note importieren',
     import_other: '{{count}} Noten importieren',

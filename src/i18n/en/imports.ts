@@ -42,6 +42,7 @@ export const imports = {
   exclusions: {
     noName: 'Not a name',
     incompleteName: 'First or last name is missing',
+    misdecoded: 'Garbled letters. Save the file as .xlsx or “CSV UTF-8”, or correct the name',
     notStudent: 'Not a student',
     repeatedHeader: 'Repeated header',
     deselected: 'Not selected',
@@ -121,6 +122,7 @@ export const imports = {
     noDate: 'No clear date in the file: today',
     weight: 'Weight',
     weightValue: 'Weight {{weight}}',
+    weightUnreadable: '“{{text}}” is no weight from 0.1 to 10: weight 1',
     weightInvalid: 'Enter a weight from 0.1 to 10',
     import_one: 'Import {{count}} grade',
     import_other: 'Import {{count}} grades',

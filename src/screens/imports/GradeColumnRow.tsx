@@ -26,7 +26,9 @@ export function GradeColumnRow({ column, onChange }: GradeColumnProps): ReactEle
   const title = column.title || t('columns.numbered', { number: column.columnIndex + 1 });
   const details = [
     t(`grades:types.${column.type}`),
-    t('grades.weightValue', { weight: formatNumber(column.weight) }),
+    column.unreadableWeight
+      ? t('grades.weightUnreadable', { text: column.unreadableWeight })
+      : t('grades.weightValue', { weight: formatNumber(column.weight) }),
     column.date ? formatDate(column.date) : t('grades.noDate'),
   ];
 
@@ -71,7 +73,7 @@ function GradeColumnSheet({
 
   const applyEdits = (): void => {
     if (weight === null || title === '') return;
-    onChange({ ...draft, title, weight });
+    onChange({ ...draft, title, weight, unreadableWeight: '' });
     onClose();
   };
 

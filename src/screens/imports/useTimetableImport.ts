@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { clampToYear } from '../../domain/calendar';
+import { clampToYear, hasEntriesBefore } from '../../domain/calendar';
 import { getWorkingSchoolYear } from '../../domain/classes';
 import { addDaysToDate, getMonday } from '../../domain/dates';
 import {
@@ -26,7 +26,7 @@ export function useTimetableImport(courses: readonly Course[]): TimetableImportD
   const activeClasses = useActiveClasses();
   const year = useSchoolYear(activeClasses && getWorkingSchoolYear(activeClasses, today));
   const yearClasses = year && activeClasses?.filter(({ schoolYear }) => schoolYear === year.name);
-  const classes = useRecordsOfClasses(yearClasses, TIMETABLE_IMPORT_TABLES);
+  const classes = useRecordsOfClasses(yearClasses, [...TIMETABLE_IMPORT_TABLES, 'absences']);
   const bellTimes = useBellTimes();
   const [overrides, setOverrides] = useState<Record<string, { classId: string | null }>>({});
   const [fromDate, setFromDate] = useState<LocalDate>();
@@ -37,10 +37,12 @@ export function useTimetableImport(courses: readonly Course[]): TimetableImportD
     return { timetableImport: undefined, assignClass, setFromDate };
   }
 
-  // A first timetable covers the whole year; a replacement must leave the past as it was.
+  // A first timetable covers the whole year, unless that would recount past absences.
   const hasTimetable = classes.some(({ slots }) => slots.length > 0);
   const nextMonday = clampToYear(year, getMonday(addDaysToDate(today, 7)));
-  const from = fromDate ?? (hasTimetable ? nextMonday : year.startDate);
+  const hasPastEntries = classes.some((records) => hasEntriesBefore(records, today));
+  const firstDate = hasPastEntries ? clampToYear(year, today) : year.startDate;
+  const from = fromDate ?? (hasTimetable ? nextMonday : firstDate);
   const assignments = suggestAssignments(courses, yearClasses).map((assignment) => ({
     ...assignment,
     ...overrides[getCourseKey(assignment.course)],

@@ -53,6 +53,18 @@ describe('a pasted list', () => {
       'whole names beside other columns',
       formatList('', (first, last) => `${first} ${last}\tBerlin`),
     ],
+    ['a single line', 'Elif Özdemir, Jörg von Arx, Anna Lena Weiß'],
+    [
+      'numbers before a comma',
+      formatList('', (first, last, number) => `${number},${first} ${last}`),
+    ],
+    ['a class after a comma', formatList('', (first, last) => `${first} ${last}, 7b`)],
+    ['a street after a comma', formatList('', (first, last) => `${first} ${last}, Lindenweg 3`)],
+    ['a class in brackets', formatList('', (first, last) => `${first} ${last} (7b)`)],
+    ['names with birth dates', formatList('', (first, last) => `${first} ${last} 05.06.2014`)],
+    ['comma names with birth dates', formatList('', (first, last) => `${last}, ${first} *5.6.14`)],
+    ['names with e-mail addresses', formatList('', (first, last) => `${first} ${last} <a@b.de>`)],
+    ['a subject and a count', 'Mathe 7b\nElif Özdemir\nJörg von Arx\nAnna Lena Weiß\n3 Schüler'],
     ['decomposed accents', 'Elif Özdemir\nJörg von Arx\nAnna Lena Weiß'.normalize('NFD')],
   ])('is split from %s', (_, text) => {
     expect(listNames(parsePaste(text))).toEqual(STUDENTS);
@@ -64,6 +76,8 @@ describe('a pasted list', () => {
     ['Noah Ben Fischer', ['Noah Ben', 'Fischer']],
     ['anna lena weiß', ['anna lena', 'weiß']],
     ['Олена Коваль', ['Олена', 'Коваль']],
+    ['Page, Elliot', ['Elliot', 'Page']],
+    ['Kind 01', ['Kind', '01']],
     ['Sukarno', ['Sukarno', '']],
   ])('splits %s', (text, expectedName) => {
     expect(listNames(parsePaste(text))).toEqual([expectedName]);
@@ -148,6 +162,28 @@ describe('a class list file', () => {
       'a title and empty rows',
       `Schüler\n;;\nStand 1.9., vorläufig\n\n${CLEAN_LIST.replaceAll('\n', '\n;;\n')}`,
     ],
+    [
+      'qualified headings',
+      CLEAN_LIST.replace('Nachname;Vorname', 'Name des Schülers;Vorname (Kind)'),
+    ],
+    ['a heading merged across two columns', CLEAN_LIST.replace('Nachname;Vorname', 'Name;')],
+    [
+      'unquoted commas in names',
+      formatList('Name,Klasse', (first, last) => `${last}, ${first},7b`),
+    ],
+    [
+      'an empty Rufname column',
+      formatList('Name;Vornamen;Rufname', (first, last) => `${last};${first};`),
+    ],
+    [
+      'cells written as formulas',
+      formatList('Name;Vorname', (first, last) => `="${last}";="${first}"`),
+    ],
+    [
+      'two halves side by side',
+      'Nr;Name;Vorname;;Nr;Name;Vorname\n1;Özdemir;Elif;;3;Weiß;Anna Lena\n2;von Arx;Jörg',
+    ],
+    ['a footer', `${CLEAN_LIST}\nKlassenleitung:;Frau Meier\nGesamt;3 Schüler`],
     ['a repeated header', `${CLEAN_LIST}\nNachname;Vorname;Klasse`],
     ['carriage returns', CLEAN_LIST.replaceAll('\n', '\r')],
     ['UTF-16', encode(CLEAN_LIST.replaceAll(';', '\t'), 'utf16le', { addBOM: true })],
@@ -168,6 +204,33 @@ describe('a class list file', () => {
       Buffer.from('4DFC6C6C6572', 'hex'),
     ]);
     expect(listNames(await readEntries(bytes))).toEqual([['Anna', 'Müller']]);
+  });
+
+  test.each(['utf8', 'win1252'])('reads any single name in %s', async (encoding) => {
+    const names = ['Jörg', 'René', 'Søren', 'Åsa', 'Anna', 'Günther'].flatMap((first) =>
+      ['Müller', 'Weiß', 'Muñoz', 'Schmidt', 'Meier', 'Schröder'].map((last) => [first, last]),
+    );
+    const entries = await Promise.all(
+      names.map((name) => readEntries(encode(name.join(' '), encoding))),
+    );
+    expect(listNames(entries.flat())).toEqual(names);
+  });
+
+  test.each(['macintosh', 'cp850'])(
+    'reports the garbled names of a file in %s',
+    async (encoding) => {
+      expect(await readEntries(encode(CLEAN_LIST, encoding))).toContainEqual(
+        expect.objectContaining({ exclusionReason: 'misdecoded' }),
+      );
+    },
+  );
+
+  test('does not take a student called Schüler for the header', async () => {
+    expect(listNames(await readEntries('Otto;Ben\nSchüler;Mia\nWeiß;Anna'))).toEqual([
+      ['Ben', 'Otto'],
+      ['Mia', 'Schüler'],
+      ['Anna', 'Weiß'],
+    ]);
   });
 
   test('joins a separate name prefix to the last name', async () => {
@@ -203,6 +266,8 @@ describe('a file that cannot be imported', () => {
   test.each([
     ['20,001 rows', 'tooManyRows', () => 'Roth;Mia\n'.repeat(20_001)],
     ['only separators', 'emptyFile', () => ';;\n\n'],
+    ['an HTML table', 'unsupportedFormat', () => '<table><tr><td>Mia Roth'],
+    ['RTF', 'unsupportedFormat', () => '{\\rtf1 Mia Roth}'],
     ['a PDF', 'unsupportedFormat', () => '%PDF-1.7\n1 0 obj'],
     [
       'a truncated workbook',

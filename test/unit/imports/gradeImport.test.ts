@@ -108,3 +108,41 @@ test.each([
 ])('reads the date %s as %s', (text, expectedDate) => {
   expect(findDate(text, '2026/27')).toBe(expectedDate);
 });
+
+test('matches a name that is written last name first without a comma', () => {
+  expect(importGrades('Name;KA 1\nRoth Mia;2').listPatches('students')).toEqual([]);
+});
+
+test.each([
+  ['2x', 2],
+  ['×3', 3],
+  ['2-fach', 2],
+  ['25 %', 0.25],
+])('reads the weight %s as %d', (text, weight) => {
+  const { listPatches } = importGrades(`Name;KA 1\nFaktor;${text}\nMia Roth;2`);
+  expect(listPatches('assessments')).toMatchObject([{ weight }]);
+});
+
+test('reports a weight that it cannot read', () => {
+  const sheet = parseDelimitedText('Name;KA 1\nGewicht;doppelt\nMia Roth;2');
+  expect(parseGradeSheet(sheet, schoolClass).columns).toMatchObject([
+    { unreadableWeight: 'doppelt' },
+  ]);
+});
+
+test.each(['Notendurchschnitt', 'Halbjahresnote', 'Fehltage'])(
+  'does not take %s for an assessment',
+  (title) => {
+    expect(importGrades(`Name;${title}\nMia Roth;2`).changes).toEqual([]);
+  },
+);
+
+test('does not take the one low result in a column of points for a grade', () => {
+  expect(importGrades('Name;Punkte\nMia Roth;5\nBen Otto;31\nZoe Lang;40').changes).toEqual([]);
+});
+
+test('does not take group work for an exam', () => {
+  expect(importGrades('Name;Gruppenarbeit\nMia Roth;2').listPatches('assessments')).toMatchObject([
+    { type: 'other' },
+  ]);
+});
