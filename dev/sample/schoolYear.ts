@@ -1,10 +1,10 @@
 import { getSchoolYear, type SchoolCalendar } from '../../src/domain/calendar';
-import { addDaysToDate, getMonday, isInRange } from '../../src/domain/dates';
+import { addDaysToDate, getMonday, getStartYear, isInRange } from '../../src/domain/dates';
 import type { LocalDate } from '../../src/domain/records';
 
 /** Returns the year called `name`. A holiday that contains `today` is left out. */
 export function createSampleYear(name: string, today: LocalDate): SchoolCalendar {
-  const startYear = Number(name.slice(0, 4));
+  const startYear = getStartYear(name);
   const createHoliday = (holidayName: string, dateInFirstWeek: LocalDate, weekCount: number) => {
     const from = getMonday(dateInFirstWeek);
     return { name: holidayName, from, to: addDaysToDate(from, weekCount * 7 - 3) };

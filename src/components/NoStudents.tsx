@@ -5,7 +5,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { EmptyState } from './EmptyState';
 
 export function NoStudents({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation('absences');
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <EmptyState

@@ -8,6 +8,8 @@ import type { DateRange, LocalDate } from './records';
 
 const FIRST_MONTH_OF_SCHOOL_YEAR = 8;
 
+export const ALL_DATES: DateRange = { from: '0000-01-01', to: '9999-12-31' };
+
 /** The calendar date of `instant` in the device's time zone. */
 export function toLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
@@ -54,6 +56,10 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
   return range.from <= date && date <= range.to;
 }
 
+export function doRangesOverlap(left: DateRange, right: DateRange): boolean {
+  return left.from <= right.to && right.from <= left.to;
+}
+
 /** Every date of `range` in order; empty if `range.to` is before `range.from`. */
 export function listDates(range: DateRange): LocalDate[] {
   const dates: LocalDate[] = [];
@@ -74,6 +80,11 @@ export function getSchoolYearName(date: LocalDate): string {
   return formatSchoolYearName(month >= FIRST_MONTH_OF_SCHOOL_YEAR ? year : year - 1);
 }
 
+/** 2026 for the school year "2026/27". */
+export function getStartYear(schoolYearName: string): number {
+  return Number(schoolYearName.slice(0, 4));
+}
+
 export function shiftSchoolYearName(name: string, yearCount: number): string {
-  return formatSchoolYearName(Number(name.slice(0, 4)) + yearCount);
+  return formatSchoolYearName(getStartYear(name) + yearCount);
 }

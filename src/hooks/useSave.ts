@@ -25,7 +25,7 @@ export type Save = (
 export function useSave(): Save {
   const dispatch = useAppDispatch();
   const { showMessage, showError } = useFeedback();
-  const { t } = useTranslation(['classes', 'common']);
+  const { t } = useTranslation();
 
   return useCallback<Save>(
     async function save(buildChanges, { undoMessage, onSaved } = {}): Promise<boolean> {
@@ -38,7 +38,7 @@ export function useSave(): Save {
         onSaved?.(undoChanges);
         if (undoMessage) {
           showMessage(undoMessage, {
-            label: t('common:undo'),
+            label: t('undo'),
             onPress: () => void save(() => undoChanges),
           });
         }

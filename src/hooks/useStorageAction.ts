@@ -8,7 +8,7 @@ type RunStorageAction = (thunk: AppThunk<Promise<void>>, successMessage?: string
 
 /** Dispatches a write that is not an edit of records, and shows its outcome. */
 export function useStorageAction(): RunStorageAction {
-  const { t } = useTranslation('classes');
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showMessage, showError } = useFeedback();
 

@@ -1,3 +1,5 @@
+import { CodedError } from '../domain/codedError';
+
 export interface AuthUser {
   uid: string;
   email: string | null;
@@ -18,14 +20,8 @@ export type AuthErrorCode =
   | 'disabled'
   | 'unknown';
 
-export class AuthError extends Error {
-  constructor(
-    readonly code: AuthErrorCode,
-    options?: ErrorOptions,
-  ) {
-    super(`Authentication failed with code "${code}"`, options);
-    this.name = 'AuthError';
-  }
+export class AuthError extends CodedError<AuthErrorCode> {
+  override readonly name = 'AuthError';
 }
 
 /** Every method that returns a promise rejects with an `AuthError`. */

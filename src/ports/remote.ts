@@ -1,17 +1,13 @@
+import { CodedError } from '../domain/codedError';
+
 /** A time of the server's clock, in microseconds since the epoch. */
 export type ServerTime = number;
 
 export type RemoteErrorCode = 'unavailable' | 'unauthenticated' | 'refused';
 
 /** A failed server call. After `unavailable`, a write may or may not have been applied. */
-export class RemoteError extends Error {
-  readonly code: RemoteErrorCode;
-
-  constructor(code: RemoteErrorCode, options?: ErrorOptions) {
-    super(`Remote call failed with code "${code}"`, options);
-    this.name = 'RemoteError';
-    this.code = code;
-  }
+export class RemoteError extends CodedError<RemoteErrorCode> {
+  override readonly name = 'RemoteError';
 }
 
 export interface RemoteHead {

@@ -1,3 +1,4 @@
+import { CodedError } from '../domain/codedError';
 import type {
   AuthorizationParameters,
   FunctionName,
@@ -8,14 +9,8 @@ import type {
 
 export type SchoolErrorCode = RefusalReason | 'unreachable' | 'cancelled' | 'popup-blocked';
 
-export class SchoolError extends Error {
-  constructor(
-    readonly code: SchoolErrorCode,
-    options?: ErrorOptions,
-  ) {
-    super(`School request failed with code "${code}"`, options);
-    this.name = 'SchoolError';
-  }
+export class SchoolError extends CodedError<SchoolErrorCode> {
+  override readonly name = 'SchoolError';
 }
 
 export interface FunctionsPort {

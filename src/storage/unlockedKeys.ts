@@ -4,6 +4,6 @@ export interface UnlockedKeys {
   keyId: string;
   /** 32 bytes. Encrypts server payloads and file chunks, and keys the derived ids. */
   userKey: Uint8Array;
-  /** 32 bytes, specific to this device. Encrypts the local database and local files. */
+  /** 32 bytes, specific to this device. Encrypts the local database. */
   databaseKey: Uint8Array;
 }

@@ -5,8 +5,6 @@ import { readPickedFile } from '../storage/files';
 import { getMaterialFiles } from './materialFiles';
 import type { AppThunk } from './thunk';
 
-export { getMaterialFiles };
-
 /** Stores `pickedFile` as a new material and resolves with its id. */
 export function addFileMaterial(pickedFile: PickedFile): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { ports, dataSession }) => {

@@ -11,7 +11,7 @@ import { mergeStates } from './mergeStates';
 import { requeueRecords } from './requeueRecords';
 import type { SyncContext } from './syncContext';
 
-/** Merges `downloads` and saves `position` in one transaction. Unreadable ones are set aside. */
+/** Merges `downloads` and saves `position` in one transaction. Unreadable ones are quarantined. */
 export async function mergeDownloads(
   { store, codec }: SyncContext,
   downloads: readonly EncryptedRecord[],

@@ -19,7 +19,7 @@ export interface SyncStatus {
   lastSuccessAt: string | null;
   /** `null` once this device has downloaded all records of the account. */
   firstDownload: FirstDownloadProgress | null;
-  /** The number of downloads that could not be read and were set aside. */
+  /** The number of downloads that could not be read and were quarantined. */
   quarantinedCount: number;
   /** Keeps its identity until a notice is added or removed. */
   conflictNotices: readonly ConflictNotice[];

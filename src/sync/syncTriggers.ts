@@ -1,6 +1,6 @@
 import type { Ports } from '../ports';
 
-export const SYNC_INTERVAL_MS = 5 * 60_000;
+const SYNC_INTERVAL_MS = 5 * 60_000;
 /** Edits that follow each other within this delay share one upload. */
 export const EDIT_DEBOUNCE_MS = 2_000;
 

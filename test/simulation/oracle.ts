@@ -10,7 +10,7 @@ const listCurrentValues = (record) => TRACKED_FIELDS.flatMap((field) => record?.
 const listConflictValues = (record) =>
   (record?.conflicts ?? []).flatMap(({ value }) => value ?? []);
 
-export const listValues = (record) => [...listCurrentValues(record), ...listConflictValues(record)];
+const listValues = (record) => [...listCurrentValues(record), ...listConflictValues(record)];
 
 /** The writes to one record. */
 export class RecordOracle {

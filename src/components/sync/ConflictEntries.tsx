@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { listLosingValues } from '../../domain/records/conflicts';
 import { useStorageAction } from '../../hooks/useStorageAction';
 import { Button, Notice, Stack } from '..';
 import { spacing } from '../../config/tokens';
@@ -28,7 +29,7 @@ export function ConflictEntries<T extends Table>({
   const { confirm } = useFeedback();
   const runStorageAction = useStorageAction();
 
-  const conflicts = record?.conflicts?.filter(({ field }) => field !== 'deletedAt') ?? [];
+  const conflicts = listLosingValues(record);
   if (conflicts.length === 0) return null;
   const entry = { table, record } as TableRecord;
 

@@ -2,7 +2,7 @@ import type { Absence, LocalDate, Student } from '../records';
 import { buildDelete, buildInsert, buildUpdate, type RecordChange } from '../records/changes';
 import type { EditContext } from '../records/ids';
 import { coversPeriod, getPeriodsKey, sortPeriods, type AbsencePeriods } from './periods';
-import { findOverlappingAbsences, settleRecords, type AbsenceFields } from './state';
+import { findOverlappingAbsences, mergeAbsences, type AbsenceFields } from './state';
 
 /** The fields that a quick mark sets. An omitted field keeps its current value. */
 export type AttendanceMark = Partial<
@@ -67,7 +67,7 @@ export function buildAttendanceChanges(
   );
   if (!mark || records.some(isExactMatch)) return changes;
 
-  const { kind, excused, lateMinutes, reason } = settleRecords(records);
+  const { kind, excused, lateMinutes, reason } = mergeAbsences(records);
   const insert = buildInsert('absences', context.createId(), {
     classId: student.classId,
     studentId: student.id,

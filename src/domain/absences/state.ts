@@ -30,7 +30,9 @@ export function joinReasons(reasons: readonly string[]): string {
  * Settles records that were entered concurrently for the same period:
  * a school event, "excused" and the longest lateness win.
  */
-export function settleFields(records: readonly AbsenceFields[]): Omit<AbsenceState, 'records'> {
+export function mergeAbsenceFields(
+  records: readonly AbsenceFields[],
+): Omit<AbsenceState, 'records'> {
   const lateMinutes = Math.max(0, ...records.map((record) => record.lateMinutes));
   const state = {
     excused: records.some((record) => record.excused),
@@ -42,8 +44,8 @@ export function settleFields(records: readonly AbsenceFields[]): Omit<AbsenceSta
   return { ...state, kind: lateMinutes > 0 ? 'late' : 'absent', lateMinutes };
 }
 
-export function settleRecords(records: readonly Absence[]): AbsenceState {
-  return { ...settleFields(records), records };
+export function mergeAbsences(records: readonly Absence[]): AbsenceState {
+  return { ...mergeAbsenceFields(records), records };
 }
 
 export function findOverlappingAbsences(
@@ -68,7 +70,7 @@ export function getAbsenceState(
   periods: AbsencePeriods,
 ): AbsenceState | undefined {
   const records = findOverlappingAbsences(absences, studentId, date, periods);
-  return records.length > 0 ? settleRecords(records) : undefined;
+  return records.length > 0 ? mergeAbsences(records) : undefined;
 }
 
 /** Returns the state in `periods` of `date` by student id. Present students have no key. */
@@ -81,7 +83,7 @@ export function getAbsenceStates(
     (absence) => absence.date === date && doPeriodsOverlap(absence.periods, periods),
   );
   const recordsByStudentId = groupBy(matches, (absence) => absence.studentId);
-  return new Map([...recordsByStudentId].map(([id, records]) => [id, settleRecords(records)]));
+  return new Map([...recordsByStudentId].map(([id, records]) => [id, mergeAbsences(records)]));
 }
 
 /** Merges duplicate records into entries, sorted by date and first period. */
@@ -93,7 +95,7 @@ export function listAbsenceEntries(absences: readonly Absence[]): AbsenceEntry[]
   return [...duplicates.values()]
     .map((records) => {
       const { id, studentId, date, periods } = records[0];
-      return { ...settleRecords(records), id, studentId, date, periods: normalizePeriods(periods) };
+      return { ...mergeAbsences(records), id, studentId, date, periods: normalizePeriods(periods) };
     })
     .sort(compareEntries);
 }

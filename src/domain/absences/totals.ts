@@ -3,7 +3,7 @@ import { groupBy } from '../groupBy';
 import type { DateRange, LocalDate } from '../records';
 import { compareText } from '../text';
 import { coversPeriod, doPeriodsOverlap, getPeriodsKey, sortPeriods } from './periods';
-import { settleFields, type AbsenceFields } from './state';
+import { mergeAbsenceFields, type AbsenceFields } from './state';
 
 /** What the counting needs to know about one date of a class. */
 export interface TeachingDay {
@@ -76,7 +76,7 @@ export function isCounted({ periods }: Pick<AbsenceFields, 'periods'>, day: Teac
 function addMissedTime(totals: AbsenceTotals, records: AbsenceFields[], day: TeachingDay): void {
   const wholeDayRecords = records.filter((record) => record.periods === 'day');
   if (day.periods.length === 0 && wholeDayRecords.length > 0) {
-    const { kind, excused } = settleFields(wholeDayRecords);
+    const { kind, excused } = mergeAbsenceFields(wholeDayRecords);
     if (kind === 'absent') totals[excused ? 'excusedDays' : 'unexcusedDays'] += 1;
     return;
   }
@@ -85,7 +85,7 @@ function addMissedTime(totals: AbsenceTotals, records: AbsenceFields[], day: Tea
   );
   for (const period of sortPeriods(periods)) {
     if (day.cancelledPeriods.includes(period)) continue;
-    const { kind, excused } = settleFields(
+    const { kind, excused } = mergeAbsenceFields(
       records.filter((record) => coversPeriod(record.periods, period)),
     );
     if (kind === 'absent') totals[excused ? 'excusedLessons' : 'unexcusedLessons'] += 1;

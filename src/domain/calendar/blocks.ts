@@ -6,7 +6,7 @@ import { getPeriodTimes, type BellTimes } from './bellTimes';
 import { buildLessonUpdate, hasPlanOrNote } from './lessonRecords';
 import {
   listLessons,
-  settleStatus,
+  mergeStatuses,
   splitDuplicates,
   type LessonSources,
   type ScheduledLesson,
@@ -52,7 +52,7 @@ function createBlock(lessons: LessonRun): LessonBlock {
     classId: first.classId,
     date: first.date,
     periods: lessons.map((lesson) => lesson.period),
-    status: settleStatus(lessons),
+    status: mergeStatuses(lessons),
     room: [...new Set(lessons.map(getRoom).filter(Boolean))].join(', '),
     lessons,
     primary,

@@ -55,7 +55,7 @@ export function listLessons(
     if (!slot && !records.some(isListedWithoutSlot)) continue;
     const [record, ...duplicates] = records;
     const { classId, date } = record;
-    const status = settleStatus(records);
+    const status = mergeStatuses(records);
     const period = getPeriod(record);
     lessonsByKey.set(key, { classId, date, period, status, slot, record, duplicates });
   }
@@ -105,7 +105,7 @@ function isListedWithoutSlot(record: Lesson): boolean {
 }
 
 /** "Cancelled" wins over "held", and both win over "planned", which is the initial status. */
-export function settleStatus(lessons: readonly { status: LessonStatus }[]): LessonStatus {
+export function mergeStatuses(lessons: readonly { status: LessonStatus }[]): LessonStatus {
   const statuses = lessons.map((lesson) => lesson.status);
   if (statuses.includes('cancelled')) return 'cancelled';
   return statuses.includes('held') ? 'held' : 'planned';

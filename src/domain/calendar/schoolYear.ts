@@ -1,19 +1,25 @@
-import { addDaysToDate, getSchoolYearName, getWeekday, isInRange, listDates } from '../dates';
+import {
+  addDaysToDate,
+  getSchoolYearName,
+  getStartYear,
+  getWeekday,
+  isInRange,
+  listDates,
+} from '../dates';
+import { memoize } from '../memoize';
 import type { DateRange, FieldsOf, LocalDate } from '../records';
 import type { Holiday } from '../records/schedule';
 
 /** The dates of a school year, stored or default. */
 export type SchoolCalendar = FieldsOf<'schoolYears'>;
-export type Term = 1 | 2;
+export const TERMS = [1, 2] as const;
+export type Term = (typeof TERMS)[number];
 
 /** ISO weekdays on which the timetable has lessons: Monday to Friday. */
 export const WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5];
 
-/** Keeps the identity of each default year stable, for memoised callers. */
-const defaultYears = new Map<string, SchoolCalendar>();
-
 function createDefaultYear(name: string): SchoolCalendar {
-  const startYear = Number(name.slice(0, 4));
+  const startYear = getStartYear(name);
   return {
     name,
     startDate: `${startYear}-08-01`,
@@ -23,16 +29,15 @@ function createDefaultYear(name: string): SchoolCalendar {
   };
 }
 
+/** Keeps the identity of each default year stable, for memoised callers. */
+const getDefaultYear = memoize(createDefaultYear);
+
 /** Returns the stored year called `name`, or else the statutory year from 1 August to 31 July. */
 export function getSchoolYear(
   name: string,
   storedYears: readonly SchoolCalendar[] = [],
 ): SchoolCalendar {
-  const knownYear = storedYears.find((year) => year.name === name) ?? defaultYears.get(name);
-  if (knownYear) return knownYear;
-  const defaultYear = createDefaultYear(name);
-  defaultYears.set(name, defaultYear);
-  return defaultYear;
+  return storedYears.find((year) => year.name === name) ?? getDefaultYear(name);
 }
 
 export function getYearRange(year: SchoolCalendar): DateRange {
@@ -60,7 +65,7 @@ export function findHoliday(year: SchoolCalendar, date: LocalDate): Holiday | un
 }
 
 /** Whether `date` is a weekday within `year` and outside its holidays. */
-export function isSchoolDay(year: SchoolCalendar, date: LocalDate): boolean {
+function isSchoolDay(year: SchoolCalendar, date: LocalDate): boolean {
   return (
     isInRange(date, getYearRange(year)) &&
     !findHoliday(year, date) &&

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { addDaysToDate } from '../dates';
+import { addDaysToDate, doRangesOverlap, getStartYear } from '../dates';
 import type { LocalDate } from '../records';
 import { buildUpsert, type RecordChange } from '../records/changes';
 import { deriveRecordId, type EditContext } from '../records/ids';
 import { schoolYearSchema, type Holiday } from '../records/schedule';
 import { listLessons } from './lessons';
 import { buildRelocationChanges } from './relocation';
-import { findHoliday, type SchoolCalendar } from './schoolYear';
+import { findHoliday, getYearRange, type SchoolCalendar } from './schoolYear';
 import { hasEntriesBefore, type ClassSchedule } from './slotEdit';
 
 export type SchoolYearPatch = Partial<Omit<SchoolCalendar, 'name'>>;
@@ -23,7 +23,7 @@ export type TermDates = Pick<SchoolCalendar, 'startDate' | 'secondTermStartDate'
 
 /** The dates must be in order, and within the two calendar years in `yearName`. */
 export function createTermDatesSchema(yearName: string): z.ZodType<TermDates, TermDates> {
-  const startYear = Number(yearName.slice(0, 4));
+  const startYear = getStartYear(yearName);
   const dateSchema = dateFieldSchema.refine(
     (date) => [startYear, startYear + 1].includes(Number(date.slice(0, 4))),
     getMessage('outsideYear'),
@@ -41,7 +41,7 @@ export function createTermDatesSchema(yearName: string): z.ZodType<TermDates, Te
 }
 
 export function isHolidayInYear(holiday: Holiday, year: SchoolCalendar): boolean {
-  return holiday.from <= year.endDate && year.startDate <= holiday.to;
+  return doRangesOverlap(holiday, getYearRange(year));
 }
 
 export function createHolidaySchema(year: SchoolCalendar): z.ZodType<Holiday, Holiday> {

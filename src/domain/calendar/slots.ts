@@ -1,4 +1,4 @@
-import { addDaysToDate, isInRange } from '../dates';
+import { addDaysToDate, doRangesOverlap, isInRange } from '../dates';
 import type { DateRange, FieldsOf, LocalDate } from '../records';
 import type { SchoolCalendar } from './schoolYear';
 
@@ -32,8 +32,7 @@ export function findOverlap<T extends SlotPosition>(
   const validity = getSlotValidity(slot, year);
   return slots.find((other) => {
     if (other === slot || !isSameCell(slot, other)) return false;
-    const otherValidity = getSlotValidity(other, year);
-    return validity.from <= otherValidity.to && otherValidity.from <= validity.to;
+    return doRangesOverlap(validity, getSlotValidity(other, year));
   });
 }
 

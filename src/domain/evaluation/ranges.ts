@@ -1,5 +1,5 @@
-import { getTermRange, getYearRange, type SchoolCalendar, type Term } from '../calendar';
-import { addDaysToDate, getMonthRange } from '../dates';
+import { getTermRange, getYearRange, TERMS, type SchoolCalendar, type Term } from '../calendar';
+import { addDaysToDate, doRangesOverlap, getMonthRange } from '../dates';
 import type { ClassRecords, DateRange, LocalDate } from '../records';
 
 export type RangeSelection =
@@ -51,8 +51,5 @@ export function listMonthStarts(year: SchoolCalendar): LocalDate[] {
 
 /** Lists the half-years that share at least one day with `range`. */
 export function listTermsInRange(year: SchoolCalendar, range: DateRange): Term[] {
-  return ([1, 2] as const).filter((term) => {
-    const termRange = getTermRange(year, term);
-    return termRange.from <= range.to && range.from <= termRange.to;
-  });
+  return TERMS.filter((term) => doRangesOverlap(getTermRange(year, term), range));
 }

@@ -40,7 +40,7 @@ export const DEFAULT_GRADE_GROUPS: readonly GradeGroup[] = [
 
 const ALL_TYPES_GROUP: GradeGroup = { types: [...ASSESSMENT_TYPES], share: 100 };
 
-export function getAverageMethod({ gradeGroups }: AverageSettings): AverageMethod {
+function getAverageMethod({ gradeGroups }: AverageSettings): AverageMethod {
   return gradeGroups?.length ? 'groups' : 'weighted';
 }
 

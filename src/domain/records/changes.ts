@@ -55,13 +55,3 @@ export function buildDelete<T extends Table>(
 ): RecordChange {
   return { table, id: record.id, classId: getClassId(record), patch: { deletedAt } };
 }
-
-/** The form values that `dirtyFields` flags. Others would overwrite edits synced in the meantime. */
-export function pickEditedFields<Values extends object>(
-  values: Values,
-  dirtyFields: Partial<Record<string, unknown>>,
-): Partial<Values> {
-  return Object.fromEntries(
-    Object.entries(values).filter(([field]) => dirtyFields[field]),
-  ) as Partial<Values>;
-}

@@ -69,8 +69,6 @@ export type TableRecord<T extends Table = Table> = {
 }[T];
 
 export type SchoolClass = RecordOf<'classes'>;
-export type SchoolYear = RecordOf<'schoolYears'>;
-export type BellSchedule = RecordOf<'bellSchedules'>;
 export type Material = RecordOf<'materials'>;
 export type Student = RecordOf<'students'>;
 export type TimetableSlot = RecordOf<'slots'>;
@@ -99,4 +97,10 @@ export function getClassId(fields: object): string | null {
 
 export function getPartitionKey({ table, classId }: Partition): string {
   return `${table}/${classId ?? ''}`;
+}
+
+export function deduplicatePartitions(partitions: readonly Partition[]): Partition[] {
+  return [
+    ...new Map(partitions.map((partition) => [getPartitionKey(partition), partition])).values(),
+  ];
 }

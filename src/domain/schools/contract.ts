@@ -31,7 +31,7 @@ export const refusalReasonSchema = z.enum([
 ]);
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;
 
-export const schoolNameSchema = z.string().trim().min(1).max(MAX_SCHOOL_NAME_LENGTH);
+const schoolNameSchema = z.string().trim().min(1).max(MAX_SCHOOL_NAME_LENGTH);
 export const inviteEmailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
 
 /** Excludes "/" and ".", so that a value can never address another Firestore path. */

@@ -5,7 +5,7 @@ export interface Seat extends Desk {
   studentId: string;
 }
 
-export function isSameDesk(left: Desk, right: Desk): boolean {
+function isSameDesk(left: Desk, right: Desk): boolean {
   return left.row === right.row && left.col === right.col;
 }
 

@@ -22,11 +22,6 @@ export const absences: Translation<'absences'> = {
     emptyTitle: 'Keine Fehlzeiten',
     emptyHint: 'Fehlzeiten, die Sie in einer Stunde oder hier eintragen, erscheinen nach Datum.',
   },
-  noStudents: {
-    title: 'Noch niemand in der Klasse',
-    hint: 'Legen Sie zuerst die Klassenliste an.',
-    action: 'Namen einfügen',
-  },
   form: {
     editTitle: 'Fehlzeit bearbeiten',
     student: 'Schüler/in',

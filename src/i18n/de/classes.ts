@@ -1,8 +1,6 @@
 import type { Translation } from '../translation';
 
 export const classes: Translation<'classes'> = {
-  saveFailed:
-    'Diese Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
   studentCount_one: '{{count}} Schüler/in',
   studentCount_other: '{{count}} Schüler/innen',
   classCount_one: '{{count}} Klasse',

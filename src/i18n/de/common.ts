@@ -22,6 +22,13 @@ export const common: Translation<'common'> = {
   dismissMessage: 'Meldung ausblenden',
   noMatches: 'Nichts passt zu Ihrer Suche',
   showMore: '{{count}} weitere anzeigen',
+  saveFailed:
+    'Diese Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  noStudents: {
+    title: 'Noch niemand in der Klasse',
+    hint: 'Legen Sie zuerst die Klassenliste an.',
+    action: 'Namen einfügen',
+  },
   tabs: {
     label: 'Hauptnavigation',
     Today: 'Heute',

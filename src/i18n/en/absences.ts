@@ -16,11 +16,6 @@ export const absences = {
     emptyTitle: 'No absences',
     emptyHint: 'Absences that you mark in a lesson or add here are listed by date.',
   },
-  noStudents: {
-    title: 'No students yet',
-    hint: 'Add the students of this class first.',
-    action: 'Add students',
-  },
   form: {
     editTitle: 'Edit absence',
     student: 'Student',

@@ -1,5 +1,4 @@
 export const classes = {
-  saveFailed: 'This change was not saved. Check that the device has free storage, then try again.',
   studentCount_one: '{{count}} student',
   studentCount_other: '{{count}} students',
   classCount_one: '{{count}} class',

@@ -20,6 +20,12 @@ export const common = {
   dismissMessage: 'Dismiss message',
   noMatches: 'Nothing matches your search',
   showMore: 'Show {{count}} more',
+  saveFailed: 'This change was not saved. Check that the device has free storage, then try again.',
+  noStudents: {
+    title: 'No students yet',
+    hint: 'Add the students of this class first.',
+    action: 'Add students',
+  },
   tabs: {
     label: 'Main navigation',
     Today: 'Today',

@@ -50,7 +50,7 @@ function LoadedAbsenceSheet({
   const [editedEntry] = useState(
     () => periods && findAbsenceEntry(records.absences, studentId, date, periods),
   );
-  const { form, student, plan, submit, submitReplacing, deleteEntry } = useAbsenceForm({
+  const { form, student, plan, submitForm, submitReplacing, deleteEntry } = useAbsenceForm({
     records,
     teachingDays,
     editedEntry,
@@ -76,7 +76,11 @@ function LoadedAbsenceSheet({
             getTeachingDay={teachingDays.getTeachingDay}
             onReplace={submitReplacing}
           />
-          <Button label={tCommon('save')} loading={form.formState.isSubmitting} onPress={submit} />
+          <Button
+            label={tCommon('save')}
+            loading={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >
@@ -84,7 +88,7 @@ function LoadedAbsenceSheet({
         form={form}
         students={editedEntry ? undefined : records.students}
         getTeachingDay={teachingDays.getTeachingDay}
-        onSubmit={submit}
+        onSubmit={submitForm}
       />
       {storedRecords.map((record) => (
         <Fragment key={record.id}>

@@ -27,7 +27,7 @@ export function ExcuseSheet({
 }: ExcuseSheetProps): ReactElement | null {
   const { t } = useTranslation('absences');
   const { formatDate } = useFormat();
-  const excuse = useExcuse();
+  const excuseAbsences = useExcuse();
   const absences = useClassRecords(student.classId, ['absences'])?.absences;
   const teachingDays = useTeachingDays(student.classId);
   const [range, setRange] = useState(initialRange);
@@ -43,7 +43,7 @@ export function ExcuseSheet({
     <Button
       label={t('unexcused.excuseAmount', { amount: formatUnexcusedTime(t, unexcused.totals) })}
       onPress={async () => {
-        if (await excuse(unexcused, reason)) onClose();
+        if (await excuseAbsences(unexcused, reason)) onClose();
       }}
     />
   );

@@ -17,7 +17,7 @@ export function UnexcusedAbsencesScreen(): ReactElement {
   const { t } = useTranslation('absences');
   const format = useFormat();
   const classes = useUnexcusedAbsences();
-  const excuse = useExcuse();
+  const excuseAbsences = useExcuse();
   const [selection, setSelection] = useState<UnexcusedAbsences | null>(null);
 
   const renderRow = (unexcused: UnexcusedAbsences): ReactElement => {
@@ -34,7 +34,7 @@ export function UnexcusedAbsencesScreen(): ReactElement {
           <IconButton
             icon="checkmark-done-outline"
             label={t('unexcused.excuseAll', { name })}
-            onPress={() => excuse(unexcused, '')}
+            onPress={() => excuseAbsences(unexcused, '')}
           />
         }
       />

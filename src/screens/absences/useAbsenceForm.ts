@@ -30,7 +30,7 @@ interface AbsenceForm {
   student: Student | undefined;
   /** Undefined while a field is invalid. */
   plan: AbsencePlan | undefined;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   submitReplacing: () => Promise<void>;
   deleteEntry: () => Promise<void>;
 }
@@ -75,7 +75,7 @@ export function useAbsenceForm({
     form,
     student,
     plan,
-    submit: () => form.handleSubmit(() => savePlan(false))(),
+    submitForm: () => form.handleSubmit(() => savePlan(false))(),
     submitReplacing: () => form.handleSubmit(() => savePlan(true))(),
     deleteEntry,
   };

@@ -9,7 +9,8 @@ import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import { createClassFields, getWorkingSchoolYear } from '../../domain/classes';
 import { shiftSchoolYearName } from '../../domain/dates';
 import type { SchoolClass } from '../../domain/records';
-import { buildInsert, buildUpdate, pickEditedFields } from '../../domain/records/changes';
+import { buildInsert, buildUpdate } from '../../domain/records/changes';
+import { pickDirtyFields } from '../../domain/records/editedFields';
 import { classSchema, MAX_CLASS_NAME_LENGTH } from '../../domain/records/roster';
 import { usePorts } from '../../hooks/usePorts';
 import { useAccountRecords } from '../../hooks/useRecords';
@@ -63,15 +64,15 @@ function ClassForm({
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields, isDirty, isSubmitting } = formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const disableDiscardGuard = useDiscardGuard(isDirty);
   const years = [-1, 0, 1].map((offset) => shiftSchoolYearName(schoolYear, offset));
 
   const submitForm = handleSubmit(async (values) => {
     const change = schoolClass
-      ? buildUpdate('classes', schoolClass, pickEditedFields(values, dirtyFields))
+      ? buildUpdate('classes', schoolClass, pickDirtyFields(values, dirtyFields))
       : buildInsert('classes', crypto.createUuid(), { ...values, archived: false });
     if (!(await save(() => [change]))) return;
-    allowLeaving();
+    disableDiscardGuard();
     if (schoolClass) goBack();
     else replace('Class', { classId: change.id });
   });

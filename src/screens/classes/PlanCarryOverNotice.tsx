@@ -45,7 +45,7 @@ export function PlanCarryOverNotice({
   const hasTimetable = target.slots.length > 0;
   const dismissal = buildUpdate('classes', target.schoolClass, { planSourceClassId: null });
 
-  const carryPlansOver = (): Promise<boolean> => {
+  const carryOverPlans = (): Promise<boolean> => {
     const range = { from: clampToYear(targetYear, today), to: targetYear.endDate };
     const comingBlocks = listBlocks(target, targetYear, range);
     return save(
@@ -67,7 +67,7 @@ export function PlanCarryOverNotice({
     >
       <Stack direction="row" wrap gap="sm">
         {hasTimetable ? (
-          <Button compact label={t('plans.take')} onPress={carryPlansOver} />
+          <Button compact label={t('plans.take')} onPress={carryOverPlans} />
         ) : (
           <Button
             compact

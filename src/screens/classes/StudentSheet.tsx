@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, DateField, FormTextField, Sheet } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import type { Student } from '../../domain/records';
-import { buildInsert, buildUpdate, pickEditedFields } from '../../domain/records/changes';
+import { buildInsert, buildUpdate } from '../../domain/records/changes';
+import { pickDirtyFields } from '../../domain/records/editedFields';
 import { studentSchema } from '../../domain/records/roster';
 import { formatStudentName } from '../../domain/students';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
@@ -57,7 +58,7 @@ export function StudentSheet({
       save(
         ({ createId }) => [
           student
-            ? buildUpdate('students', student, pickEditedFields(values, dirtyFields))
+            ? buildUpdate('students', student, pickDirtyFields(values, dirtyFields))
             : buildInsert('students', createId(), { ...values, classId }),
         ],
         { onSaved },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice, Sheet, Text } from '../../components';
+import { ALL_DATES } from '../../domain/dates';
 import { listEvaluationNotes, listMentionDates, NOTE_TABLES } from '../../domain/evaluation';
 import { formatStudentName } from '../../domain/students';
 import { useClassRecords } from '../../hooks/useRecords';
@@ -16,8 +17,6 @@ interface StudentDataSheetProps {
   studentId: string;
   onClose: () => void;
 }
-
-const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
 
 export function StudentDataSheet({
   classId,

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { GradeCell } from '../../domain/grading/gradeTable';
 import { isFailing } from '../../domain/grading/scales';
 import type { GradeScale } from '../../domain/records';
+import { hasLosingValues } from '../../domain/records/conflicts';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
-import { hasLosingValues } from './hasLosingValues';
 
 /** Only primitives, so that a memoised cell can compare them. */
 export interface CellDescription {

@@ -47,7 +47,7 @@ export function StudentPreview({
   const { classList, entries, setMapping, correctEntry } = useClassListDraft(sheet);
   const plan = useStudentImport(entries, classId);
   const [previewName, setPreviewName] = useState<string>();
-  const allowLeaving = useDiscardGuard(entries.length > 0);
+  const disableDiscardGuard = useDiscardGuard(entries.length > 0);
 
   const { groups, selectedGroups, additions } = plan;
   const previewGroup = selectedGroups.find(({ name }) => name === previewName) ?? selectedGroups[0];
@@ -62,7 +62,7 @@ export function StudentPreview({
   });
 
   const leaveScreen = (): void => {
-    allowLeaving();
+    disableDiscardGuard();
     if (classId) popTo('Class', { classId });
     else navigate('Classes');
   };

@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 
 import { listAgenda, type AgendaEntry } from '../../domain/calendar';
+import { ALL_DATES } from '../../domain/dates';
 import { useBellTimes } from '../../hooks/useCalendar';
 import { useAccountRecords, useClassRecords } from '../../hooks/useRecords';
-
-/** Wider than the school year, so that a stored lesson stays listed if the year is shortened. */
-const ALL_DATES = { from: '1900-01-01', to: '2999-12-31' };
 
 /** Every lesson of a class in chronological order, or undefined while loading. */
 export function useClassAgenda(classId: string): AgendaEntry[] | undefined {
@@ -16,6 +14,7 @@ export function useClassAgenda(classId: string): AgendaEntry[] | undefined {
   return useMemo(() => {
     if (isUnknownClass) return [];
     if (!records || !storedYears || !bellTimes) return undefined;
+    // A stored lesson outside the school year stays listed, as when the year is shortened.
     return listAgenda({ classes: [records], storedYears, bellTimes }, ALL_DATES);
   }, [isUnknownClass, records, storedYears, bellTimes]);
 }

@@ -3,7 +3,7 @@ import { useState, useSyncExternalStore } from 'react';
 import { hasFile } from '../../domain/materials';
 import type { Material } from '../../domain/records';
 import { useAppDispatch } from '../../hooks/useStore';
-import { getMaterialFiles } from '../../store/materials';
+import { getMaterialFiles } from '../../store/materialFiles';
 import type { FileState, MaterialFiles } from '../../sync/files';
 
 export function useMaterialFiles(): MaterialFiles {

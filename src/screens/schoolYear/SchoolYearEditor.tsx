@@ -7,6 +7,7 @@ import {
   getWeekCycle,
   hasEntriesBefore,
   mergeHolidays,
+  TERMS,
   type ClassSchedule,
   type SchoolCalendar,
 } from '../../domain/calendar';
@@ -31,8 +32,6 @@ type OpenSheet =
   | { name: 'terms' | 'cycle' }
   | { name: 'holiday'; edited?: Holiday }
   | { name: 'import'; file: HolidayFile };
-
-const TERMS = [1, 2] as const;
 
 export function SchoolYearEditor({ year, classes }: SchoolYearEditorProps): ReactElement {
   const { t } = useTranslation('timetable');

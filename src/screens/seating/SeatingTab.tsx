@@ -13,6 +13,7 @@ import {
   getActivePlan,
   type LayoutFields,
 } from '../../domain/seating/plans';
+import { hasLeftBefore } from '../../domain/students';
 import { usePorts } from '../../hooks/usePorts';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -37,7 +38,7 @@ function SeatingContent({
 
   // A student who has yet to join can be seated in advance.
   const students = useMemo(
-    () => records.students.filter(({ leftOn }) => !leftOn || leftOn >= today),
+    () => records.students.filter((student) => !hasLeftBefore(student, today)),
     [records.students, today],
   );
   const plans = records.seatingPlans;

@@ -74,7 +74,7 @@ export function RecoveryScreen({ purpose, footer }: RecoveryScreenProps): ReactE
         submitLabel={t('recovery.finish')}
         onSubmit={async (pin) => {
           await dispatch(recoverAccount({ pin, recoveryCode }));
-          await biometricOption.apply();
+          await biometricOption.applyChoice();
         }}
       >
         {biometricOption.element}

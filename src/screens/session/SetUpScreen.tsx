@@ -62,7 +62,8 @@ export function SetUpScreen(): ReactElement {
         submitLabel={t('newCode.finishSetUp')}
         onShowCode={() => setIsCodeStored(false)}
         onConfirm={async () => {
-          if (await dispatch(setUpAccount({ pin, recoveryCode }))) await biometricOption.apply();
+          if (await dispatch(setUpAccount({ pin, recoveryCode })))
+            await biometricOption.applyChoice();
         }}
       />
     </SessionLayout>

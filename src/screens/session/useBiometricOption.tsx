@@ -8,7 +8,7 @@ interface BiometricOption {
   /** The switch, or nothing on a device without biometrics. */
   element: ReactNode;
   /** Applies the choice. Call it once the app is unlocked. */
-  apply: () => Promise<void>;
+  applyChoice: () => Promise<void>;
 }
 
 /** Offers biometric unlock while a PIN is being chosen. */
@@ -23,7 +23,7 @@ export function useBiometricOption(): BiometricOption {
         <SwitchRow title={t('biometrics.label')} value={isChosen} onChange={setIsChosen} />
       </RowGroup>
     ),
-    apply: async () => {
+    applyChoice: async () => {
       if (isAvailable) await setEnabled(isChosen);
     },
   };

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Section } from '../../components';
 import { AverageSheet } from '../../components/grades/AverageSheet';
 import { ReportGradeControl } from '../../components/grades/ReportGradeControl';
-import { getTermRange, type Term } from '../../domain/calendar';
+import { getTermRange, TERMS, type Term } from '../../domain/calendar';
 import { isInRange } from '../../domain/dates';
 import { computeAverage, type Average } from '../../domain/grading/averages';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import type { StudentProgress } from './useStudentProgress';
-
-const TERMS: readonly Term[] = [1, 2];
 
 /** Each half-year's computed average, beside the report grade that the teacher sets. */
 export function ReportGradesSection({ progress }: { progress: StudentProgress }): ReactElement {

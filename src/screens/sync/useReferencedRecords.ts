@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getPartitionKey, type ClassTable, type Partition } from '../../domain/records';
+import { deduplicatePartitions, type ClassTable, type Partition } from '../../domain/records';
 import { useStoredRecords, type RecordsById } from '../../hooks/useStoredRecords';
 import { listRequiredPartitions } from '../../store/records/selectors';
 
@@ -12,9 +12,7 @@ export function useReferencedRecords(
     const required = items.flatMap(({ record: { table, classId } }) =>
       classId ? listRequiredPartitions([classId], [table as ClassTable]) : [{ table, classId }],
     );
-    return [
-      ...new Map(required.map((partition) => [getPartitionKey(partition), partition])).values(),
-    ];
+    return deduplicatePartitions(required);
   }, [items]);
   return useStoredRecords(partitions);
 }

@@ -13,7 +13,7 @@ function toServerTime({ seconds, nanoseconds }: Timestamp): ServerTime {
   return seconds * MICROSECONDS_PER_SECOND + Math.floor(nanoseconds / 1000);
 }
 
-/** A value of another type becomes an empty payload, which sync sets aside as corrupt. */
+/** A value of another type becomes an empty payload, which sync quarantines as corrupt. */
 function toPayload(value: unknown): Uint8Array {
   return value instanceof Bytes ? value.toUint8Array() : new Uint8Array();
 }

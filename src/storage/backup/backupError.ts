@@ -1,3 +1,5 @@
+import { CodedError } from '../../domain/codedError';
+
 export type BackupErrorCode =
   | 'notBackup'
   | 'newerFormat'
@@ -8,12 +10,6 @@ export type BackupErrorCode =
   /** The device has not finished its first download, so it lacks records of the account. */
   | 'downloading';
 
-export class BackupError extends Error {
-  constructor(
-    readonly code: BackupErrorCode,
-    options?: ErrorOptions,
-  ) {
-    super(`Backup operation failed with code "${code}"`, options);
-    this.name = 'BackupError';
-  }
+export class BackupError extends CodedError<BackupErrorCode> {
+  override readonly name = 'BackupError';
 }

@@ -1,4 +1,4 @@
-export { BackupError, type BackupErrorCode } from './backupError';
+export { BackupError } from './backupError';
 export { openBackupReader, type BackupReader } from './backupReader';
 export { BackupWriter } from './backupWriter';
 export { splitFrames } from './container';

@@ -4,10 +4,10 @@ import { tableSchemas, type TableRecord } from '../../domain/records';
 import type { Ports } from '../../ports';
 import type { SqlDatabase } from '../../ports/sql';
 import { Emitter } from '../emitter';
+import { readQueueSummary, type QueueSummary } from '../queueSummary';
 import type { RecordsChangedEvent } from '../recordRepository';
 import { readRecord } from '../replica/readState';
 import { buildMetadataStatement, readSyncMetadata, type SyncMetadata } from '../syncMetadata';
-import { readSyncSummary, type SyncSummary } from '../syncSummary';
 import type { UnlockedKeys } from '../unlockedKeys';
 import { openDatabaseFile } from './databaseFile';
 import { PageStore } from './pageStore';
@@ -29,7 +29,7 @@ export class LocalStore {
     private readonly database: SqlDatabase,
     private readonly cipher: RowCipher,
     public metadata: SyncMetadata,
-    public summary: SyncSummary,
+    public summary: QueueSummary,
   ) {
     this.pages = new PageStore(database, cipher);
     this.schedulePrefetch = (partition) => this.pages.schedulePrefetch(partition);
@@ -40,7 +40,7 @@ export class LocalStore {
     const database = await openDatabaseFile(ports.sql, keys.uid);
     try {
       const metadata = await readSyncMetadata(database, cipher);
-      return new LocalStore(keys.uid, database, cipher, metadata, await readSyncSummary(database));
+      return new LocalStore(keys.uid, database, cipher, metadata, await readQueueSummary(database));
     } catch (error) {
       await database.close();
       throw error;
@@ -92,7 +92,7 @@ export class LocalStore {
     this.publishRecords(transaction);
     if (transaction.statements.length > 0) {
       // The commit has succeeded, so a failed count must not make it look like a failed write.
-      this.summary = await readSyncSummary(this.database).catch(() => this.summary);
+      this.summary = await readQueueSummary(this.database).catch(() => this.summary);
     }
     this.commitEvents.emit();
   }

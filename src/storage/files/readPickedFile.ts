@@ -21,7 +21,10 @@ export class RejectedFileError extends Error {
 const PHOTO_ENCODING = { maxEdge: 2400, quality: 0.8 };
 const THUMBNAIL_ENCODING: ImageEncoding = { format: 'jpeg', maxEdge: 112, quality: 0.6 };
 
-async function shrinkPhoto(encoder: ImageEncoderPort, file: MaterialFile): Promise<MaterialFile> {
+async function downscalePhoto(
+  encoder: ImageEncoderPort,
+  file: MaterialFile,
+): Promise<MaterialFile> {
   const format = file.mimeType === 'image/png' ? 'png' : 'jpeg';
   const bytes = await encoder.encodeImage(file.bytes, { ...PHOTO_ENCODING, format });
   return {
@@ -51,5 +54,5 @@ export async function readPickedFile(
   const bytes = await pickedFile.readBytes().catch(rejectAs('unreadable'));
   if (bytes.length === 0) throw new RejectedFileError('empty');
   const file = { name, mimeType, bytes };
-  return isPhoto(file) ? shrinkPhoto(encoder, file).catch(rejectAs('unreadableImage')) : file;
+  return isPhoto(file) ? downscalePhoto(encoder, file).catch(rejectAs('unreadableImage')) : file;
 }

@@ -14,15 +14,14 @@ export {
   type Account,
 } from './deviceAccounts';
 export { hasDeviceKeys, saveDeviceKeys, unlockWithPin } from './deviceKeys';
-export { KeyError, type KeyErrorCode } from './keyError';
-export type { KeyPorts } from './keyPorts';
+export { KeyError } from './keyError';
 export {
   DEFAULT_LOCK_SETTINGS,
   readLockSettings,
   updateLockSettings,
   type LockSettings,
 } from './lockSettings';
-export { findPinProblem, getPinPolicy, type PinPolicy } from './pinPolicy';
+export { findPinProblem, getPinPolicy } from './pinPolicy';
 export { getPinDelayMs } from './pinThrottle';
 export {
   createSecretCode,

@@ -1,3 +1,5 @@
+import { CodedError } from '../../domain/codedError';
+
 export type KeyErrorCode =
   | 'wrongPin'
   /** The delay after too many wrong PINs has not elapsed. */
@@ -12,12 +14,6 @@ export type KeyErrorCode =
   /** The system discarded the biometric key because the enrolled biometrics changed. */
   | 'biometricsInvalidated';
 
-export class KeyError extends Error {
-  constructor(
-    readonly code: KeyErrorCode,
-    options?: ErrorOptions,
-  ) {
-    super(`Key operation failed with code "${code}"`, options);
-    this.name = 'KeyError';
-  }
+export class KeyError extends CodedError<KeyErrorCode> {
+  override readonly name = 'KeyError';
 }

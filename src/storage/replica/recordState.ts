@@ -60,7 +60,7 @@ export function hasCreation(edits: readonly Edit[]): boolean {
 }
 
 /** A total order by device time. Among concurrent edits of a field, the last one wins. */
-export function compareEdits(first: Edit, second: Edit): number {
+function compareEdits(first: Edit, second: Edit): number {
   if (first.editedAt !== second.editedAt) return first.editedAt < second.editedAt ? -1 : 1;
   if (first.replicaId !== second.replicaId) return first.replicaId < second.replicaId ? -1 : 1;
   return first.counter - second.counter;

@@ -2,7 +2,7 @@ import { toBackupRecord } from '../../domain/backup/backupRecord';
 import { hasFile } from '../../domain/materials';
 import type { Material } from '../../domain/records';
 import { assertBackupSize, BackupWriter } from '../../storage/backup';
-import { getMaterialFiles } from '../materials';
+import { getMaterialFiles } from '../materialFiles';
 import type { AppThunk } from '../thunk';
 import { listAccountContent, listClassContent } from './backupContent';
 import { createStepCounter, type ProgressListener } from './progress';

@@ -1,12 +1,12 @@
 import type { BackupRecord } from '../../domain/backup/backupRecord';
 import { remapIds } from '../../domain/backup/remapIds';
 import { buildRestoreChange } from '../../domain/backup/restoreChange';
-import { getClassId, getPartitionKey, type RecordBase } from '../../domain/records';
+import { deduplicatePartitions, getClassId, type RecordBase } from '../../domain/records';
 import type { RecordChange } from '../../domain/records/changes';
 import type { BackupReader } from '../../storage/backup';
 import type { RecordRepository } from '../../storage/recordRepository';
 import type { MaterialFiles } from '../../sync/files';
-import { getMaterialFiles } from '../materials';
+import { getMaterialFiles } from '../materialFiles';
 import type { AppThunk } from '../thunk';
 import { createStepCounter, type ProgressListener } from './progress';
 import { requireCompleteSession } from './requireCompleteSession';
@@ -25,11 +25,8 @@ async function loadStoredRecords(
   entries: readonly BackupRecord[],
 ): Promise<Map<string, RecordBase>> {
   const partitions = entries.map(({ table, record }) => ({ table, classId: getClassId(record) }));
-  const partitionByKey = new Map(
-    partitions.map((partition) => [getPartitionKey(partition), partition]),
-  );
   const tables = await Promise.all(
-    [...partitionByKey.values()].map((partition) => records.loadPartition(partition)),
+    deduplicatePartitions(partitions).map((partition) => records.loadPartition(partition)),
   );
   return new Map(tables.flat().map((record) => [record.id, record]));
 }

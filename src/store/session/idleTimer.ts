@@ -27,8 +27,8 @@ export function startIdleTimer(
     onIdle();
   }
 
-  function poll(): void {
-    cancelTimer = clock.startTimer(poll, POLL_INTERVAL_MS);
+  function pollIdleTime(): void {
+    cancelTimer = clock.startTimer(pollIdleTime, POLL_INTERVAL_MS);
     checkIdleTime();
   }
 
@@ -38,7 +38,7 @@ export function startIdleTimer(
     unsubscribe();
   }
 
-  let cancelTimer = clock.startTimer(poll, POLL_INTERVAL_MS);
+  let cancelTimer = clock.startTimer(pollIdleTime, POLL_INTERVAL_MS);
   const unsubscribe = lifecycle.subscribe((isForeground) => {
     if (isForeground) checkIdleTime(true);
   });

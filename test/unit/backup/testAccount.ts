@@ -7,7 +7,7 @@ import { createBackup } from '../../../src/store/backup/createBackup';
 import { restoreBackup } from '../../../src/store/backup/restoreBackup';
 import { pickBackup, verifyBackup } from '../../../src/store/backup/verifyBackup';
 import { attachDataSession } from '../../../src/store/dataSession';
-import { getMaterialFiles } from '../../../src/store/materials';
+import { getMaterialFiles } from '../../../src/store/materialFiles';
 import { openDataSession } from '../../../src/sync/dataSession';
 import { createTestDataPorts, createTestKeys } from '../../support/dataPorts';
 import { createPickedFile, createTestClock } from '../../support/devicePorts';

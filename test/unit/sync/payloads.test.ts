@@ -58,7 +58,7 @@ describe.each([
 ])('a payload that was %s', (_name, buildForgery) => {
   beforeEach(() => uploadRecord(buildForgery()));
 
-  test('is set aside and reported, and the other records arrive', async () => {
+  test('is quarantined and reported, and the other records arrive', async () => {
     await pc.sync();
     expect(await pc.listRecords('grades')).toMatchObject([{ id: OTHER_GRADE.id, value: 1 }]);
     expect(await pc.session.sync.listQuarantinedDownloads()).toMatchObject([
@@ -74,7 +74,7 @@ describe.each([
   });
 });
 
-test('a payload copied from another account is set aside even under the same key', async () => {
+test('a payload copied from another account is quarantined even under the same key', async () => {
   remote.restoreBackup('colleague', remote.createBackup(UID));
   const colleague = await openDevice(remote, { keys: createTestKeys('colleague') });
   await colleague.sync();

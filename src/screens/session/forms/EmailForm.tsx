@@ -23,7 +23,7 @@ export function EmailForm({
     pattern: z.regexes.unicodeEmail,
     error: t('authErrors.invalidEmail'),
   });
-  const { control, isSubmitting, submit } = useCredentialForm({
+  const { control, isSubmitting, submitForm } = useCredentialForm({
     schema: z.object({ email: z.string().trim().toLowerCase().pipe(emailSchema) }),
     defaultValues: { email: defaultEmail },
     errorField: 'email',
@@ -43,9 +43,9 @@ export function EmailForm({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+      <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
     </>
   );
 }

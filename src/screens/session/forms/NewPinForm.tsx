@@ -22,7 +22,7 @@ export function NewPinForm({ submitLabel, onSubmit, children }: NewPinFormProps)
     count: policy.minLength,
   });
 
-  const { control, isSubmitting, submit, focusField } = useCredentialForm({
+  const { control, isSubmitting, submitForm, focusField } = useCredentialForm({
     schema: z
       .object({ pin: z.string(), repeatedPin: z.string() })
       .superRefine(({ pin, repeatedPin }, context) => {
@@ -56,10 +56,10 @@ export function NewPinForm({ submitLabel, onSubmit, children }: NewPinFormProps)
         control={control}
         name="repeatedPin"
         label={t('pin.repeat')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {children}
-      <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+      <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
     </>
   );
 }

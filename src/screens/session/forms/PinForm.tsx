@@ -26,7 +26,7 @@ export function PinForm({
   onSubmit,
 }: PinFormProps): ReactElement {
   const { t } = useTranslation('session');
-  const { control, isSubmitting, submit } = useCredentialForm({
+  const { control, isSubmitting, submitForm } = useCredentialForm({
     schema: z.object({ pin: z.string().min(1, t('pin.required')) }),
     defaultValues: { pin: '' },
     errorField: 'pin',
@@ -43,12 +43,17 @@ export function PinForm({
         name="pin"
         label={label}
         autoFocus={autoFocus}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {isDelayed && (
         <Notice tone="warning" message={t('pin.wait', { time: formatCountdown(delaySeconds) })} />
       )}
-      <Button label={submitLabel} loading={isSubmitting} disabled={isDelayed} onPress={submit} />
+      <Button
+        label={submitLabel}
+        loading={isSubmitting}
+        disabled={isDelayed}
+        onPress={submitForm}
+      />
     </>
   );
 }

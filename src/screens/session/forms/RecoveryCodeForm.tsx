@@ -26,7 +26,7 @@ export function RecoveryCodeForm({
     const message = findError(text);
     if (message) context.addIssue({ code: 'custom', message });
   });
-  const { control, isSubmitting, submit } = useCredentialForm({
+  const { control, isSubmitting, submitForm } = useCredentialForm({
     schema: z.object({ code: codeSchema }),
     defaultValues: { code: '' },
     errorField: 'code',
@@ -48,9 +48,9 @@ export function RecoveryCodeForm({
         spellCheck={false}
         // Keeps the code out of the word suggestions of Android keyboards.
         keyboardType="visible-password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label={submitLabel} loading={isSubmitting} onPress={submit} />
+      <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
     </>
   );
 }

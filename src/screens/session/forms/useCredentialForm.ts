@@ -23,7 +23,7 @@ interface CredentialFormOptions<Values extends FieldValues> {
 interface CredentialForm<Values extends FieldValues> {
   control: Control<Values>;
   isSubmitting: boolean;
-  submit: () => void;
+  submitForm: () => void;
   focusField: (name: FieldPath<Values>) => void;
 }
 
@@ -47,9 +47,9 @@ export function useCredentialForm<Values extends FieldValues>({
     }
   }
 
-  function submit(): void {
+  function submitForm(): void {
     if (!isSubmitting) void form.handleSubmit(submitValues)();
   }
 
-  return { control: form.control, isSubmitting, submit, focusField: form.setFocus };
+  return { control: form.control, isSubmitting, submitForm, focusField: form.setFocus };
 }

@@ -12,7 +12,7 @@ export function ArchivedClassesSection({
   classes: readonly SchoolClass[];
 }): ReactElement {
   const { t } = useTranslation('sync');
-  const erase = useErase();
+  const eraseRecords = useErase();
 
   return (
     <Section title={t('deleted.archivedClasses')}>
@@ -30,7 +30,7 @@ export function ArchivedClassesSection({
                 <IconButton
                   icon="trash-outline"
                   label={t('deleted.eraseNamed', { title })}
-                  onPress={() => erase([{ table: 'classes', record }], title)}
+                  onPress={() => eraseRecords([{ table: 'classes', record }], title)}
                 />
               }
             />

@@ -21,7 +21,7 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
   const { formatDateTime } = useFormat();
   const { showError } = useFeedback();
   const save = useSave();
-  const erase = useErase();
+  const eraseRecords = useErase();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const records = useStoredRecords(partitions);
@@ -53,7 +53,7 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
   return (
     <Section
       title={countText}
-      action={{ label: t('deleted.eraseAll'), onPress: () => erase(entries, countText) }}
+      action={{ label: t('deleted.eraseAll'), onPress: () => eraseRecords(entries, countText) }}
     >
       <PagedRows
         items={deletedEntries}
@@ -85,7 +85,7 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
           description={describeRecord(context, selectedEntry, records)}
           childCount={buildCascadingRestore(selectedEntry, storedRecords).length - 1}
           onRestore={() => restoreEntry(selectedEntry)}
-          onErase={(subject) => erase([selectedEntry], subject)}
+          onErase={(subject) => eraseRecords([selectedEntry], subject)}
           onClose={() => setSelectedId(null)}
         />
       )}

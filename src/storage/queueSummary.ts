@@ -1,7 +1,7 @@
 import type { SqlDatabase } from '../ports/sql';
 
 /** The aggregates of the queue and the quarantine that the sync status and its timer need. */
-export interface SyncSummary {
+export interface QueueSummary {
   pendingCount: number;
   maxAttempts: number;
   /** The earliest end of a back-off, in epoch milliseconds. */
@@ -9,8 +9,8 @@ export interface SyncSummary {
   quarantinedCount: number;
 }
 
-export async function readSyncSummary(database: SqlDatabase): Promise<SyncSummary> {
-  const [summary] = await database.queryRows<SyncSummary>({
+export async function readQueueSummary(database: SqlDatabase): Promise<QueueSummary> {
+  const [summary] = await database.queryRows<QueueSummary>({
     sql: `SELECT
         (SELECT count(*) FROM sync_queue) AS pendingCount,
         coalesce(max(attempts), 0) AS maxAttempts,
@@ -18,6 +18,6 @@ export async function readSyncSummary(database: SqlDatabase): Promise<SyncSummar
         (SELECT count(*) FROM quarantine) AS quarantinedCount
       FROM sync_queue WHERE attempts > 0`,
   });
-  if (!summary) throw new Error('The sync summary query returned no row.');
+  if (!summary) throw new Error('The queue summary query returned no row.');
   return summary;
 }
