@@ -30,9 +30,10 @@ interface Fixtures {
   openDevice: (options?: BrowserContextOptions & { account?: Teacher }) => Promise<Device>;
 }
 
-/** Goes online first, because an offline request for a site file fails once its route is gone. */
-async function removeRoutes(context: BrowserContext): Promise<void> {
-  if (context.pages().length > 0) await context.setOffline(false);
+/** Removing a route fails the requests in flight, which is no fault of the app. */
+async function detachFromContext(context: BrowserContext): Promise<void> {
+  context.removeAllListeners('console');
+  context.removeAllListeners('weberror');
   await context.unrouteAll({ behavior: 'ignoreErrors' });
 }
 
@@ -58,7 +59,7 @@ export const test = base.extend<Options & Fixtures>({
   context: async ({ context, prepareContext }, use) => {
     await prepareContext(context);
     await use(context);
-    await removeRoutes(context);
+    await detachFromContext(context);
   },
 
   device: async ({ page, account, serviceWorkers }, use) =>
@@ -79,7 +80,7 @@ export const test = base.extend<Options & Fixtures>({
       return new Device(await context.newPage(), deviceAccount, hasServiceWorker);
     });
     for (const context of contexts) {
-      await removeRoutes(context);
+      await detachFromContext(context);
       await context.close();
     }
   },
