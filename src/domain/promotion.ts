@@ -28,6 +28,8 @@ export function buildPromotion(
   if (nextName === null) return [archiveChange];
 
   const classId = context.createId();
+  // A student with a last day may still be in the class now, but not next year.
+  const students = source.students.filter(({ leftOn }) => !leftOn);
   return [
     archiveChange,
     buildInsert('classes', classId, {
@@ -39,6 +41,6 @@ export function buildPromotion(
       archived: false,
       planSourceClassId: schoolClass.id,
     }),
-    ...buildRosterCopy(source, classId, EMPTY_ROSTER, context),
+    ...buildRosterCopy({ ...source, students }, classId, EMPTY_ROSTER, context),
   ];
 }

@@ -2,7 +2,7 @@ import { groupBy } from './groupBy';
 import { tableSchemas, type ClassRecords, type Student } from './records';
 import { buildInsert, type RecordChange } from './records/changes';
 import type { EditContext } from './records/ids';
-import { buildStudentInsert, getNameKey } from './students';
+import { buildStudentInsert, getNameKey, hasLeftBefore } from './students';
 
 export const ROSTER_TABLES = ['students', 'seatingPlans'] as const;
 
@@ -24,11 +24,11 @@ export function buildRosterCopy(
   const unmatchedStudents: Map<string, Student[]> = groupBy(target.students, getNameKey);
   const targetIds = new Map<string | null, string>();
 
-  for (const student of source.students.filter(({ leftOn }) => !leftOn)) {
+  for (const student of source.students.filter((each) => !hasLeftBefore(each, context.today))) {
     const match = unmatchedStudents.get(getNameKey(student))?.shift();
     const targetId = match?.id ?? context.createId();
     targetIds.set(student.id, targetId);
-    if (!match) changes.push(buildStudentInsert(targetId, classId, student, student.joinedOn));
+    if (!match) changes.push(buildStudentInsert(targetId, classId, student, student));
   }
 
   for (const plan of source.seatingPlans) {

@@ -55,7 +55,7 @@ export function buildStudentInsert(
   id: string,
   classId: string,
   { firstName, lastName }: StudentName,
-  joinedOn: LocalDate | null = null,
+  { joinedOn = null, leftOn = null }: Enrolment = {},
 ): RecordChange {
-  return buildInsert('students', id, { classId, firstName, lastName, notes: '', joinedOn });
+  return buildInsert('students', id, { classId, firstName, lastName, notes: '', joinedOn, leftOn });
 }

@@ -3,6 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import type { RecordsChangedEvent } from '../storage/recordRepository';
 import type { DataSession } from '../sync/dataSession';
 import { getMaterialFiles } from './materialFiles';
+import { eraseOrphans } from './records/eraseOrphans';
 import type { AppThunk } from './thunk';
 
 /** Every slice that holds user data resets on this action. */
@@ -25,7 +26,10 @@ export function attachDataSession(session: DataSession): AppThunk {
     // The files must observe erasures and server restores from the first sync cycle on.
     dispatch(getMaterialFiles());
     session.records.subscribe((event) => {
-      if (dataSession.current === session) dispatch(recordsChanged(event));
+      if (dataSession.current !== session) return;
+      dispatch(recordsChanged(event));
+      // If a lock interrupts this, the orphans stay hidden until their class is erased.
+      void Promise.allSettled([eraseOrphans(session.records, event.erased)]);
     });
   };
 }

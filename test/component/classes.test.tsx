@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ClassesScreen } from '../../src/screens/classes/ClassesScreen';
 import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
@@ -93,4 +93,17 @@ test('a first timetable starts today if the class has past absences', async () =
   await pressButton('Import 1 course');
   await screen.findByText('Timetable imported');
   expect(await loadRecords('slots', CLASS_ID)).toMatchObject([{ validFrom: '2027-01-08' }]);
+});
+
+test('a second Enter during the save creates no second class', async () => {
+  const { session } = await renderScreen(<ClassFormScreen />);
+  const saveChanges = jest
+    .spyOn(session.records, 'saveChanges')
+    .mockReturnValue(new Promise(() => {}));
+  fireEvent.changeText(await screen.findByLabelText('Name'), '7b');
+  // fireEvent would also find the handler on an ancestor of the input.
+  const pressEnter = () => act(async () => screen.getByLabelText('Name').props.onSubmitEditing?.());
+  await pressEnter();
+  await pressEnter();
+  expect(saveChanges).toHaveBeenCalledTimes(1);
 });

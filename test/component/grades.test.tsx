@@ -49,6 +49,30 @@ describe('GradesTab', () => {
     await expectLabel('Average, Ben Berg: 3.25');
   });
 
+  it('keeps the comment of a grade that is cleared and entered again', async () => {
+    const grades = [{ ...examGrade, comment: 'Neat' }];
+    const { loadRecords } = await renderWithClass(tab, { grades });
+
+    await pressLabel(/^Mia Adler, Fractions: 2/);
+    await pressLabel('Clear grade');
+    await pressLabel('3');
+
+    await expectLabel('Average, Mia Adler: 3.00');
+    expect(await loadRecords('grades', CLASS_ID)).toMatchObject([{ comment: 'Neat' }]);
+  });
+
+  it('saves a typed exam note when the screen is closed', async () => {
+    const { loadRecords } = await renderWithClass(tab, { assessments: [] });
+
+    await pressText('New assessment');
+    await fillField('Exam note', 'Task 3 was too hard');
+    screen.unmount();
+
+    expect(await loadRecords('assessments', CLASS_ID)).toMatchObject([
+      { note: 'Task 3 was too hard' },
+    ]);
+  });
+
   it('grades points that are typed on the keypad', async () => {
     await renderWithClass(tab, {
       classes: [createRecord('classes', { gradeScale: '15-0' })],
@@ -130,6 +154,27 @@ describe('StudentScreen', () => {
     await pressLabel('3');
 
     await expectLabel('Report grade of Mia Adler, First half-year: 3');
+  });
+
+  it('saves a typed note when the screen is closed', async () => {
+    const { loadRecords } = await renderWithClass(profile);
+
+    await pressText('Add note');
+    await fillField('Note', 'Needs a front seat');
+    screen.unmount();
+
+    expect(await loadRecords('notes', CLASS_ID)).toMatchObject([{ text: 'Needs a front seat' }]);
+  });
+
+  it('does not save a note that is discarded', async () => {
+    const { loadRecords } = await renderWithClass(profile);
+
+    await pressText('Add note');
+    await fillField('Note', 'Needs a front seat');
+    await pressElement(screen.getByRole('button', { name: 'Close' }));
+    await pressText('Discard');
+
+    expect(await loadRecords('notes', CLASS_ID)).toEqual([]);
   });
 
   it('adds a note', async () => {

@@ -25,13 +25,15 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
     <Controller
       control={control}
       name={name}
-      render={({ field, fieldState }) => (
+      render={({ field, fieldState, formState }) => (
         <TextField
           {...props}
           ref={field.ref}
           value={String(field.value ?? '')}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
+          // A second Enter during the save would insert the record twice.
+          onSubmitEditing={formState.isSubmitting ? undefined : props.onSubmitEditing}
           error={error ?? (fieldState.error && (invalidMessage ?? fieldState.error.message))}
         />
       )}

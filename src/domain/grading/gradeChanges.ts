@@ -20,9 +20,11 @@ export interface GradeKey {
 /** Sets one grade, or clears it if `input` is null. */
 export interface GradeEdit extends GradeKey {
   input: GradeInput | null;
+  /** The comment that a newly created grade starts with. */
+  initialComment?: string;
 }
 
-export interface GradeTarget extends GradeKey {
+export interface GradeTarget extends Omit<GradeEdit, 'input'> {
   schoolClass: Pick<SchoolClass, 'id' | 'gradeScale'>;
   /** The live grade of this assessment and student, if there is one. */
   grade?: Grade;
@@ -58,7 +60,7 @@ export function assertOnScale(value: number, scale: GradeScale): void {
 
 /** Sets the grade of `target`, or clears it if `input` is null. An unchanged grade is not written. */
 export function buildGradeChanges(
-  { schoolClass, assessmentId, studentId, grade }: GradeTarget,
+  { schoolClass, assessmentId, studentId, grade, initialComment = '' }: GradeTarget,
   input: GradeInput | null,
   context: EditContext,
 ): RecordChange[] {
@@ -75,7 +77,7 @@ export function buildGradeChanges(
     buildUpsert(
       'grades',
       grade?.id ?? deriveRecordId(context.deriveId, 'grades', { assessmentId, studentId }),
-      { classId: schoolClass.id, assessmentId, studentId, value, comment: '' },
+      { classId: schoolClass.id, assessmentId, studentId, value, comment: initialComment },
       { value, points, scale },
     ),
   ];

@@ -12,6 +12,7 @@ import { formatStudentName } from '../../domain/students';
 import { useFormat } from '../../hooks/useFormat';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import { useSave } from '../../hooks/useSave';
+import { useSaveOnInterruption } from '../../hooks/useSaveOnInterruption';
 import { useCellDescription } from './useCellDescription';
 
 interface GradeDetailsSheetProps {
@@ -68,8 +69,10 @@ export function GradeDetailsSheet({
     setDraft(newText.trimStart());
   };
 
+  const closeSheet = useSaveOnInterruption(() => input && saveDraft(), onClose);
+
   const saveAndClose = async (): Promise<void> => {
-    if (await saveDraft()) onClose();
+    if (await saveDraft()) closeSheet();
   };
 
   return (
@@ -77,7 +80,7 @@ export function GradeDetailsSheet({
       title={formatStudentName(student)}
       subtitle={`${assessment.title} · ${formatDate(assessment.date)}`}
       dirty={isDraftRefused}
-      onClose={isDraftRefused ? onClose : () => void saveAndClose()}
+      onClose={isDraftRefused ? closeSheet : () => void saveAndClose()}
       footer={<Button label={t('common:done')} onPress={saveAndClose} />}
     >
       {cell.status === 'otherScale' && (

@@ -10,6 +10,7 @@ import { pickEditedFields } from '../../domain/records/editedFields';
 import { noteSchema } from '../../domain/records/grading';
 import { formatStudentName } from '../../domain/students';
 import { useSave } from '../../hooks/useSave';
+import { useSaveOnInterruption } from '../../hooks/useSaveOnInterruption';
 import { useToday } from '../../hooks/useToday';
 
 interface NoteSheetProps {
@@ -28,30 +29,35 @@ export function NoteSheet({ student, note, onClose }: NoteSheetProps): ReactElem
   const save = useSave();
   const today = useToday();
   const [defaultValues] = useState({ text: note?.text ?? '', date: note?.date ?? today });
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues,
   });
 
-  const submitForm = handleSubmit((values) =>
-    save(
-      ({ createId }) => [
-        note
-          ? buildUpdate('notes', note, pickEditedFields(defaultValues, values))
-          : buildInsert('notes', createId(), {
-              ...values,
-              classId: student.classId,
-              studentId: student.id,
-            }),
-      ],
-      { onSaved: onClose },
-    ),
-  );
+  const saveNote = (values: Pick<Note, 'text' | 'date'>): Promise<boolean> =>
+    save(({ createId }) => [
+      note
+        ? buildUpdate('notes', note, pickEditedFields(defaultValues, values))
+        : buildInsert('notes', createId(), {
+            ...values,
+            classId: student.classId,
+            studentId: student.id,
+          }),
+    ]);
+
+  const closeSheet = useSaveOnInterruption(() => {
+    const { data } = formSchema.safeParse(getValues());
+    if (data && formState.isDirty && !formState.isSubmitting) void saveNote(data);
+  }, onClose);
+
+  const submitForm = handleSubmit(async (values) => {
+    if (await saveNote(values)) closeSheet();
+  });
 
   const deleteNote = (record: Note): Promise<boolean> =>
     save(({ now }) => [buildDelete('notes', record, now)], {
       undoMessage: t('notes.deleted'),
-      onSaved: onClose,
+      onSaved: closeSheet,
     });
 
   return (
@@ -59,7 +65,7 @@ export function NoteSheet({ student, note, onClose }: NoteSheetProps): ReactElem
       title={t(note ? 'notes.edit' : 'notes.add')}
       subtitle={formatStudentName(student)}
       dirty={formState.isDirty}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <Button label={t('common:save')} loading={formState.isSubmitting} onPress={submitForm} />
       }

@@ -5,7 +5,7 @@ import { getClassId, tableSchemas, type Table } from '../../domain/records';
 import type { RecordChange } from '../../domain/records/changes';
 import { idSchema } from '../../domain/records/fields';
 import { applyEdit, type EditContent } from './editState';
-import { getLinkedFields } from './fieldPolicies';
+import { GENERATED_TABLES, getLinkedFields } from './fieldPolicies';
 import { resolveFields } from './readState';
 import { filterFields, type EditStamp, type Fields, type RecordState } from './recordState';
 
@@ -43,8 +43,14 @@ export function applyChange(
   if (getClassId(nextFields) !== classId) {
     throw new Error(`The classId field of ${table}/${id} differs from its partition ${classId}.`);
   }
-  const patch = previousFields
-    ? buildUndoPatch(previousFields, nextFields)
+  // Undoing a generated record's first edit by a delete would take its other edits along.
+  const generatedFields =
+    change.defaults && GENERATED_TABLES.includes(table)
+      ? { ...change.defaults, deletedAt: null }
+      : null;
+  const originalFields = previousFields ?? generatedFields;
+  const patch = originalFields
+    ? buildUndoPatch(originalFields, nextFields)
     : { deletedAt: stamp.editedAt };
   return { state: nextState, undoChange: { table, id, classId, patch } };
 }

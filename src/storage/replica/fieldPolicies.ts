@@ -23,6 +23,9 @@ export const CONFLICT_FIELDS: ReadonlySet<string> = new Set([
 /** Arrays that merge element by element. Elements are equal if their JSON is. */
 export const SET_FIELDS: readonly string[] = ['holidays', 'materialIds', 'tags'];
 
+/** Tables whose records the app shows with their defaults until the first edit stores them. */
+export const GENERATED_TABLES: readonly string[] = ['lessons', 'schoolYears'];
+
 /** The parts of a grade, which are always edited together and so win or lose together. */
 const GRADE_FIELDS: readonly string[] = ['value', 'points', 'scale'];
 

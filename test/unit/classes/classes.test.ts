@@ -90,3 +90,10 @@ test('a promotion archives the class and seats the remaining students in its suc
 test('copying a roster into a class that has it already changes nothing', () => {
   expect(buildRosterCopy(source, createId(), source, createEditContext())).toEqual([]);
 });
+
+test('a copied roster holds a student who has yet to leave, with their last day', () => {
+  const target = { students: [elif], seatingPlans: source.seatingPlans };
+  expect(buildRosterCopy(source, createId(), target, createEditContext())).toMatchObject([
+    { patch: { firstName: 'Zoe', leftOn: '2027-01-29' } },
+  ]);
+});

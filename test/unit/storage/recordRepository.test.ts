@@ -140,6 +140,15 @@ describe('undo', () => {
     });
   });
 
+  test('of the first edit of a generated lesson keeps its later edits', async () => {
+    const undoChanges = await device.saveLesson({ status: 'held' });
+    await device.saveLesson({ topic: 'Fractions' });
+    await device.saveChanges(...undoChanges);
+    expect(await device.listRecords('lessons')).toMatchObject([
+      { status: 'planned', topic: 'Fractions', deletedAt: null },
+    ]);
+  });
+
   test('of two edits of one record restores the first value', async () => {
     await device.saveGrade({ value: 1 });
     const changes = [buildGradeUpsert({ value: 2 }), buildGradeUpsert({ value: 3 })];

@@ -148,7 +148,8 @@ describe('a lesson', () => {
   test('keeps an attachment that lost against a delete when it is edited again', async () => {
     const [hidden, added] = [createId(), createId()];
     await phone.saveLesson({ materialIds: [hidden] });
-    await pc.saveChanges(...(await pc.saveLesson({ topic: 'Undone' })));
+    await pc.saveLesson({ topic: 'Deleted' });
+    await pc.deleteRecord(LESSON);
     await syncDevices(phone, pc);
     await pc.saveLesson({ materialIds: [added] });
     expect((await getMergedRecord(LESSON)).materialIds).toEqual([added, hidden]);

@@ -19,10 +19,10 @@ import { useAssessmentForm, type AssessmentFormOptions } from './useAssessmentFo
 
 /** Creates or edits an assessment. Every field has a default, so one tap can create it. */
 export function AssessmentSheet(props: AssessmentFormOptions): ReactElement {
-  const { assessment, onClose } = props;
+  const { assessment } = props;
   const { t } = useTranslation(['grades', 'common']);
   const { formatDecimal } = useGradeFormat();
-  const { form, highestPoints, submitForm } = useAssessmentForm(props);
+  const { form, highestPoints, submitForm, closeSheet } = useAssessmentForm(props);
   const { control, formState } = form;
   const [type, maxPoints] = useWatch({ control, name: ['type', 'maxPoints'] });
   const inputProps = { control, onSubmitEditing: () => void submitForm() };
@@ -31,7 +31,7 @@ export function AssessmentSheet(props: AssessmentFormOptions): ReactElement {
     <Sheet
       title={t(assessment ? 'assessment.edit' : 'assessment.new')}
       dirty={formState.isDirty}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <Button
           label={t(assessment ? 'common:save' : 'assessment.create')}

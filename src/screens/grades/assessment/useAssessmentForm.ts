@@ -17,6 +17,7 @@ import { pickEditedFields } from '../../../domain/records/editedFields';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { usePorts } from '../../../hooks/usePorts';
 import { useSave } from '../../../hooks/useSave';
+import { useSaveOnInterruption } from '../../../hooks/useSaveOnInterruption';
 import { useToday } from '../../../hooks/useToday';
 
 export interface AssessmentFormOptions {
@@ -31,6 +32,7 @@ interface AssessmentForm {
   form: UseFormReturn<AssessmentFormValues, unknown, AssessmentFields>;
   highestPoints: number;
   submitForm: () => Promise<unknown>;
+  closeSheet: () => void;
 }
 
 export function useAssessmentForm({
@@ -76,19 +78,27 @@ export function useAssessmentForm({
     return save(() => [change], { onSaved: () => onCreated?.(id, fields.date) });
   };
 
-  const saveFields = async (values: AssessmentFields): Promise<void> => {
+  const saveFields = (values: AssessmentFields): Promise<boolean> => {
     const fields = { ...values, title: values.title || t(`types.${values.type}`) };
-    const isSaved = assessment
-      ? await save(() =>
+    return assessment
+      ? save(() =>
           buildAssessmentUpdate(
             table,
             assessment,
             pickEditedFields(initialAssessment ?? {}, fields),
           ),
         )
-      : await createAssessment(fields);
-    if (isSaved) onClose();
+      : createAssessment(fields);
   };
 
-  return { form, highestPoints, submitForm: form.handleSubmit(saveFields) };
+  const closeSheet = useSaveOnInterruption(() => {
+    const { data } = createAssessmentFormSchema(highestPoints).safeParse(form.getValues());
+    if (data && data.note !== note && !form.formState.isSubmitting) void saveFields(data);
+  }, onClose);
+
+  const submitForm = form.handleSubmit(async (values) => {
+    if (await saveFields(values)) closeSheet();
+  });
+
+  return { form, highestPoints, submitForm, closeSheet };
 }

@@ -3,10 +3,12 @@ import { useStore } from 'react-redux';
 
 import {
   buildGradeEdits,
+  findGrade,
   isSameGradeKey,
   type GradeEdit,
   type GradeKey,
 } from '../../../domain/grading/gradeChanges';
+import type { Grade } from '../../../domain/records';
 import type { RecordChange } from '../../../domain/records/changes';
 import { useSave } from '../../../hooks/useSave';
 import type { RootState } from '../../../store';
@@ -45,6 +47,7 @@ export function useGradeWriter(classId: string): GradeWriter {
   const save = useSave();
   const pendingTasks = useRef(new Set<PendingTask>());
   const undoStack = useRef<UndoStep[]>([]);
+  const clearedGrades = useRef<Grade[]>([]);
   const [canUndo, setCanUndo] = useState(false);
   const [failedEdits, setFailedEdits] = useState<readonly GradeEdit[]>([]);
 
@@ -62,12 +65,23 @@ export function useGradeWriter(classId: string): GradeWriter {
     return completion.finally(() => pendingTasks.current.delete(task));
   }
 
+  /** As in a spreadsheet, clearing a cell and typing a new value keeps its comment. */
+  function carryComment(edit: GradeEdit, grades: readonly Grade[]): GradeEdit {
+    const clearedGrade = edit.input === null && findGrade(grades, edit);
+    if (clearedGrade) clearedGrades.current.unshift(clearedGrade);
+    return { ...edit, initialComment: findGrade(clearedGrades.current, edit)?.comment };
+  }
+
   async function saveEdits(edits: readonly GradeEdit[]): Promise<boolean> {
     const isSaved = await save(
       (context) => {
         const records = selectClassRecords(store.getState(), classId, ['grades']);
         if (!records) throw new Error(`The grades of classId ${classId} are not loaded.`);
-        return buildGradeEdits(records, edits, context);
+        return buildGradeEdits(
+          records,
+          edits.map((edit) => carryComment(edit, records.grades)),
+          context,
+        );
       },
       {
         onSaved: (changes) => {
