@@ -5,7 +5,7 @@ import { detectClassList, findClassListSheet, listEntries } from '../src/domain/
 import { findMappingWarning } from '../src/domain/imports/columns';
 import { readSheets } from '../src/domain/imports/readSheets';
 import { ImportError } from '../src/domain/imports/sheet';
-import { isTaken } from '../src/domain/imports/studentImport';
+import { isImportable } from '../src/domain/imports/studentImport';
 import { imports } from '../src/i18n/en/imports';
 
 /** Prints the students that the importer takes from `path`; notes on the file go to stderr. */
@@ -17,7 +17,7 @@ async function printStudents(path: string): Promise<void> {
   const classList = detectClassList(findClassListSheet(sheets));
   const entries = listEntries(classList);
   const students = entries
-    .filter(isTaken)
+    .filter(isImportable)
     .map(({ firstName, lastName }) => ({ firstName, lastName }));
   if (students.length === 0) throw new ImportError('noNameColumns');
 

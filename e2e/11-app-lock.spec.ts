@@ -1,7 +1,7 @@
 import { createRecord } from '../test/support/records';
 import { expect, expectAccessible, test } from './support';
 import { pressSettingsRow } from './support/settings';
-import { enterRecoveryCode, signInByLink, typeBackRecoveryCode, unlock } from './support/signIn';
+import { enterRecoveryCode, signInByLink, typeBackRecoveryCode, unlockApp } from './support/signIn';
 
 const NEW_PIN = 'chalk and slate';
 
@@ -30,11 +30,11 @@ test('the app locks after five idle minutes and returns to the same screen', asy
   expect(await page.content()).not.toContain('Özdemir');
   await expectAccessible(page);
 
-  await unlock(page);
+  await unlockApp(page);
   await expect(page.getByText('Elif Özdemir')).toBeVisible();
 });
 
-test('five wrong PINs start a wait that a reload does not end', async ({ teacher, page }) => {
+test('five wrong PINs start a delay that a reload does not end', async ({ teacher, page }) => {
   await page.reload();
   await page.clock.setFixedTime('2027-03-11T08:00:00Z');
   for (let attempt = 0; attempt < 5; attempt++) await enterWrongPin(page);
@@ -44,7 +44,7 @@ test('five wrong PINs start a wait that a reload does not end', async ({ teacher
 
   await page.clock.setFixedTime('2027-03-11T08:00:30Z');
   await expect(page.getByRole('button', { name: 'Unlock' })).toBeEnabled();
-  await unlock(page, teacher.account.pin);
+  await unlockApp(page, teacher.account.pin);
 });
 
 test('a PIN changed by keyboard alone replaces the old one', async ({ teacher, page }) => {
@@ -64,7 +64,7 @@ test('a PIN changed by keyboard alone replaces the old one', async ({ teacher, p
 
   await pressSettingsRow(page, 'Lock now');
   await enterWrongPin(page, teacher.account.pin);
-  await unlock(page, NEW_PIN);
+  await unlockApp(page, NEW_PIN);
 });
 
 test('a forgotten PIN is reset offline, and unsynced work is kept', async ({ teacher, page }) => {

@@ -2,7 +2,7 @@ import { LOOPBACK_HOST } from '../dev/addresses';
 import { createRecord } from '../test/support/records';
 import { createAccount, expect, test, TEST_PORTS } from './support';
 import { confirmDialog, expectSignedOut, pressSettingsRow, signOut } from './support/settings';
-import { enterRecoveryCode, setUpAccount, signInByLink, unlock } from './support/signIn';
+import { enterRecoveryCode, setUpAccount, signInByLink, unlockApp } from './support/signIn';
 
 test('a second teacher on the same device sees and loses nothing of the first', async ({
   teacher,
@@ -22,7 +22,7 @@ test('a second teacher on the same device sees and loses nothing of the first', 
   await signOut(page);
 
   await signInByLink(page, teacher.account.email);
-  await unlock(page);
+  await unlockApp(page);
   await expect(page.getByRole('button', { name: 'Sync status: Synced' })).toBeVisible();
   expect(await teacher.loadRecords('classes')).toMatchObject([{ name: '7b' }]);
 });
@@ -67,7 +67,7 @@ test('work goes on after the sign-in expires, and syncs after a new one', async 
   await expect(page.getByTestId('sync-queue')).toContainText('Class: 7b Maths');
 
   await signInByLink(page, teacher.account.email);
-  await unlock(page);
+  await unlockApp(page);
   await expect(page.getByRole('button', { name: 'Sync status: Synced' })).toBeVisible();
   expect(await teacher.loadRecords('classes')).toMatchObject([{ name: '7b' }]);
 });

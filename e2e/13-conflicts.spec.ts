@@ -11,7 +11,7 @@ const createGrade = (value) =>
 test.use({ viewport: DESKTOP_VIEWPORT });
 
 /** Gives `teacher` a class with the grade 2 and returns a second device that has downloaded it. */
-async function shareGrade(teacher, openDevice) {
+async function syncGradeToSecondDevice(teacher, openDevice) {
   await teacher.saveRecords({
     classes: [createRecord('classes')],
     students: [student],
@@ -29,7 +29,7 @@ test('acceptance 6: the newer of two offline grades wins and the older becomes a
   teacher,
   openDevice,
 }) => {
-  const otherDevice = await shareGrade(teacher, openDevice);
+  const otherDevice = await syncGradeToSecondDevice(teacher, openDevice);
   const devices = [teacher, otherDevice];
   for (const device of devices) {
     await device.openPath(`/classes/${CLASS_ID}?tab=grades`);
@@ -62,7 +62,7 @@ test('one tap takes the other value, and the history lists every value', async (
   page,
   openDevice,
 }) => {
-  const otherDevice = await shareGrade(teacher, openDevice);
+  const otherDevice = await syncGradeToSecondDevice(teacher, openDevice);
   await otherDevice.goOffline();
   await teacher.saveRecords({ grades: [createGrade(3)] });
   await teacher.syncNow();

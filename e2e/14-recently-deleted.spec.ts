@@ -10,7 +10,7 @@ const classRecords = {
   grades: [createRecord('grades', { studentId: student.id, assessmentId: assessment.id })],
 };
 
-test('a deleted student comes back with their grades', async ({ teacher, page }) => {
+test('a deleted student is restored with their grades', async ({ teacher, page }) => {
   await teacher.saveRecords({ classes: [createRecord('classes')], ...classRecords });
   await page.getByRole('tab', { name: 'Classes' }).click();
   await page.getByRole('button', { name: '7b Maths' }).click();

@@ -45,7 +45,10 @@ test('students are added one after another', async ({ teacher, page }) => {
   await expect(page.getByTestId('students-list')).toContainText(/Ben.*Mia/);
 });
 
-test('deleting a student asks first and takes their records along', async ({ teacher, page }) => {
+test('deleting a student needs a confirmation and cascades to their records', async ({
+  teacher,
+  page,
+}) => {
   const student = createRecord('students');
   const assessment = createRecord('assessments');
   await teacher.saveRecords({

@@ -2,7 +2,7 @@ import { CLASS_ID, createRecord } from '../test/support/records';
 import { createWorkbook } from '../test/support/workbook';
 import { expect, expectAccessible, test } from './support';
 import { openClass, openClassList } from './support/classes';
-import { chooseFile, pickOption } from './support/imports';
+import { chooseFile, choosePickerOption } from './support/controls';
 import { startCountingTaps } from './support/taps';
 
 const SCHOOL_CLASSES = [5, 6, 7, 8, 9, 10].flatMap((year) =>
@@ -22,7 +22,7 @@ test('ten classes and their timetable take at most 30 taps', async ({ teacher: {
   await openClassList(page);
   await page.getByRole('button', { name: 'Import timetable' }).click();
   await chooseFile(page, 'GPU001.TXT', timetableRows.join('\r\n'));
-  await pickOption(page, 'Your code', 'KLA');
+  await choosePickerOption(page, 'Your code', 'KLA');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Import 10 courses' }).click();
   await page.getByRole('button', { name: 'Import class lists' }).click();
@@ -48,7 +48,7 @@ test('the preview corrects the columns of a list', async ({ teacher, page }) => 
   await page.getByRole('button', { name: 'Import from a file' }).click();
   await chooseFile(page, 'list.txt', 'Roth;Bremen;Mia\nOtto;Achim;Ben');
   await page.getByRole('button', { name: 'No header row found' }).click();
-  await pickOption(page, 'First name', 'Column 3');
+  await choosePickerOption(page, 'First name', 'Column 3');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Add 2 students' }).click();
 

@@ -1,8 +1,8 @@
 import { createAccount, expect, test } from './support';
 import { openBackupScreen, restoreBackup, saveBackup } from './support/backup';
 import { openClass, openClassList, openClassTab, openMainTab } from './support/classes';
+import { chooseFile, choosePickerOption } from './support/controls';
 import { createAssessment, enterGrade } from './support/grades';
-import { chooseFile } from './support/imports';
 import {
   addHoliday,
   getLessonCard,
@@ -10,9 +10,9 @@ import {
   markAbsent,
   openLesson,
 } from './support/lessons';
-import { addAbsence, choosePickerOption, getAbsenceTotals } from './support/reports';
+import { addAbsence, getAbsenceTotals } from './support/reports';
 
-async function moveClock(teacher, time) {
+async function setClock(teacher, time) {
   await teacher.context.clock.setSystemTime(time);
   await teacher.openPath('/');
 }
@@ -41,7 +41,7 @@ test('a class lives through a school year and into the next', async ({
   test.slow();
 
   await test.step('import the timetable and the class list', async () => {
-    await moveClock(teacher, '2026-09-14T08:10:00+02:00');
+    await setClock(teacher, '2026-09-14T08:10:00+02:00');
     await importTimetable(page, '07b', [
       [1, 1],
       [1, 2],
@@ -71,13 +71,13 @@ test('a class lives through a school year and into the next', async ({
     await page.getByRole('button', { name: 'School year and holidays' }).click();
     await addHoliday(page, { name: 'Autumn break', from: '2026-10-19', to: '2026-10-30' });
     await expect(page.getByRole('dialog')).toBeHidden();
-    await moveClock(teacher, '2026-10-19T08:10:00+02:00');
+    await setClock(teacher, '2026-10-19T08:10:00+02:00');
     await expect(page.getByText('Autumn break').first()).toBeVisible();
     await expect(getLessonCard(page, '7b')).toHaveCount(0);
   });
 
   await test.step('an illness spans the holidays, and a new timetable follows', async () => {
-    await moveClock(teacher, '2026-11-04T14:00:00+01:00');
+    await setClock(teacher, '2026-11-04T14:00:00+01:00');
     await openClass(page, '7b', 'Absences');
     // One lesson on Wednesday, two days without lessons, and two lessons on the Monday after.
     await addAbsence(page, {
@@ -90,7 +90,7 @@ test('a class lives through a school year and into the next', async ({
   });
 
   await test.step('Zoe is absent on her last day, before Emil joins', async () => {
-    await moveClock(teacher, '2026-11-17T08:10:00+01:00');
+    await setClock(teacher, '2026-11-17T08:10:00+01:00');
     await openClass(page, '7b');
     await page.getByRole('button', { name: 'Edit Zoe Weiß' }).click();
     await page.getByLabel('Last day, if leaving').fill('2026-11-17');
@@ -109,7 +109,7 @@ test('a class lives through a school year and into the next', async ({
   });
 
   await test.step('the half-year evaluation leaves out February', async () => {
-    await moveClock(teacher, '2027-02-02T08:10:00+01:00');
+    await setClock(teacher, '2027-02-02T08:10:00+01:00');
     await openLesson(page, '7b');
     await markAbsent(page, 'Emil');
     await expect(getStudentButton(page, 'Zoe Weiß')).toHaveCount(0);
@@ -124,7 +124,7 @@ test('a class lives through a school year and into the next', async ({
   });
 
   await test.step('7b becomes 8b with its students and lesson plans', async () => {
-    await moveClock(teacher, '2027-09-13T07:30:00+02:00');
+    await setClock(teacher, '2027-09-13T07:30:00+02:00');
     await openClassList(page);
     await page.getByRole('button', { name: 'New school year' }).click();
     await page.getByRole('button', { name: 'Start 2027/28' }).click();

@@ -2,6 +2,7 @@ import { createLesson, createSlot } from '../test/support/calendar';
 import { CLASS_ID, createId, createRecord } from '../test/support/records';
 import { expect, expectAccessible, test } from './support';
 import { openClass } from './support/classes';
+import { chooseFile } from './support/controls';
 import {
   addHoliday,
   addSlot,
@@ -113,11 +114,7 @@ test('holidays from a calendar file remove the lessons of their days', async ({
   await teacher.saveRecords({ classes: [maths], slots: [createSlot(3, 1)] });
   await openSchoolYear(page);
 
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Read from .ics file' }).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'holidays.ics', mimeType: 'text/calendar', buffer: Buffer.from(calendar) });
+  await chooseFile(page, 'holidays.ics', calendar, 'Read from .ics file');
   await page.getByRole('button', { name: 'Add 1 entry' }).click();
   await expect(page.getByRole('button', { name: 'Easter holidays' })).toContainText(
     '22 Mar 2027 – 2 Apr 2027',

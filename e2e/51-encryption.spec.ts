@@ -1,7 +1,7 @@
-import { LOOPBACK_HOST, PROJECT_ID } from '../dev/addresses';
 import { createRecord } from '../test/support/records';
-import { expect, TEST_PORTS } from './support';
+import { expect } from './support';
 import { openClass, pasteStudents } from './support/classes';
+import { queryAccount } from './support/firestore';
 import { test } from './support/persistentProfile';
 
 const SURNAME = 'Quastenflosser';
@@ -19,17 +19,11 @@ function containsText(contents: Buffer[], text: string): boolean {
   return listEncodings(text).some((bytes) => contents.some((content) => content.includes(bytes)));
 }
 
-/** Returns every document under the account as raw JSON, read past the rules. */
+/** Returns every document under the account as raw JSON. */
 async function readServerDocuments(uid: string): Promise<Buffer> {
-  const documents = `projects/${PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(
-    `http://${LOOPBACK_HOST}:${TEST_PORTS.firestore}/v1/${documents}/users/${uid}:runQuery`,
-    {
-      method: 'POST',
-      headers: { authorization: 'Bearer owner', connection: 'close' },
-      body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
-    },
-  );
+  const response = await queryAccount(uid, 'runQuery', {
+    structuredQuery: { from: [{ allDescendants: true }] },
+  });
   return Buffer.from(await response.arrayBuffer());
 }
 

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { DESKTOP_VIEWPORT, expect, expectAccessible, test } from './support';
+import { chooseFiles } from './support/controls';
 import {
-  chooseFiles,
   createPhoto,
   getMaterialRow,
   openLessonPlan,
@@ -49,7 +49,7 @@ test('acceptance 11: a denied camera points to the settings, and a link can stil
   await expectAccessible(page);
 });
 
-test('a photo is shrunk and loses its location', async ({ teacher: { page } }) => {
+test('a photo is downscaled and loses its location', async ({ teacher: { page } }) => {
   await openLibrary(page);
   await page.getByRole('button', { name: 'Add material' }).click();
   await chooseFiles(page, 'Add from files', await createPhoto(page));

@@ -2,13 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { expect, test } from './support';
-import {
-  chooseFiles,
-  createPhoto,
-  getMaterialRow,
-  openLessonPlan,
-  openLibrary,
-} from './support/library';
+import { chooseFiles } from './support/controls';
+import { createPhoto, getMaterialRow, openLessonPlan, openLibrary } from './support/library';
 
 const TRANSFER_TIMEOUT = { timeout: 240_000 };
 

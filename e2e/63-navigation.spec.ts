@@ -5,7 +5,7 @@ import { openLibrary } from './support/library';
 
 const getSelectedTab = (page, name) => page.getByRole('tab', { name, exact: true, selected: true });
 
-test('a reload keeps the place, and the back button then leads to its tab', async ({
+test('a reload keeps the route, and the back button then leads to its tab', async ({
   teacher,
   page,
 }) => {
@@ -33,7 +33,7 @@ test.describe('on a PC', () => {
     await expect(page).toHaveTitle('Library · Kladde');
   });
 
-  test('a dialog takes the keyboard focus, and Escape gives it back', async ({
+  test('a dialog takes the keyboard focus, and Escape restores it', async ({
     teacher: { page },
   }) => {
     await page.getByRole('tab', { name: 'Library' }).press('Space');

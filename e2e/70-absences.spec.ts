@@ -1,8 +1,9 @@
-import { createAbsence, EVALUATED_CLASS, jan } from '../test/support/evaluatedClass';
-import { CLASS_ID } from '../test/support/records';
+import { EVALUATED_CLASS, jan } from '../test/support/evaluatedClass';
+import { CLASS_ID, createAbsence } from '../test/support/records';
 import { expect, expectAccessible, test } from './support';
 import { openClass, openClassTab } from './support/classes';
-import { addAbsence, choosePickerOption, getAbsenceTotals, submitAbsence } from './support/reports';
+import { choosePickerOption } from './support/controls';
+import { addAbsence, getAbsenceTotals, submitAbsence } from './support/reports';
 
 const student = 'Jan Yılmaz';
 

@@ -1,4 +1,5 @@
-import { createAbsence, EVALUATED_CLASS, jan } from '../test/support/evaluatedClass';
+import { EVALUATED_CLASS, jan } from '../test/support/evaluatedClass';
+import { createAbsence } from '../test/support/records';
 import { DESKTOP_VIEWPORT, expect, expectAccessible, test } from './support';
 import { openClass } from './support/classes';
 import { exportCsvText, exportPdfLines, getAbsenceTotals } from './support/reports';

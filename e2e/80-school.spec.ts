@@ -11,7 +11,7 @@ import {
   submitProviderForm,
 } from './support/school';
 import { openSettings, pressSettingsRow, signOut } from './support/settings';
-import { setUpAccount, signInByLink, unlock } from './support/signIn';
+import { setUpAccount, signInByLink, unlockApp } from './support/signIn';
 
 const SCHOOL_NAME = 'Goethe School';
 
@@ -112,7 +112,7 @@ test('a cancelled sign-in and a pupil are refused, and the local data stays', as
   await page.getByRole('button', { name: 'Close' }).click();
 
   await signInByLink(page, teacher.account.email);
-  await unlock(page, teacher.account.pin);
+  await unlockApp(page, teacher.account.pin);
   expect(await teacher.loadRecords('classes')).toHaveLength(1);
 });
 

@@ -1,19 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { LOOPBACK_HOST, PROJECT_ID } from '../dev/addresses';
 import { CLASS_ID, createRecord } from '../test/support/records';
-import { expect, expectAccessible, test, TEST_PORTS } from './support';
+import { expect, expectAccessible, test } from './support';
+import { queryAccount } from './support/firestore';
 import { expectSignedOut, pressSettingsRow } from './support/settings';
 import { setUpAccount, signInByLink } from './support/signIn';
 
 /** Returns the names of the account's collections in the Firestore emulator. */
 async function listServerCollections(uid: string): Promise<string[]> {
-  const documents = `projects/${PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(
-    `http://${LOOPBACK_HOST}:${TEST_PORTS.firestore}/v1/${documents}/users/${uid}:listCollectionIds`,
-    { method: 'POST', headers: { authorization: 'Bearer owner', connection: 'close' } },
-  );
-  expect(response.status).toBe(200);
+  const response = await queryAccount(uid, 'listCollectionIds');
   return (await response.json()).collectionIds ?? [];
 }
 
@@ -75,7 +70,7 @@ test('acceptance 12: deleting the account removes its data, and the next sign-in
   expect(await teacher.loadRecords('classes')).toEqual([]);
 });
 
-test('a second device with unsynced work is wiped and brings nothing back', async ({
+test('a second device with unsynced work is wiped and uploads nothing', async ({
   teacher,
   page,
   openDevice,

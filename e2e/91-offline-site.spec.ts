@@ -9,7 +9,7 @@ import { generateServiceWorker, serveSite } from '../dev/scripts/site';
 import { CLASS_ID } from '../test/support/records';
 import { Device, expect, expectAccessible, test, TEST_PORTS, USES_DEV_SERVER } from './support';
 import { openLessonPlan } from './support/library';
-import { unlock } from './support/signIn';
+import { unlockApp } from './support/signIn';
 
 test.skip(USES_DEV_SERVER, 'Only an exported site has a service worker.');
 test.use({ serviceWorkers: 'allow' });
@@ -26,7 +26,7 @@ test('an offline reload unlocks, saves an edit and syncs it later', async ({ tea
   await expect.poll(listTopics).toEqual(['Fractions']);
 
   await page.reload();
-  await unlock(page, teacher.account.pin);
+  await unlockApp(page, teacher.account.pin);
 
   await expect(getTopicField(page)).toHaveValue('Fractions');
   await teacher.goOnline();
@@ -110,7 +110,7 @@ test('an update waits for the teacher and keeps typed text', async ({
     await page.getByRole('button', { name: 'Update', exact: true }).click();
 
     await expect(page.locator('meta[name="next-version"]')).toBeAttached();
-    await unlock(page, account.pin);
+    await unlockApp(page, account.pin);
     await expect(getTopicField(page)).toHaveValue('Fractions');
   } finally {
     await browser.close();

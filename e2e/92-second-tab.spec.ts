@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support';
 import { openLessonPlan } from './support/library';
-import { requestSignInLink, setUpAccount, unlock } from './support/signIn';
+import { requestSignInLink, setUpAccount, unlockApp } from './support/signIn';
 
 const getTakeoverButton = (page) => page.getByRole('button', { name: 'Use Kladde in this tab' });
 
@@ -22,7 +22,7 @@ test('a second tab takes over with the text typed in the first', async ({
   await page.getByRole('textbox', { name: 'Topic' }).fill('Fractions');
 
   await getTakeoverButton(secondTab).click();
-  await unlock(secondTab, teacher.account.pin);
+  await unlockApp(secondTab, teacher.account.pin);
 
   await expect(secondTab.getByRole('textbox', { name: 'Topic' })).toHaveValue('Fractions');
   await expect(getTakeoverButton(page)).toBeVisible();
@@ -46,7 +46,7 @@ test('a waiting tab continues when the active tab is closed', async ({
   const secondTab = await openWaitingTab(context, '/');
 
   await page.close();
-  await unlock(secondTab, teacher.account.pin);
+  await unlockApp(secondTab, teacher.account.pin);
 
   await expect(secondTab.getByText('No timetable yet')).toBeVisible();
 });

@@ -5,10 +5,10 @@ import { createServer } from 'node:http';
 import Provider, { type Configuration } from 'oidc-provider';
 
 import { SSO_REDIRECT_PATH } from '../../src/domain/schools/contract';
+import { LOOPBACK_HOST } from '../addresses';
 import { findClaims } from './accounts';
 import { handleLogin } from './loginPage';
 
-const HOST = '127.0.0.1';
 const CLIENT_ID = 'kladde';
 const TTL_SECONDS = 3600;
 
@@ -61,7 +61,7 @@ export async function startOidcProvider({
   port,
   appOrigins,
 }: OidcProviderOptions): Promise<RunningOidcProvider> {
-  const issuer = `http://${HOST}:${port}`;
+  const issuer = `http://${LOOPBACK_HOST}:${port}`;
   const provider = new Provider(issuer, buildConfiguration(appOrigins));
   const handleProtocolRequest = provider.callback();
   const server = createServer((request, response) => {
@@ -73,7 +73,7 @@ export async function startOidcProvider({
       void handleProtocolRequest(request, response);
     }
   });
-  await once(server.listen(port, HOST), 'listening');
+  await once(server.listen(port, LOOPBACK_HOST), 'listening');
 
   const providerEntry = {
     id: 'sample-school',

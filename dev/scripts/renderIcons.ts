@@ -2,6 +2,7 @@ import { chromium } from '@playwright/test';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { HERO_GRADIENT } from '../../src/config/palettes';
 import { getLaunchOptions } from './chromium';
 import { ROOT_DIRECTORY } from './environment';
 import { runMain } from './runMain';
@@ -24,7 +25,7 @@ const VARIANTS: IconVariant[] = [
   { file: 'public/icon-maskable.png', sizePx: 512, logoPercent: 60, background: 'square' },
 ];
 
-const GRADIENT = 'linear-gradient(135deg, #003B7A, #004A9A, #1E54B8)';
+const GRADIENT = `linear-gradient(135deg, ${HERO_GRADIENT.join(', ')})`;
 
 runMain(async () => {
   const logo = fs.readFileSync(path.join(ROOT_DIRECTORY, 'assets/logo.svg'), 'utf8');

@@ -1,6 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { chooseFile } from './controls';
+import { openSettings } from './settings';
+
 export interface SavedBackup {
   name: string;
   buffer: Buffer;
@@ -9,7 +12,7 @@ export interface SavedBackup {
 
 /** Starts on a screen that shows the main navigation. */
 export async function openBackupScreen(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
   await page.getByRole('button', { name: 'Backup', exact: true }).click();
 }
 
@@ -33,9 +36,7 @@ export async function openBackupFile(
   page: Page,
   { name, buffer, code }: SavedBackup,
 ): Promise<void> {
-  const chooserEvent = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await chooserEvent).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  await chooseFile(page, name, buffer);
   await page.getByRole('textbox', { name: 'Code of this file' }).fill(code);
   await page.getByRole('button', { name: 'Open file' }).click();
 }

@@ -9,13 +9,6 @@ export async function openLibrary(page) {
   await page.getByRole('tab', { name: 'Library' }).click();
 }
 
-/** Presses `source`, such as "Add from files", and answers the file dialog with `files`. */
-export async function chooseFiles(page, source, files) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: source }).click();
-  await (await fileChooser).setFiles(files);
-}
-
 export async function submitLink(page, url, title) {
   await page.getByRole('textbox', { name: 'Web address' }).fill(url);
   await page.getByRole('textbox', { name: 'Title' }).fill(title);

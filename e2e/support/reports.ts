@@ -2,13 +2,7 @@ import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { readPdfPages } from '../../test/support/pdfText';
-
-export async function choosePickerOption(page, label, option, container = page) {
-  await container.getByRole('button', { name: `${label}:` }).click();
-  const picker = page.getByRole('dialog', { name: label, exact: true });
-  await picker.getByRole('radio', { name: option }).click();
-  await expect(picker).toBeHidden();
-}
+import { choosePickerOption } from './controls';
 
 /**
  * Fills in and submits the absence form from the Absences tab, and returns its dialog.

@@ -61,7 +61,7 @@ export async function enterRecoveryCode(
 }
 
 /** Starts on the lock screen, in English or German. */
-export async function unlock(page: Page, pin = DEFAULT_PIN): Promise<void> {
+export async function unlockApp(page: Page, pin = DEFAULT_PIN): Promise<void> {
   const pinField = page.getByLabel('PIN', { exact: true });
   await pinField.fill(pin);
   await pinField.press('Enter');

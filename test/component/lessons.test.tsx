@@ -10,7 +10,7 @@ import { TimetableTab } from '../../src/screens/timetable/TimetableTab';
 import { TodayScreen } from '../../src/screens/today/TodayScreen';
 import { createLesson, createSlot } from '../support/calendar';
 import { CLASS_ID, createId, createRecord } from '../support/records';
-import { renderScreen } from '../support/render';
+import { pressButton, renderScreen } from '../support/render';
 
 const TODAY = '2027-03-10';
 const maths = createRecord('classes');
@@ -26,11 +26,6 @@ const renderWithClass = (element, records = {}, ports = {}) =>
   });
 const renderLesson = (params = {}, records = {}) =>
   renderWithClass(<LessonScreen classId={CLASS_ID} date={TODAY} period="1" {...params} />, records);
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe('Today', () => {
   test('without a timetable it offers to create a class', async () => {

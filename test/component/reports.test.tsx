@@ -8,17 +8,15 @@ import { EvaluationTab } from '../../src/screens/evaluation/EvaluationTab';
 import { ParentsMeetingScreen } from '../../src/screens/evaluation/ParentsMeetingScreen';
 import { StudentDataExportButton } from '../../src/screens/evaluation/StudentDataExportButton';
 import { StudentSearchScreen } from '../../src/screens/evaluation/StudentSearchScreen';
-import { createAbsence, EVALUATED_CLASS, jan } from '../support/evaluatedClass';
-import { CLASS_ID } from '../support/records';
-import { renderScreen } from '../support/render';
+import { EVALUATED_CLASS, jan } from '../support/evaluatedClass';
+import { CLASS_ID, createAbsence } from '../support/records';
+import { pressControl, renderScreen } from '../support/render';
 
 const records = { ...EVALUATED_CLASS, absences: [createAbsence(jan, '2027-03-01')] };
 const janParams = { classId: CLASS_ID, studentId: jan.id };
 
 const renderWithClass = (element, ports = {}) =>
   renderScreen(element, { records, ports, now: new Date(2027, 2, 10, 9) });
-
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function exportPdfDocument({ pdf, share }) {
   await pressControl('button', 'Export PDF');

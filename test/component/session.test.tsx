@@ -54,7 +54,7 @@ async function typeNewPin() {
   await typeInto('Repeat PIN', PIN);
 }
 
-async function unlock() {
+async function unlockApp() {
   await typeInto('PIN', PIN);
   await pressButton('Unlock');
   await screen.findByText('Register');
@@ -135,11 +135,11 @@ describe('SessionGate', () => {
 
   it('saves pending text before it locks by itself', async () => {
     const { ports, store } = await renderLockedGate();
-    await unlock();
+    await unlockApp();
     await typeInto('Name', 'Jörg');
     await act(async () => ports.clock.advance(5 * 60_000));
     expect(screen.queryByText('Register')).toBeNull();
-    await unlock();
+    await unlockApp();
     expect(await store.dispatch(readStoredRecords(CLASS_ID))).toMatchObject([
       { record: { firstName: 'Jörg' } },
     ]);

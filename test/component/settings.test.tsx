@@ -27,8 +27,8 @@ const records = {
 
 function createRemoteFailingIn(method) {
   const remote = createMemoryRemote();
-  const fail = () => Promise.reject(new RemoteError('unavailable'));
-  return { openAccount: (uid) => ({ ...remote.openAccount(uid), [method]: fail }) };
+  const rejectRequest = () => Promise.reject(new RemoteError('unavailable'));
+  return { openAccount: (uid) => ({ ...remote.openAccount(uid), [method]: rejectRequest }) };
 }
 
 const editGrade = (patch) => [buildUpdate('grades', grade, patch)];
@@ -107,14 +107,14 @@ describe('ConflictsScreen', () => {
     ]);
   });
 
-  it('brings back a grade that lost against a deletion', async () => {
+  it('restores a grade that lost against a deletion', async () => {
     const { loadRecords } = await renderConflict(editGrade({ value: 3 }), editGrade({ deletedAt }));
     await pressButton('Use the older value');
     await screen.findByText('No conflicts to review');
     expect(await loadRecords('grades', CLASS_ID)).toMatchObject([{ value: 3 }]);
   });
 
-  it('brings back the grades of a student whose edit lost against a deletion', async () => {
+  it('restores the grades of a student whose edit lost against a deletion', async () => {
     const { loadRecords } = await renderConflict(
       [buildUpdate('students', student, { notes: 'Sits in front' })],
       [buildUpdate('students', student, { deletedAt }), ...editGrade({ deletedAt })],

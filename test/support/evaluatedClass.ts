@@ -1,16 +1,13 @@
 import { createRecord } from './records';
 
 export const jan = createRecord('students', { firstName: 'Jan', lastName: 'Yılmaz' });
-export const olena = createRecord('students', { firstName: 'Олена', lastName: 'Коваль' });
+const olena = createRecord('students', { firstName: 'Олена', lastName: 'Коваль' });
 
 const exam = createRecord('assessments', { title: 'Fractions', date: '2027-03-02', weight: 2 });
 const oral = createRecord('assessments', { title: 'Talk', date: '2027-03-03', type: 'oral' });
 
 const createGrade = (student, assessment, value) =>
   createRecord('grades', { studentId: student.id, assessmentId: assessment.id, value });
-
-export const createAbsence = (student, date, fields = {}) =>
-  createRecord('absences', { studentId: student.id, date, ...fields });
 
 /**
  * 7b Maths, taught on Monday in periods 1 and 2, on Tuesday in 3 and on Wednesday in 4.

@@ -91,3 +91,11 @@ export const createRecord = (table, overrides = {}) => ({
   ...defaultFields[table],
   ...overrides,
 });
+
+export const createTableRecord = (table, overrides = {}) => ({
+  table,
+  record: createRecord(table, overrides),
+});
+
+export const createAbsence = (student, date, fields = {}) =>
+  createRecord('absences', { studentId: student.id, date, ...fields });

@@ -3,7 +3,7 @@ import { detectColumns, type ColumnMapping } from './columns';
 import { isLabel } from './headings';
 import { normalizeLayout } from './layouts';
 import { cleanName, isMisdecoded, splitFullName } from './names';
-import { getCell, holdsForMost, isBlankRow, type Sheet } from './sheet';
+import { getCell, isTrueForMajority, isBlankRow, type Sheet } from './sheet';
 
 export type ExclusionReason =
   'noName' | 'incompleteName' | 'misdecoded' | 'notStudent' | 'repeatedHeader' | 'deselected';
@@ -82,7 +82,7 @@ export function listEntries(classList: ClassList): ClassListEntry[] {
     ([rowIndex, row]) => rowIndex > mapping.headerRowIndex && !isBlankRow(row),
   );
   // Among names, "Mathe 7b" is a title. A list of pseudonyms has digits in most rows.
-  const allowsDigits = holdsForMost(bodyRows, ([, row]) => hasDigitInName(row, mapping));
+  const allowsDigits = isTrueForMajority(bodyRows, ([, row]) => hasDigitInName(row, mapping));
   return bodyRows.map(([rowIndex, row]) => ({
     ...readName(row, mapping),
     rowIndex,

@@ -7,7 +7,7 @@ import {
   type ColumnRole,
 } from './headings';
 import { cleanName, isFullName, isNameLike, startsWithParticle } from './names';
-import { countColumns, getCell, holdsForMost, isBlankRow } from './sheet';
+import { countColumns, getCell, isTrueForMajority, isBlankRow } from './sheet';
 
 /** Which column of a sheet holds what. `fullName` applies only if no other name column is set. */
 export type ColumnMapping = Record<ColumnRole, number | null> & {
@@ -97,25 +97,25 @@ function inferFromCells(rows: readonly string[][]): ColumnMapping {
     index,
     cells: sampleRows.map((row) => cleanName(getCell(row, index))).filter(Boolean),
   }));
-  const nameColumns = columns.filter(({ cells }) => holdsForMost(cells, isNameLike));
+  const nameColumns = columns.filter(({ cells }) => isTrueForMajority(cells, isNameLike));
   const nameIndexes = nameColumns.map(({ index }) => index);
 
   const isUntisLayout =
     columns.length > UNTIS_COLUMNS.className &&
     nameIndexes.includes(UNTIS_COLUMNS.lastName) &&
     nameIndexes.includes(UNTIS_COLUMNS.firstName) &&
-    holdsForMost(sampleRows, (row) => !isNameLike(getCell(row, UNTIS_COLUMNS.lastName + 1)));
+    isTrueForMajority(sampleRows, (row) => !isNameLike(getCell(row, UNTIS_COLUMNS.lastName + 1)));
   if (isUntisLayout) return { ...EMPTY_MAPPING, ...UNTIS_COLUMNS };
   if (columns.length === 1) return { ...EMPTY_MAPPING, fullName: 0 };
 
   const classColumn = columns.find(({ cells }) =>
-    holdsForMost(cells, (cell) => /^\d{1,2}[a-z]$/i.test(cell)),
+    isTrueForMajority(cells, (cell) => /^\d{1,2}[a-z]$/i.test(cell)),
   );
   const mapping = { ...EMPTY_MAPPING, className: classColumn?.index ?? null };
   const [left, right] = nameColumns;
   if (!left) return mapping;
 
-  const holdsFullNames = holdsForMost(left.cells, isFullName);
+  const holdsFullNames = isTrueForMajority(left.cells, isFullName);
   if (!right || (holdsFullNames && left.cells.length > 2))
     return { ...mapping, fullName: left.index };
 
@@ -133,7 +133,8 @@ function resolveMergedHeading(rows: readonly string[][], mapping: ColumnMapping)
     .filter((row) => !isBlankRow(row));
   const leftCells = sampleRows.map((row) => getCell(row, fullName));
   const rightCells = sampleRows.map((row) => getCell(row, fullName + 1));
-  if (holdsForMost(leftCells, isFullName) || !holdsForMost(rightCells, isNameLike)) return mapping;
+  if (isTrueForMajority(leftCells, isFullName) || !isTrueForMajority(rightCells, isNameLike))
+    return mapping;
   const merged = { ...mapping, fullName: null, lastName: fullName, firstName: fullName + 1 };
   return scoreAsLastNames(rightCells) > scoreAsLastNames(leftCells)
     ? swapNameOrder(merged)

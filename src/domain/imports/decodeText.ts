@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 import { analyse } from 'chardet';
+// iconv-lite requires Node's `buffer` and `string_decoder`, so package.json lists both packages.
 import { decode } from 'iconv-lite';
 
 /**

@@ -1,19 +1,21 @@
-import { getSchoolYearName } from '../dates';
+import { getSchoolYearName, getStartYear } from '../dates';
 import { parseGrade } from '../grades';
 import { parseDecimal } from '../grading/decimals';
-import {
-  tableSchemas,
-  type AssessmentType,
-  type GradeScale,
-  type LocalDate,
-  type SchoolClass,
-} from '../records';
+import type { AssessmentType, GradeScale, LocalDate, SchoolClass } from '../records';
 import { localDateSchema } from '../records/fields';
+import { weightSchema } from '../records/grading';
 import { detectClassList, listEntries, type ClassListEntry } from './classList';
 import { detectColumns } from './columns';
 import { normalizeHeading } from './headings';
-import { countColumns, getCell, holdsForMost, ImportError, isBlankRow, type Sheet } from './sheet';
-import { isTaken, MAX_STUDENTS_PER_CLASS } from './studentImport';
+import {
+  countColumns,
+  getCell,
+  isTrueForMajority,
+  ImportError,
+  isBlankRow,
+  type Sheet,
+} from './sheet';
+import { isImportable, MAX_STUDENTS_PER_CLASS } from './studentImport';
 
 /** A column of a grade sheet, read as an assessment. */
 export interface GradeColumn {
@@ -56,7 +58,7 @@ export function findDate(text: string, schoolYear: string): LocalDate | null {
   const [, day = '', month = '', year] = GERMAN_DATE_PATTERN.exec(text) ?? [];
   const formatDate = (fullYear: number): string =>
     `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const startYear = Number(schoolYear.slice(0, 4));
+  const startYear = getStartYear(schoolYear);
   const impliedYear =
     getSchoolYearName(formatDate(startYear)) === schoolYear ? startYear : startYear + 1;
 
@@ -67,7 +69,7 @@ export function findDate(text: string, schoolYear: string): LocalDate | null {
 }
 
 export function parseWeight(text: string): number | null {
-  return tableSchemas.assessments.shape.weight.safeParse(parseDecimal(text)).data ?? null;
+  return weightSchema.safeParse(parseDecimal(text)).data ?? null;
 }
 
 /** Also reads "2x", "×2" and "2-fach" as 2, and "25 %" as 0.25. */
@@ -82,7 +84,7 @@ function parseWeightCell(text: string): number | null {
 function holdsGrades(cells: readonly string[], scale: GradeScale): boolean {
   const isGrade = (cell: string): boolean => parseGrade(cell, scale) !== null;
   const results = cells.filter((cell) => isGrade(cell) || parseDecimal(cell) !== null);
-  return results.length > 0 && !holdsForMost(results, (cell) => !isGrade(cell));
+  return results.length > 0 && !isTrueForMajority(results, (cell) => !isGrade(cell));
 }
 
 /** The sheets that have a header naming the students' column, at least one. */
@@ -121,7 +123,7 @@ export function parseGradeSheet(sourceSheet: Sheet, schoolClass: GradedClass): G
   const entries = listEntries({ sheet, mapping }).filter(
     ({ rowIndex }) => sheet.rows[rowIndex] !== dateRow && sheet.rows[rowIndex] !== weightRow,
   );
-  const studentRows = entries.filter(isTaken);
+  const studentRows = entries.filter(isImportable);
   const mayHoldFractions = sheet.delimiter === null && schoolClass.gradeScale === 'percent';
 
   const readColumn = (columnIndex: number): GradeColumn => {
@@ -151,5 +153,5 @@ export function parseGradeSheet(sourceSheet: Sheet, schoolClass: GradedClass): G
     .filter((columnIndex) => !Object.values(mappedColumns).includes(columnIndex))
     .map(readColumn)
     .filter(({ cells }) => cells.some(Boolean));
-  return { studentRows, skippedRows: entries.filter((entry) => !isTaken(entry)), columns };
+  return { studentRows, skippedRows: entries.filter((entry) => !isImportable(entry)), columns };
 }

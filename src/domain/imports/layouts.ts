@@ -1,7 +1,7 @@
 import { detectColumns } from './columns';
 import { findColumn } from './headings';
 import { cleanName, isFullName, isNameLike, stripListMarker } from './names';
-import { getCell, holdsForMost, isBlankRow, type Sheet } from './sheet';
+import { getCell, isTrueForMajority, isBlankRow, type Sheet } from './sheet';
 
 /** Returns the rows of `sheet` with one student in each, or null if it lacks the layout. */
 type RewriteRows = (sheet: Sheet) => string[][] | null;
@@ -24,7 +24,7 @@ const joinPlainList: RewriteRows = ({ rows, delimiter }) => {
   const { headerRowIndex } = detectColumns(rows);
   if (delimiter !== ',' || (rows[headerRowIndex]?.length ?? 0) > 1) return null;
   const isDetail = (cell: string): boolean => /(^| )\d|^\S+@\S+$/.test(stripListMarker(cell));
-  const hasColumns = holdsForMost(
+  const hasColumns = isTrueForMajority(
     listBodyRows(rows, headerRowIndex),
     (row) => row.length > 2 || (row.length === 2 && row.some(isDetail)),
   );

@@ -45,6 +45,9 @@ export function countColumns(rows: readonly string[][]): number {
   return rows.reduce((columnCount, row) => Math.max(columnCount, row.length), 0);
 }
 
-export function holdsForMost<T>(items: readonly T[], predicate: (item: T) => boolean): boolean {
+export function isTrueForMajority<T>(
+  items: readonly T[],
+  predicate: (item: T) => boolean,
+): boolean {
   return items.filter(predicate).length > items.length / 2;
 }

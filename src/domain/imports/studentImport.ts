@@ -33,7 +33,7 @@ export function groupEntries(entries: readonly ClassListEntry[]): EntryGroup[] {
     .sort((a, b) => compareText(a.name, b.name));
 }
 
-export function isTaken({ exclusionReason, firstName, lastName }: ClassListEntry): boolean {
+export function isImportable({ exclusionReason, firstName, lastName }: ClassListEntry): boolean {
   return exclusionReason === null && `${firstName}${lastName}`.trim() !== '';
 }
 
@@ -43,7 +43,7 @@ export function suggestGroups(groups: EntryGroup[], classes: readonly SchoolClas
     classes.some((schoolClass) => isClassOfGroup(schoolClass, group.name));
   // A group without students is selected too, so that the preview shows its rows as left out.
   if (groups.some(isTaught))
-    return groups.filter((group) => isTaught(group) || !group.entries.some(isTaken));
+    return groups.filter((group) => isTaught(group) || !group.entries.some(isImportable));
 
   const rowCount = groups.reduce((count, { entries }) => count + entries.length, 0);
   return groups.length === 1 || rowCount <= MAX_COURSE_ROW_COUNT ? groups : [];
@@ -54,7 +54,7 @@ export function planImportIntoClass(
   groups: readonly EntryGroup[],
   { schoolClass, students }: ClassRecords<'students'>,
 ): StudentAddition {
-  const entries = groups.flatMap((group) => group.entries).filter(isTaken);
+  const entries = groups.flatMap((group) => group.entries).filter(isImportable);
   return {
     classId: schoolClass.id,
     className: schoolClass.name,
@@ -71,7 +71,7 @@ export function planImportByGroup(
     const matches = classes.filter(({ schoolClass }) => isClassOfGroup(schoolClass, group.name));
     return matches.length > 0
       ? matches.map((match) => planImportIntoClass([group], match))
-      : { classId: null, className: group.name, entries: group.entries.filter(isTaken) };
+      : { classId: null, className: group.name, entries: group.entries.filter(isImportable) };
   });
 }
 

@@ -114,15 +114,15 @@ export function listCourses(teacherRows: readonly UntisRow[]): {
   skippedPeriods: SkippedPeriod[];
 } {
   const periods = listPeriods(teacherRows);
-  const takenPeriods: UntisPeriod[] = [];
+  const importablePeriods: UntisPeriod[] = [];
   const skippedPeriods: SkippedPeriod[] = [];
   for (const period of periods) {
     const reason = findSkipReason(period, periods);
     if (reason) skippedPeriods.push({ ...period, reason });
-    else takenPeriods.push(period);
+    else importablePeriods.push(period);
   }
 
-  const courses = [...groupBy(takenPeriods, getCourseKey).values()].map((group): Course => ({
+  const courses = [...groupBy(importablePeriods, getCourseKey).values()].map((group): Course => ({
     name: group[0].name,
     subject: group[0].subject,
     slots: group.map(({ weekday, period, room }) => ({

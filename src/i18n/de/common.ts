@@ -9,7 +9,6 @@ export const common: Translation<'common'> = {
   continue: 'Weiter',
   delete: 'Löschen',
   done: 'Fertig',
-  edit: 'Bearbeiten',
   loading: 'Wird geladen',
   remove: 'Entfernen',
   retry: 'Erneut versuchen',

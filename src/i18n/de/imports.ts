@@ -2,7 +2,6 @@ import type { Translation } from '../translation';
 
 export const imports: Translation<'imports'> = {
   leftOut: 'Ausgelassen',
-  showMore: 'Weitere zeigen ({{remaining}})',
   file: {
     choose: 'Datei wählen',
     change: 'Ändern',

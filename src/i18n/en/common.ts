@@ -7,7 +7,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   remove: 'Remove',
   retry: 'Try again',

@@ -1,6 +1,5 @@
 export const imports = {
   leftOut: 'Left out',
-  showMore: 'Show more ({{remaining}})',
   file: {
     choose: 'Choose file',
     change: 'Change',

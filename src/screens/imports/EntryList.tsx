@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, PagedRows, Stack, Text, TextField, Touchable } from '../../components';
 import { sizes, spacing } from '../../config/tokens';
 import type { ClassListEntry } from '../../domain/imports/classList';
-import { isTaken } from '../../domain/imports/studentImport';
+import { isImportable } from '../../domain/imports/studentImport';
 import type { CorrectEntry } from './useClassListDraft';
 
 const NAME_FIELDS = ['firstName', 'lastName'] as const;
@@ -57,7 +57,7 @@ const EntryRow = memo(function EntryRow({ entry, isNew, onCorrect }: EntryRowPro
   const isChecked = exclusionReason === null;
   const remarks = [
     exclusionReason && t('entries.leftOut', { reason: t(`exclusions.${exclusionReason}`) }),
-    isTaken(entry) && !isNew && t('entries.existing'),
+    isImportable(entry) && !isNew && t('entries.existing'),
     isDeactivated && t('entries.deactivated'),
   ].filter(Boolean);
 

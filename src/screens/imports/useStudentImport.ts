@@ -4,7 +4,7 @@ import { getWorkingSchoolYear } from '../../domain/classes';
 import type { ClassListEntry } from '../../domain/imports/classList';
 import {
   groupEntries,
-  isTaken,
+  isImportable,
   planImportByGroup,
   planImportIntoClass,
   suggestGroups,
@@ -50,7 +50,8 @@ export function useStudentImport(
       ? groups.filter(({ name }) => selectedNames.includes(name))
       : suggestGroups(groups, targetClasses ?? []);
   const needsClassName =
-    !classId && selectedGroups.some((group) => group.name === '' && group.entries.some(isTaken));
+    !classId &&
+    selectedGroups.some((group) => group.name === '' && group.entries.some(isImportable));
 
   const planAdditions = (): StudentAddition[] => {
     if (!targets) return [];

@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 test('a file of format 1 still restores', async () => {
-  const bytes = readFileSync(path.join(__dirname, 'format1.kladde'));
+  const bytes = readFileSync(path.join(__dirname, '../../fixtures/format1/backup.kladde'));
   const result = await target.restoreBackup({ bytes, code: '7RAX-JJTX-NZBB-17P9-HYWA-BPQ5-E42H' });
 
   expect(result.addedCount).toBe(10);

@@ -137,7 +137,7 @@ describe('moving the plans on after a cancellation', () => {
     ]);
   });
 
-  test('no plan drops off the end of the year', () => {
+  test('no plan is lost at the end of the year', () => {
     const lastThreeLessons = { from: '2027-01-11', to: '2027-01-18' };
     const result = postponeFirstLesson(createPlannedClass(['A', '', 'B']), lastThreeLessons);
     expect(listTopics(result)).toEqual(['01-13 A', '01-18 B']);

@@ -1,16 +1,15 @@
 import { buildCascadingDelete, buildCascadingRestore } from '../../../src/domain/relations';
 import { selectClassRecords } from '../../../src/store/records/selectors';
-import { CLASS_ID, createId, createRecord } from '../../support/records';
+import { CLASS_ID, createId, createRecord, createTableRecord } from '../../support/records';
 
 const DELETED_AT = '2027-01-08T09:00:00.000Z';
-const createEntry = (table, fields) => ({ table, record: createRecord(table, fields) });
 
 test('deleting a student takes their grades, absences and notes, and nobody else’s', () => {
-  const student = createEntry('students');
+  const student = createTableRecord('students');
   const children = ['grades', 'absences', 'notes'].map((table) =>
-    createEntry(table, { studentId: student.record.id }),
+    createTableRecord(table, { studentId: student.record.id }),
   );
-  const otherGrade = createEntry('grades', { studentId: createId() });
+  const otherGrade = createTableRecord('grades', { studentId: createId() });
   const changes = buildCascadingDelete(student, [...children, otherGrade], DELETED_AT);
   expect(changes.map(({ id }) => id)).toEqual(
     [student, ...children].map(({ record }) => record.id),
@@ -18,9 +17,12 @@ test('deleting a student takes their grades, absences and notes, and nobody else
 });
 
 test('restoring a student leaves a grade deleted that was cleared earlier', () => {
-  const student = createEntry('students', { deletedAt: DELETED_AT });
-  const grade = createEntry('grades', { studentId: student.record.id, deletedAt: DELETED_AT });
-  const clearedGrade = createEntry('grades', {
+  const student = createTableRecord('students', { deletedAt: DELETED_AT });
+  const grade = createTableRecord('grades', {
+    studentId: student.record.id,
+    deletedAt: DELETED_AT,
+  });
+  const clearedGrade = createTableRecord('grades', {
     studentId: student.record.id,
     deletedAt: '2026-12-01T09:00:00.000Z',
   });

@@ -4,13 +4,11 @@ import { getSchoolYear } from '../../../src/domain/calendar';
 import { toLocalDate } from '../../../src/domain/dates';
 import { listMonthStarts, resolveRange } from '../../../src/domain/evaluation';
 import { createGradeRecords, evaluateRecords } from '../../support/evaluation';
-import { createRecord } from '../../support/records';
+import { createAbsence, createRecord } from '../../support/records';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 const jan = createRecord('students', { firstName: 'Jan', lastName: 'Otto' });
 const zoe = createRecord('students', { firstName: 'Zoe', lastName: 'Zander' });
-const createAbsence = (student, date, fields = {}) =>
-  createRecord('absences', { studentId: student.id, date, ...fields });
 
 describe('computeEvaluation', () => {
   test('counts only the absences in the range, split into excused and unexcused', () => {

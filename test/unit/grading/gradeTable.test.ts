@@ -45,26 +45,26 @@ describe('a student who was absent on the day of an exam', () => {
 });
 
 describe('parsePastedGrades', () => {
-  const paste = (text, rowIndex = 0) =>
+  const pasteText = (text, rowIndex = 0) =>
     parsePastedGrades(text, createTable(), { rowIndex, columnIndex: 0 });
 
   it('fills a column copied from Excel, keeping the position of blank cells', () => {
-    expect(paste('2,5\r\n\r\n3+\r\n').edits).toEqual([
+    expect(pasteText('2,5\r\n\r\n3+\r\n').edits).toEqual([
       { assessmentId: exam.id, studentId: students[0].id, input: { value: 2.5 } },
       { assessmentId: exam.id, studentId: students[2].id, input: { value: 2.75 } },
     ]);
   });
 
   it('fills several columns', () => {
-    expect(paste('1\t2').edits.map((edit) => edit.assessmentId)).toEqual([exam.id, oral.id]);
+    expect(pasteText('1\t2').edits.map((edit) => edit.assessmentId)).toEqual([exam.id, oral.id]);
   });
 
   it('names the line of a value outside the scale', () => {
-    expect(paste('2\n7\n3')).toEqual({ error: 'outsideScale', lineNumber: 2, text: '7' });
+    expect(pasteText('2\n7\n3')).toEqual({ error: 'outsideScale', lineNumber: 2, text: '7' });
   });
 
   it('refuses more lines than there are students below the selection', () => {
-    expect(paste('1\n2\n3', 1)).toEqual({ error: 'outsideTable', lineNumber: 3, text: '3' });
+    expect(pasteText('1\n2\n3', 1)).toEqual({ error: 'outsideTable', lineNumber: 3, text: '3' });
   });
 
   it('refuses a value that falls on a student who had left', () => {

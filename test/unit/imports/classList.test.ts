@@ -8,7 +8,7 @@ import {
 import { swapNameOrder } from '../../../src/domain/imports/columns';
 import { parseDelimitedText } from '../../../src/domain/imports/delimitedText';
 import { readSheets } from '../../../src/domain/imports/readSheets';
-import { isTaken } from '../../../src/domain/imports/studentImport';
+import { isImportable } from '../../../src/domain/imports/studentImport';
 import { createPickedFile } from '../../support/devicePorts';
 import { createWorkbook, formatCellXml } from '../../support/workbook';
 
@@ -26,7 +26,7 @@ const formatList = (header, formatRow) =>
 const CLEAN_LIST = formatList('Nachname;Vorname;Klasse', (first, last) => `${last};${first};7b`);
 
 const listNames = (entries) =>
-  entries.filter(isTaken).map(({ firstName, lastName }) => [firstName, lastName]);
+  entries.filter(isImportable).map(({ firstName, lastName }) => [firstName, lastName]);
 const parsePaste = (text) => listEntries(detectClassList(parseDelimitedText(text)));
 const readEntries = async (content) =>
   listEntries(

@@ -10,7 +10,7 @@ import {
   unlockWithRecoveryCode,
 } from '../../../src/storage/keys';
 import { getVerifiedGeneration } from '../../../src/storage/keys/recoveryDocument';
-import fixture from '../../fixtures/keysFormat1.json';
+import fixture from '../../fixtures/format1/keys.json';
 import { createTestDevicePorts } from '../../support/devicePorts';
 import { createTestSessionPorts, nodeCrypto } from '../../support/sessionPorts';
 

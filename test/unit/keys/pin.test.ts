@@ -28,7 +28,7 @@ describe('the PIN policy', () => {
     ['123456', 'predictable'],
     ['654321', 'predictable'],
     ['777777', 'predictable'],
-  ])('judges "%s" on a phone as %s', (pin, problem) => {
+  ])('classifies "%s" on a phone as %s', (pin, problem) => {
     expect(findPinProblem(pin, getPinPolicy({ isHardwareBacked: true }))).toBe(problem);
   });
 
@@ -36,7 +36,7 @@ describe('the PIN policy', () => {
     ['chalk 4711', null],
     ['471108923', 'tooShort'],
     ['1234567890', 'predictable'],
-  ])('judges "%s" in a browser as %s', (pin, problem) => {
+  ])('classifies "%s" in a browser as %s', (pin, problem) => {
     expect(findPinProblem(pin, getPinPolicy({ isHardwareBacked: false }))).toBe(problem);
   });
 });
@@ -88,7 +88,7 @@ describe('the delay after wrong PINs', () => {
     expect(await unlockWithPin(ports, UID, PIN)).toEqual(keys);
   });
 
-  it('starts over after a successful unlock', async () => {
+  it('is reset by a successful unlock', async () => {
     const { ports } = await setUpDevice();
     await enterWrongPins(ports, 4);
     await unlockWithPin(ports, UID, PIN);

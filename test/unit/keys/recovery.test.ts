@@ -60,7 +60,7 @@ describe('creating the first key', () => {
     expect(ports.keyServer.documents.get(UID).keyId).toBe(keys.keyId);
   });
 
-  it('takes up its own key on a retry after an unconfirmed upload', async () => {
+  it('reuses its own key on a retry after an unconfirmed upload', async () => {
     const ports = createDevice();
     loseNextAcknowledgement(ports.keyServer, { staysReachable: false });
     await expect(createAccountKeys(ports, credentials)).rejects.toMatchObject({

@@ -119,7 +119,7 @@ describe('upload', () => {
 });
 
 describe('download', () => {
-  test('a file is not downloaded unasked', async () => {
+  test('a file is downloaded only on request', async () => {
     await syncBothDevices();
     expect(pc.files.getState(file)).toBe('notDownloaded');
   });
@@ -179,7 +179,7 @@ describe('deletion and restore', () => {
     expect(await phone.ports.blobStore.listBlobs(UID)).toEqual([`${file.id}.erased`]);
   });
 
-  test('a pending erasure spares a material that a backup has brought back', async () => {
+  test('a pending erasure skips a material that a backup has restored', async () => {
     await syncBothDevices();
     await pc.eraseRecord(toMaterialReference(file));
     failChunksFrom(remoteFiles, 0);

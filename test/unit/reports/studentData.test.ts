@@ -1,16 +1,15 @@
 import { listMentionDates, selectStudentRecords } from '../../../src/domain/evaluation';
 import { getFileName } from '../../../src/domain/reports/document';
 import { buildStudentDataDocument } from '../../../src/screens/evaluation/documents/studentDataDocument';
-import { createRecord } from '../../support/records';
+import { createRecord, createTableRecord } from '../../support/records';
 import { ENGLISH } from '../../support/reportFormat';
 
 const jan = createRecord('students', { firstName: 'Jan', lastName: 'Otto', notes: 'Asthma' });
 const zoe = createRecord('students', { firstName: 'Zoe', lastName: 'Zander' });
 const exam = createRecord('assessments', { title: 'Fractions', note: 'Zoe cheated' });
-const createItem = (table, fields) => ({ table, record: createRecord(table, fields) });
 
 const ofJan = { studentId: jan.id };
-const grade = createItem('grades', {
+const grade = createTableRecord('grades', {
   ...ofJan,
   assessmentId: exam.id,
   comment: 'Neat',
@@ -18,15 +17,19 @@ const grade = createItem('grades', {
   conflicts: [{ id: 'conflict', field: 'value', value: 3, editedAt: '2027-01-05T09:00:00.000Z' }],
 });
 const classRecords = [
-  createItem('students', jan),
-  createItem('students', zoe),
-  createItem('assessments', exam),
+  createTableRecord('students', jan),
+  createTableRecord('students', zoe),
+  createTableRecord('assessments', exam),
   grade,
-  createItem('grades', { studentId: zoe.id, assessmentId: exam.id, value: 6 }),
-  createItem('reportGrades', ofJan),
-  createItem('absences', { ...ofJan, periods: [1], lateMinutes: 5, reason: 'Bus' }),
-  createItem('notes', { ...ofJan, text: 'Withdrawn', deletedAt: '2027-01-06T10:00:00.000Z' }),
-  createItem('seatingPlans', {
+  createTableRecord('grades', { studentId: zoe.id, assessmentId: exam.id, value: 6 }),
+  createTableRecord('reportGrades', ofJan),
+  createTableRecord('absences', { ...ofJan, periods: [1], lateMinutes: 5, reason: 'Bus' }),
+  createTableRecord('notes', {
+    ...ofJan,
+    text: 'Withdrawn',
+    deletedAt: '2027-01-06T10:00:00.000Z',
+  }),
+  createTableRecord('seatingPlans', {
     seats: [
       { row: 0, col: 0, studentId: zoe.id },
       { row: 1, col: 2, ...ofJan },
@@ -42,7 +45,7 @@ const buildDocument = (earlierRecords, student = jan) =>
   );
 
 test("the export lists all of a student's records and none of a classmate's", () => {
-  const earlierGrade = createItem('grades', {
+  const earlierGrade = createTableRecord('grades', {
     ...ofJan,
     id: grade.record.id,
     assessmentId: exam.id,

@@ -19,7 +19,7 @@ describe('the idle timer', () => {
     expect(onIdle).toHaveBeenCalledTimes(1);
   });
 
-  it('starts over with each activity', () => {
+  it('is reset by each activity', () => {
     const { clock, onIdle, timer } = startTimer();
     clock.advance(TIMEOUT_MS - 1);
     timer.recordActivity();

@@ -31,7 +31,7 @@ async function expectUnsyncedWork(app) {
   expect(selectPendingCount(app.getState())).toBe(1);
 }
 
-async function lock(app) {
+async function lockAndClose(app) {
   app.dispatch(lockApp());
   await app.dispatch(finishLocking());
 }
@@ -46,7 +46,7 @@ describe('locking', () => {
   it('drops the keys and records from memory', async () => {
     const app = await startAppWithUnsyncedWork();
     await app.dispatch(loadPartitions([{ table: 'students', classId: CLASS_ID }]));
-    await lock(app);
+    await lockAndClose(app);
     expect(JSON.stringify(app.getState())).not.toContain('Elif');
     expect(app.dispatch((_dispatch, _getState, { dataSession }) => dataSession.current)).toBeNull();
   });
@@ -63,7 +63,7 @@ describe('locking', () => {
   it('removes decrypted temporary files', async () => {
     const app = await startUnlockedApp();
     const removeTemporaryFiles = jest.spyOn(app.ports.share, 'removeTemporaryFiles');
-    await lock(app);
+    await lockAndClose(app);
     expect(removeTemporaryFiles).toHaveBeenCalled();
   });
 });
@@ -91,14 +91,14 @@ describe('unsynced work', () => {
     await expectUnsyncedWork(app);
   });
 
-  it('outlasts a PIN reset', async () => {
+  it('survives a PIN reset', async () => {
     const app = await startAppWithUnsyncedWork();
-    await lock(app);
+    await lockAndClose(app);
     await app.dispatch(recoverAccount({ ...CREDENTIALS, pin: '902817' }));
     await expectUnsyncedWork(app);
   });
 
-  it('outlasts a sign-out and the visit of a second teacher', async () => {
+  it('survives a sign-out and the sign-in of a second teacher', async () => {
     const app = await startAppWithUnsyncedWork();
     await switchToOtherTeacher(app);
     await app.saveStudent('Jörg');
@@ -117,7 +117,7 @@ describe('unsynced work', () => {
 });
 
 describe('an expired sign-in', () => {
-  it('lets work go on', async () => {
+  it('still allows edits', async () => {
     const app = await startUnlockedApp();
     app.ports.auth.setUser(null);
     await app.waitForState(selectIsSignInExpired);

@@ -67,7 +67,7 @@ describe('a sign-in link', () => {
     expect(app.getState().session).toMatchObject({ phase: 'unlocked', account: { email: EMAIL } });
   });
 
-  it('is left alone when it carries an invite', async () => {
+  it('is ignored when it carries an invite', async () => {
     const app = startApp();
     const link = await app.requestLink(EMAIL);
     expect(await openLink(app, `${link}&invite=token`)).toBeNull();

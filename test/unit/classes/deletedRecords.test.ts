@@ -3,41 +3,40 @@ import {
   listErasedRecords,
   wouldOverlapAbsence,
 } from '../../../src/domain/deletedRecords';
-import { createRecord } from '../../support/records';
+import { createTableRecord } from '../../support/records';
 
 const MONDAY = '2027-01-04T09:00:00.000Z';
 const TUESDAY = '2027-01-05T09:00:00.000Z';
 
-const createEntry = (table, overrides = {}) => ({ table, record: createRecord(table, overrides) });
 const listEntries = (storedRecords) => listDeletedEntries(storedRecords).map(({ entry }) => entry);
 
 describe('listDeletedEntries', () => {
   it('lists only deleted records, newest first', () => {
-    const note = createEntry('notes', { deletedAt: MONDAY });
-    const material = createEntry('materials', { deletedAt: TUESDAY });
-    expect(listEntries([note, createEntry('students'), material])).toEqual([material, note]);
+    const note = createTableRecord('notes', { deletedAt: MONDAY });
+    const material = createTableRecord('materials', { deletedAt: TUESDAY });
+    expect(listEntries([note, createTableRecord('students'), material])).toEqual([material, note]);
   });
 
   it('lists a deleted student without their grades', () => {
-    const student = createEntry('students', { deletedAt: TUESDAY });
+    const student = createTableRecord('students', { deletedAt: TUESDAY });
     const grades = [MONDAY, TUESDAY].map((deletedAt) =>
-      createEntry('grades', { studentId: student.record.id, deletedAt }),
+      createTableRecord('grades', { studentId: student.record.id, deletedAt }),
     );
     expect(listEntries([student, ...grades])).toEqual([student]);
   });
 
   it('omits the slots that a timetable change removed', () => {
-    expect(listEntries([createEntry('slots', { deletedAt: MONDAY })])).toEqual([]);
+    expect(listEntries([createTableRecord('slots', { deletedAt: MONDAY })])).toEqual([]);
   });
 });
 
 describe('listErasedRecords', () => {
   it('takes every child of a student, whenever it was deleted', () => {
-    const student = createEntry('students', { deletedAt: TUESDAY });
+    const student = createTableRecord('students', { deletedAt: TUESDAY });
     const children = [MONDAY, TUESDAY, null].map((deletedAt) =>
-      createEntry('notes', { studentId: student.record.id, deletedAt }),
+      createTableRecord('notes', { studentId: student.record.id, deletedAt }),
     );
-    const otherNote = createEntry('notes');
+    const otherNote = createTableRecord('notes');
     expect(listErasedRecords([student], [student, ...children, otherNote])).toEqual([
       ...children,
       student,
@@ -45,8 +44,8 @@ describe('listErasedRecords', () => {
   });
 
   it('lists a grade once when its student and its assessment are both erased', () => {
-    const [student, assessment] = [createEntry('students'), createEntry('assessments')];
-    const grade = createEntry('grades', {
+    const [student, assessment] = [createTableRecord('students'), createTableRecord('assessments')];
+    const grade = createTableRecord('grades', {
       studentId: student.record.id,
       assessmentId: assessment.record.id,
     });
@@ -56,7 +55,7 @@ describe('listErasedRecords', () => {
 
 describe('wouldOverlapAbsence', () => {
   const createAbsence = (periods, deletedAt = null) =>
-    createEntry('absences', { studentId: 'student', periods, deletedAt });
+    createTableRecord('absences', { studentId: 'student', periods, deletedAt });
 
   it.each([
     [[2, 3], true],

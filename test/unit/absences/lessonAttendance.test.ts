@@ -1,11 +1,11 @@
-import { listBlocks } from '../../src/domain/calendar';
+import { listBlocks } from '../../../src/domain/calendar';
 import {
   buildAllPresentChanges,
   buildLessonDeletion,
   getLessonAttendance,
-} from '../../src/domain/lessonAttendance';
-import { applyChanges, createSchedule, createSlot, YEAR } from '../support/calendar';
-import { createEditContext, createRecord } from '../support/records';
+} from '../../../src/domain/lessonAttendance';
+import { applyChanges, createSchedule, createSlot, YEAR } from '../../support/calendar';
+import { createEditContext, createRecord } from '../../support/records';
 
 const DATE = '2027-01-15';
 const schedule = createSchedule({ slots: [createSlot(5, 1), createSlot(5, 2)] });
