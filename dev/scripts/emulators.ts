@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import readline from 'node:readline';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import firebaseConfig from '../../firebase.json';
 import { LOOPBACK_HOST, PROJECT_ID, type ServerPorts } from '../addresses';
@@ -21,6 +21,7 @@ interface EmulatorOptions {
 }
 
 const READY_LINE = 'emulators-ready';
+const POLL_INTERVAL_MS = 200;
 
 /**
  * `emulators:exec` shuts down cleanly when its command exits. This command exits when stdin
@@ -76,7 +77,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningS
   const logDirectory = path.join(CACHE_DIRECTORY, 'logs', String(options.ports.site));
   fs.mkdirSync(logDirectory, { recursive: true });
   const logPath = path.join(logDirectory, 'emulators.log');
-  const log = fs.createWriteStream(logPath);
+  const logDescriptor = fs.openSync(logPath, 'w');
 
   const cli = spawn(
     'firebase',
@@ -92,6 +93,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningS
       cwd: logDirectory,
       // A process group of its own keeps Ctrl+C from interrupting the export.
       detached: true,
+      // An output pipe would break when this process dies, and crash the CLI before it stops Java.
+      stdio: ['pipe', logDescriptor, logDescriptor],
       env: {
         ...process.env,
         ...OFFLINE_ENVIRONMENT,
@@ -103,26 +106,24 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningS
       },
     },
   );
-  cli.stdout.pipe(log, { end: false });
-  cli.stderr.pipe(log, { end: false });
+  fs.closeSync(logDescriptor);
 
-  const closed = once(cli, 'close').then(async () => {
+  const closed = once(cli, 'close').then(() => {
     fs.rmSync(configPath, { force: true });
     fs.rmSync(cliDirectory, { force: true, recursive: true });
-    await once(log.end(), 'close');
   });
 
-  await new Promise<void>((resolve, reject) => {
-    readline.createInterface(cli.stdout).on('line', (line) => line === READY_LINE && resolve());
-    closed.then(
-      () => reject(new Error(`The emulators did not start:\n${fs.readFileSync(logPath, 'utf8')}`)),
-      reject,
-    );
-  });
+  const readLog = (): string => fs.readFileSync(logPath, 'utf8');
+  while (!readLog().split('\n').includes(READY_LINE)) {
+    if (cli.exitCode !== null || cli.signalCode) {
+      throw new Error(`The emulators did not start:\n${readLog()}`);
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
 
   return {
     async stop() {
-      cli.stdin.end();
+      cli.stdin?.end();
       await closed;
     },
   };
