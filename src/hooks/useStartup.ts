@@ -22,7 +22,7 @@ const FONT_SOURCES = {
 // Must run before the first render, after which the splash screen would hide itself.
 void SplashScreen.preventAutoHideAsync();
 
-/** Loads the fonts and the stored preferences behind the splash screen. True once both are in. */
+/** Loads the fonts and the stored preferences behind the splash screen. True when done. */
 export function useStartup(store: AppStore): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [isRehydrated, setIsRehydrated] = useState(false);

@@ -32,9 +32,12 @@ export const createSchedule = (overrides = {}) => ({
 export const applyChanges = (records, changes) =>
   changes.reduce((result, { table, id, patch, defaults }) => {
     const stored = result[table] ?? [];
-    const record = { ...(stored.find((each) => each.id === id) ?? { id, ...defaults }), ...patch };
+    const record = {
+      ...(stored.find((candidate) => candidate.id === id) ?? { id, ...defaults }),
+      ...patch,
+    };
     tableSchemas[table].parse(record);
-    const others = stored.filter((each) => each.id !== id);
+    const others = stored.filter((candidate) => candidate.id !== id);
     return { ...result, [table]: record.deletedAt ? others : [...others, record] };
   }, records);
 

@@ -5,7 +5,7 @@ import { doPeriodsOverlap, getPeriodsKey, normalizePeriods, type AbsencePeriods 
 export type AbsenceFields = FieldsOf<'absences'>;
 export type AbsenceKind = 'absent' | 'late' | 'schoolEvent';
 
-/** What one or more overlapping records say about a student. */
+/** A student's state, merged from one or more overlapping records. */
 export interface AbsenceState {
   kind: AbsenceKind;
   excused: boolean;
@@ -27,7 +27,7 @@ export function joinReasons(reasons: readonly string[]): string {
 }
 
 /**
- * Settles records that were entered concurrently for the same period:
+ * Merges records that were entered concurrently for the same period:
  * a school event, "excused" and the longest lateness win.
  */
 export function mergeAbsenceFields(

@@ -5,7 +5,7 @@ import { compareText } from '../text';
 import { coversPeriod, doPeriodsOverlap, getPeriodsKey, sortPeriods } from './periods';
 import { mergeAbsenceFields, type AbsenceFields } from './state';
 
-/** What the counting needs to know about one date of a class. */
+/** The lessons of a class on one date, against which its absences are counted. */
 export interface TeachingDay {
   /** The periods with a lesson, including cancelled ones. */
   periods: readonly number[];

@@ -60,7 +60,9 @@ function parseEvents(text: string): ICAL.Event[] {
     return components
       .filter((component) => !component.hasProperty('recurrence-id'))
       .map((component) => {
-        const exceptions = allExceptions.filter((each) => getUid(each) === getUid(component));
+        const exceptions = allExceptions.filter(
+          (exception) => getUid(exception) === getUid(component),
+        );
         return new ICAL.Event(component, { exceptions });
       });
   });

@@ -64,7 +64,9 @@ export function hasSameDates(a: Holiday, b: Holiday): boolean {
 
 /** Sorts the holidays of `lists` by start date. Of those with equal dates, the last is kept. */
 export function mergeHolidays(...lists: (readonly Holiday[])[]): Holiday[] {
-  const holidaysByDates = new Map(lists.flat().map((each) => [each.from + each.to, each]));
+  const holidaysByDates = new Map(
+    lists.flat().map((holiday) => [holiday.from + holiday.to, holiday]),
+  );
   return [...holidaysByDates].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, holiday]) => holiday);
 }
 

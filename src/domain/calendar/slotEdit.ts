@@ -60,7 +60,7 @@ function createDrafts(
 ): SlotDraft[] {
   const { classId, isDouble, ...fields } = values;
   const schoolClass = timetable.classes.find(
-    (each) => each.schoolClass.id === classId,
+    (records) => records.schoolClass.id === classId,
   )?.schoolClass;
   const otherSlots = listAllSlots(timetable).filter((slot) => !replaced.includes(slot));
   const draft = {
@@ -125,4 +125,13 @@ export function getSlotGroup(
   const otherHalf = findEqualSlot(slot.period + (isFirstHalf ? 1 : -1));
   if (!otherHalf) return [slot];
   return isFirstHalf ? [slot, otherHalf] : [otherHalf, slot];
+}
+
+/** The subject of a class, and the room of one of its slots. */
+export function getClassDefaults(
+  { classes }: Timetable,
+  classId: string | undefined,
+): Pick<SlotFormValues, 'subject' | 'room'> {
+  const records = classes.find(({ schoolClass }) => schoolClass.id === classId);
+  return { subject: records?.schoolClass.subject ?? '', room: records?.slots.at(-1)?.room ?? '' };
 }

@@ -1,5 +1,5 @@
 import { parseDelimitedText } from './delimitedText';
-import { ImportError, isBlankRow, MAX_FILE_BYTES, type Sheet } from './sheet';
+import { ImportError, isBlankRow, MAX_IMPORT_BYTES, type Sheet } from './sheet';
 import { parseWorkbook } from './workbook';
 
 interface SourceFile {
@@ -21,7 +21,7 @@ async function parseTextFile(bytes: Uint8Array): Promise<Sheet[]> {
 
 /** Reads a CSV, text or .xlsx file. Resolves with its sheets that have content, at least one. */
 export async function readSheets(file: SourceFile): Promise<[Sheet, ...Sheet[]]> {
-  if (file.sizeBytes > MAX_FILE_BYTES) throw new ImportError('fileTooLarge');
+  if (file.sizeBytes > MAX_IMPORT_BYTES) throw new ImportError('fileTooLarge');
   if (file.sizeBytes === 0) throw new ImportError('emptyFile');
 
   const bytes = await file.readBytes();

@@ -6,7 +6,7 @@ export interface Sheet {
   delimiter: string | null;
 }
 
-export const MAX_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
 export const MAX_ROW_COUNT = 20_000;
 
 export type ImportErrorCode =

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MATERIAL_TYPES = ['worksheet', 'image', 'pdf', 'link', 'other'] as const;
-export const MAX_FILE_BYTES = 25 * 1024 * 1024;
+export const MAX_MATERIAL_BYTES = 25 * 1024 * 1024;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TAG_LENGTH = 40;
 
@@ -21,7 +21,7 @@ export const materialSchema = z.object({
   /** Set to the material's id once every chunk of the file is on the server. */
   remoteFileId: z.string().nullable(),
   url: webUrlSchema.nullable(),
-  sizeBytes: z.int().min(0).max(MAX_FILE_BYTES),
+  sizeBytes: z.int().min(0).max(MAX_MATERIAL_BYTES),
   mimeType: z.string().nullish(),
   /** In lower case, without the dot. */
   extension: z.string().nullish(),

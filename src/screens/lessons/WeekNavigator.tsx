@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Stack, Text } from '../../components';
+import { DateSheet } from '../../components/fields/DateSheet';
 import { spacing } from '../../config/tokens';
 import { WEEKDAYS, type SchoolCalendar } from '../../domain/calendar';
 import { addDaysToDate, getMonday, getWeekday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
-import { DateSheet } from '../timetable/DateSheet';
 
 interface WeekNavigatorProps {
   year: SchoolCalendar;

@@ -22,7 +22,7 @@ export function useOpenLesson(
   const entries = useClassAgenda(classId);
   return useMemo(() => {
     if (!entries) return undefined;
-    const dayEntries = entries.filter((each) => each.date === date);
+    const dayEntries = entries.filter((candidate) => candidate.date === date);
     const entry = dayEntries.find(({ periods }) => periods.includes(period));
     if (!entry) return null;
     const index = entries.indexOf(entry);

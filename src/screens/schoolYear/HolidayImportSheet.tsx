@@ -20,7 +20,9 @@ export function HolidayImportSheet({
   const format = useFormat();
   const isKnown = (holiday: Holiday): boolean =>
     year.holidays.some((known) => hasSameDates(known, holiday));
-  const [selected, setSelected] = useState(() => file.holidays.filter((each) => !isKnown(each)));
+  const [selected, setSelected] = useState(() =>
+    file.holidays.filter((candidate) => !isKnown(candidate)),
+  );
 
   return (
     <Sheet
@@ -46,7 +48,9 @@ export function HolidayImportSheet({
             value={selected.includes(holiday)}
             onChange={(isSelected) =>
               setSelected(
-                isSelected ? [...selected, holiday] : selected.filter((each) => each !== holiday),
+                isSelected
+                  ? [...selected, holiday]
+                  : selected.filter((candidate) => candidate !== holiday),
               )
             }
           />

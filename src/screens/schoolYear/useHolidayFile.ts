@@ -34,9 +34,9 @@ export function useHolidayFile(
       const { readHolidayFile } = await import('../../domain/calendar/holidayFile');
       const result = await readHolidayFile(await file.readBytes(), year);
       if ('error' in result) return setError(result.error);
-      const holidays = result.holidays.map((each) => ({
-        ...each,
-        name: each.name || t('holidays.title'),
+      const holidays = result.holidays.map((holiday) => ({
+        ...holiday,
+        name: holiday.name || t('holidays.title'),
       }));
       onRead({ ...result, holidays });
     } catch {

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup, Sheet } from '../../components';
 import type { Timetable } from '../../domain/calendar';
+import { isInCell, type Cell } from './cell';
 import { SlotSheet } from './SlotSheet';
-import { isInCell, useSlotFormat, type Cell, type SlotView } from './useSlotViews';
+import { useSlotFormat } from './useSlotFormat';
+import type { SlotView } from './useSlotViews';
 
 interface CellSheetProps {
   timetable: Timetable;

@@ -39,7 +39,7 @@ export function PeriodTimesSheet({
   );
   const times = { startTime, endTime: editedEndTime ?? shifted.endTime };
   const result = shiftBellTimes(bellTimes, period, times);
-  const hasInvalidPeriod = PERIODS.some((each) => findBellTimeError(result, each));
+  const hasInvalidPeriod = PERIODS.some((candidate) => findBellTimeError(result, candidate));
   const error =
     findBellTimeError(result, period) ?? (hasInvalidPeriod ? 'pastMidnight' : undefined);
   const errorMessage = error && t(`bell.errors.${error}`);

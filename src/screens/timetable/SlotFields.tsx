@@ -5,10 +5,16 @@ import { StyleSheet } from 'react-native';
 
 import { ChoiceChips, FormTextField, Picker, RowGroup, Stack, SwitchRow } from '../../components';
 import { listClassOptions } from '../../components/fields/recordOptions';
-import { PERIODS, WEEKDAYS, type SlotFormValues, type Timetable } from '../../domain/calendar';
+import {
+  getClassDefaults,
+  PERIODS,
+  WEEKDAYS,
+  type SlotFormValues,
+  type Timetable,
+} from '../../domain/calendar';
 import { weekPatternSchema } from '../../domain/records/schedule';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
-import { useSlotFormat } from './useSlotViews';
+import { useSlotFormat } from './useSlotFormat';
 
 interface SlotFieldsProps {
   form: UseFormReturn<SlotFormValues>;
@@ -99,15 +105,6 @@ export function SlotFields({ form, timetable, isMovable }: SlotFieldsProps): Rea
       )}
     </>
   );
-}
-
-/** The subject of a class, and the room of one of its slots. */
-export function getClassDefaults(
-  { classes }: Timetable,
-  classId: string | undefined,
-): Pick<SlotFormValues, 'subject' | 'room'> {
-  const records = classes.find(({ schoolClass }) => schoolClass.id === classId);
-  return { subject: records?.schoolClass.subject ?? '', room: records?.slots.at(-1)?.room ?? '' };
 }
 
 const styles = StyleSheet.create({

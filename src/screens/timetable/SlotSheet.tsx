@@ -8,6 +8,7 @@ import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import {
   buildSlotEdit,
   findBlockingSlot,
+  getClassDefaults,
   getEditStart,
   slotFormSchema,
   type SlotFormValues,
@@ -16,9 +17,11 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { useHaptics } from '../../hooks/useHaptics';
 import { joinDetails } from '../../i18n/format';
-import { getClassDefaults, SlotFields } from './SlotFields';
+import type { Cell } from './cell';
+import { SlotFields } from './SlotFields';
 import { useSaveSchedule } from './useSaveSchedule';
-import { useSlotFormat, type Cell, type SlotView } from './useSlotViews';
+import { useSlotFormat } from './useSlotFormat';
+import type { SlotView } from './useSlotViews';
 
 interface SlotSheetProps {
   timetable: Timetable;

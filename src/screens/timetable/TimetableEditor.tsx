@@ -7,9 +7,10 @@ import type { LocalDate } from '../../domain/records';
 import { useBellTimes, useClassSchedules, useSchoolYear } from '../../hooks/useCalendar';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Cell } from './cell';
 import { CellSheet } from './CellSheet';
 import { TimetableGrid } from './TimetableGrid';
-import { useSlotViews, type Cell } from './useSlotViews';
+import { useSlotViews } from './useSlotViews';
 import { VersionPicker } from './VersionPicker';
 
 interface TimetableEditorProps {

@@ -9,8 +9,10 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/format';
+import { isInCell, type Cell } from './cell';
 import { SlotTile } from './SlotTile';
-import { isInCell, useSlotFormat, type Cell, type SlotView } from './useSlotViews';
+import { useSlotFormat } from './useSlotFormat';
+import type { SlotView } from './useSlotViews';
 
 interface TimetableGridProps {
   timetable: Timetable;

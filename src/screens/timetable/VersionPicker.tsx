@@ -2,11 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Pills, Stack } from '../../components';
+import { DateSheet } from '../../components/fields/DateSheet';
 import { clampToYear, listAllSlots, listChangeDates, type Timetable } from '../../domain/calendar';
 import { addDaysToDate, getMonday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
-import { DateSheet } from './DateSheet';
 
 interface VersionPickerProps {
   timetable: Timetable;

@@ -3,22 +3,16 @@ import { useTranslation } from 'react-i18next';
 import {
   findOverlap,
   getSlotGroup,
-  getWeekCycle,
   isSlotValidOn,
   listAllSlots,
   type Timetable,
 } from '../../domain/calendar';
 import { formatClassName } from '../../domain/classes';
 import type { SchoolClass, TimetableSlot } from '../../domain/records';
-import type { WeekPattern } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { joinDetails } from '../../i18n/format';
-
-export interface Cell {
-  weekday: number;
-  period: number;
-}
+import { useSlotFormat } from './useSlotFormat';
 
 /** A slot with what the editor shows of it. */
 export interface SlotView {
@@ -31,29 +25,6 @@ export interface SlotView {
   /** Empty for a slot in every week. */
   shortWeekPattern: string;
   isOverlapping: boolean;
-}
-
-interface SlotFormat {
-  formatCell: (cell: Cell) => string;
-  formatWeekPattern: (pattern: WeekPattern) => string;
-  formatShortWeekPattern: (pattern: WeekPattern) => string;
-}
-
-export function isInCell(slot: Cell, cell: Cell): boolean {
-  return slot.weekday === cell.weekday && slot.period === cell.period;
-}
-
-export function useSlotFormat({ year, date }: Timetable): SlotFormat {
-  const { t } = useTranslation('timetable');
-  const { formatWeekday } = useLessonFormat();
-  const isAlternating = getWeekCycle(year, date).anchorDate !== null;
-  const labels = isAlternating ? 'alternatingPattern' : 'weekPattern';
-  const shortLabels = isAlternating ? 'shortAlternatingPattern' : 'shortWeekPattern';
-  return {
-    formatCell: ({ weekday, period }) => t('cell', { weekday: formatWeekday(weekday), period }),
-    formatWeekPattern: (pattern) => t(`${labels}.${pattern}`),
-    formatShortWeekPattern: (pattern) => (pattern === 'all' ? '' : t(`${shortLabels}.${pattern}`)),
-  };
 }
 
 /** The slots that are valid on the date that `timetable` shows. */

@@ -4,7 +4,7 @@ import type { UnlockedKeys } from '../unlockedKeys';
 import { CHUNK_BYTES, ChunkCipher, listChunkIndexes, type FileReference } from './chunkCipher';
 
 /**
- * Durable notes on a file: `upload` and `erase` are work that the server still needs, and `erased`
+ * Persistent flags of a file: `upload` and `erase` mark a pending server operation, and `erased`
  * allows an erasure to be repeated after a restore of the server.
  */
 export type FileMarker = 'upload' | 'erase' | 'erased';

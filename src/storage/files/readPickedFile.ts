@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 
 import { isPhoto, splitFileName, type MaterialFile } from '../../domain/materials';
-import { MAX_FILE_BYTES } from '../../domain/records/material';
+import { MAX_MATERIAL_BYTES } from '../../domain/records/material';
 import type { PickedFile } from '../../ports/device';
 import type { ImageEncoderPort, ImageEncoding } from '../../ports/libraryPorts';
 
@@ -50,7 +50,7 @@ export async function readPickedFile(
   pickedFile: PickedFile,
 ): Promise<MaterialFile> {
   const { name, mimeType, sizeBytes } = pickedFile;
-  if (sizeBytes > MAX_FILE_BYTES) throw new RejectedFileError('tooLarge');
+  if (sizeBytes > MAX_MATERIAL_BYTES) throw new RejectedFileError('tooLarge');
   const bytes = await pickedFile.readBytes().catch(rejectAs('unreadable'));
   if (bytes.length === 0) throw new RejectedFileError('empty');
   const file = { name, mimeType, bytes };

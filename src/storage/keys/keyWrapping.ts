@@ -4,7 +4,7 @@ import type { CryptoPort } from '../../ports/crypto';
 
 export const KEY_BYTE_COUNT = 32;
 
-/** Authenticated with a wrapped key, which so opens only for its own account and purpose. */
+/** The associated data of a wrapped key. It binds the key to one account and purpose. */
 export interface WrappingContext {
   purpose: 'pin' | 'recovery' | 'database';
   uid: string;

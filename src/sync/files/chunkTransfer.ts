@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '../../domain/records/material';
+import { MAX_MATERIAL_BYTES } from '../../domain/records/material';
 import type { RemoteFile } from '../../ports/libraryPorts';
 import { RemoteError } from '../../ports/remote';
 import {
@@ -71,5 +71,5 @@ export async function downloadChunks({
 /** An erased record no longer tells the file's size, so every possible index is deleted. */
 export async function deleteRemoteChunks(remote: RemoteFile): Promise<void> {
   if ((await remote.countChunks()) === 0) return;
-  await Promise.all(listChunkIndexes(MAX_FILE_BYTES).map((index) => remote.deleteChunk(index)));
+  await Promise.all(listChunkIndexes(MAX_MATERIAL_BYTES).map((index) => remote.deleteChunk(index)));
 }

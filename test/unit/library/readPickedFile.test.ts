@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '../../../src/domain/records/material';
+import { MAX_MATERIAL_BYTES } from '../../../src/domain/records/material';
 import { readPickedFile } from '../../../src/storage/files';
 import { createPickedFile } from '../../support/devicePorts';
 
@@ -9,7 +9,7 @@ const rejectCall = () => Promise.reject(new Error('Failed'));
 test('a file over 25 MB is rejected before it is read', async () => {
   const file = {
     ...createPickedFile('Film.mp4', 'x'),
-    sizeBytes: MAX_FILE_BYTES + 1,
+    sizeBytes: MAX_MATERIAL_BYTES + 1,
     readBytes: jest.fn(),
   };
   await expect(readPickedFile(encoder, file)).rejects.toMatchObject({ reason: 'tooLarge' });
@@ -19,9 +19,9 @@ test('a file over 25 MB is rejected before it is read', async () => {
 test('a file of exactly 25 MB is accepted', async () => {
   const { bytes } = await readPickedFile(
     encoder,
-    createPickedFile('Film.mp4', Buffer.alloc(MAX_FILE_BYTES)),
+    createPickedFile('Film.mp4', Buffer.alloc(MAX_MATERIAL_BYTES)),
   );
-  expect(bytes.length).toBe(MAX_FILE_BYTES);
+  expect(bytes.length).toBe(MAX_MATERIAL_BYTES);
 });
 
 test('an empty file is rejected', async () => {

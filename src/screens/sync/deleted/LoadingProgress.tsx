@@ -5,7 +5,7 @@ import { Card, ProgressBar } from '../../../components';
 import { getPartitionKey, type Partition } from '../../../domain/records';
 import { useAppSelector } from '../../../hooks/useStore';
 
-/** Deletions are encrypted like any other field, so finding them takes reading every record. */
+/** Deletions are encrypted like any other field, so finding them requires reading every record. */
 export function LoadingProgress({
   partitions,
 }: {

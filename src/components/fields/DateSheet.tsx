@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, DateField, Sheet } from '../../components';
 import type { LocalDate } from '../../domain/records';
+import { Button } from '../Button';
+import { Sheet } from '../overlays/Sheet';
+import { DateField } from './DateTimeFields';
 
 interface DateSheetProps {
   title: string;
