@@ -45,6 +45,8 @@ export function ScreenBody({
       ref={scrollView}
       innerViewRef={contentView as RefObject<View>}
       keyboardShouldPersistTaps="handled"
+      // On iOS, a tap outside does not close the keyboard of the rich text editor.
+      keyboardDismissMode="interactive"
       style={styles.fill}
       contentContainerStyle={[style, styles.scrollContent]}
     >

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalHost } from '../components/overlays/ModalLayer';
 import { useIsWide } from '../hooks/useIsWide';
 import { useAppSelector } from '../hooks/useStore';
 import { useAppTheme } from '../hooks/useTheme';
@@ -36,14 +37,17 @@ export function AppNavigator({ memory }: { memory: NavigationMemory }): ReactEle
       documentTitle={DOCUMENT_TITLE}
     >
       <PageTitle />
-      <View style={styles.window}>
-        {isWide && <SideRail />}
-        <View role="main" style={styles.scenes}>
-          <SafeAreaInsetsContext value={sceneInsets}>
-            <RootStack />
-          </SafeAreaInsetsContext>
+      {/* On phones, this gives sheets the navigation context and unmounts them with the screens. */}
+      <ModalHost>
+        <View style={styles.window}>
+          {isWide && <SideRail />}
+          <View role="main" style={styles.scenes}>
+            <SafeAreaInsetsContext value={sceneInsets}>
+              <RootStack />
+            </SafeAreaInsetsContext>
+          </View>
         </View>
-      </View>
+      </ModalHost>
     </NavigationContainer>
   );
 }

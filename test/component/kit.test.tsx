@@ -1,9 +1,18 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Profiler, useState } from 'react';
+import { BackHandler, Modal, Platform } from 'react-native';
 
-import { AutoSaveField, DateField, ErrorBoundary, Picker, Sheet, Text } from '../../src/components';
+import {
+  AutoSaveField,
+  DateField,
+  ErrorBoundary,
+  Picker,
+  Screen,
+  Sheet,
+  Text,
+  TextField,
+} from '../../src/components';
 import { pressButton, renderScreen } from '../support/render';
 
 const renderPart = (element) => renderScreen(element, { isLocked: true });
@@ -71,6 +80,78 @@ test.each([
   await pressButton(answer);
 
   expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+describe('Sheet', () => {
+  const OPTIONS = [{ value: 'anna', label: 'Anna' }];
+
+  function StudentSheet({ onClose = jest.fn() }) {
+    return (
+      <Sheet title="Edit" onClose={onClose}>
+        <Picker label="Student" options={OPTIONS} value={null} onChange={jest.fn()} />
+      </Sheet>
+    );
+  }
+
+  function NameSheet({ onCommit = jest.fn() }) {
+    const [name, setName] = useState('An');
+    return (
+      <Sheet title="Edit" onClose={jest.fn()}>
+        <Profiler id="name" onRender={onCommit}>
+          <TextField label="Name" value={name} onChangeText={(text) => setName(text.trim())} />
+        </Profiler>
+      </Sheet>
+    );
+  }
+
+  test('presents no native modal', async () => {
+    await renderPart(<StudentSheet />);
+
+    expect(screen.getByRole('heading', { name: 'Edit' })).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+
+  test('hides the screen and the sheet behind it from screen readers', async () => {
+    await renderPart(
+      <Screen title="Class">
+        <StudentSheet />
+      </Screen>,
+    );
+    await pressButton('Student: Choose');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Student');
+  });
+
+  test('closes only the frontmost sheet on the back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onClose = jest.fn();
+    await renderPart(<StudentSheet onClose={onClose} />);
+    await pressButton('Student: Choose');
+    const [, handleBackPress] = addListener.mock.lastCall;
+    const isHandled = await act(async () => handleBackPress());
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByRole('heading')).toHaveTextContent('Edit');
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('never commits the previous text to a field after a keystroke', async () => {
+    const onCommit = jest.fn();
+    await renderPart(<NameSheet onCommit={onCommit} />);
+    const field = screen.getByLabelText('Name');
+    const committedValues = new Set();
+    onCommit.mockImplementation(() => committedValues.add(field.props.value));
+    fireEvent.changeText(field, 'Ann');
+
+    expect([...committedValues]).toEqual(['Ann']);
+  });
+
+  test('reverts a keystroke that the owner of the field rejects', async () => {
+    await renderPart(<NameSheet />);
+    fireEvent.changeText(screen.getByLabelText('Name'), 'An ');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('An');
+  });
 });
 
 test('a picker finds an option whatever its diacritics', async () => {

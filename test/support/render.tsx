@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Suspense } from 'react';
 
 import { AppProviders } from '../../src/components/AppProviders';
+import { ModalHost } from '../../src/components/overlays/ModalLayer';
 import { buildInsert } from '../../src/domain/records/changes';
 import { createStore } from '../../src/store';
 import { attachDataSession, detachDataSession } from '../../src/store/dataSession';
@@ -70,9 +71,11 @@ export async function renderScreen(element, options = {}) {
         element
       ) : (
         <NavigationContainer onUnhandledAction={(action) => navigationActions.push(action)}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Subject">{() => <Suspense>{element}</Suspense>}</Stack.Screen>
-          </Stack.Navigator>
+          <ModalHost>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Subject">{() => <Suspense>{element}</Suspense>}</Stack.Screen>
+            </Stack.Navigator>
+          </ModalHost>
         </NavigationContainer>
       )}
     </AppProviders>,

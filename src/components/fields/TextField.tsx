@@ -6,6 +6,7 @@ import { sizes, spacing, typography } from '../../config/tokens';
 import { useAppTheme } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { usePendingText } from './usePendingText';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
@@ -34,10 +35,11 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const { colors, dark } = useAppTheme();
+  const textBinding = usePendingText(props);
   const wrappingProps: TextInputProps = {
     multiline: true,
     blurOnSubmit: true,
-    onChangeText: (text) => props.onChangeText?.(text.replace(/\s*\n\s*/g, ' ')),
+    onChangeText: (text) => textBinding.onChangeText?.(text.replace(/\s*\n\s*/g, ' ')),
   };
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, containerStyle }}>
@@ -52,6 +54,7 @@ export function TextField({
           // Keeps students' names and grades out of the browser's unencrypted form history.
           autoComplete="off"
           {...props}
+          {...textBinding}
           {...(wrap && wrappingProps)}
           style={[
             fieldStyles.box,

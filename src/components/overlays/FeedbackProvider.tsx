@@ -13,6 +13,7 @@ import { AccessibilityInfo } from 'react-native';
 import { FeedbackContext, type ConfirmOptions, type Feedback } from '../../hooks/useFeedback';
 import { ConfirmDialog } from './ConfirmDialog';
 import { FeedbackOutlet } from './FeedbackOutlet';
+import { ModalHost } from './ModalLayer';
 import {
   FeedbackLayerContext,
   OverlayRegistryContext,
@@ -98,8 +99,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     <FeedbackContext value={feedback}>
       <OverlayRegistryContext value={registry}>
         <FeedbackLayerContext value={{ sheetId, content }}>
-          {children}
-          <FeedbackOutlet />
+          <ModalHost>
+            {children}
+            <FeedbackOutlet sheetId={null} />
+          </ModalHost>
         </FeedbackLayerContext>
       </OverlayRegistryContext>
     </FeedbackContext>

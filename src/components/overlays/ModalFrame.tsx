@@ -3,17 +3,16 @@ import {
   AccessibilityInfo,
   Animated,
   Easing,
-  KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   StyleSheet,
+  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../config/tokens';
 import { createStyles } from '../../hooks/useTheme';
-import { useIsCoveredModal } from './useIsCoveredModal';
+import { ModalLayer } from './ModalLayer';
 
 interface ModalFrameProps {
   label: string;
@@ -39,7 +38,6 @@ export function ModalFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(ENTRY_DISTANCE));
-  const isCovered = useIsCoveredModal();
   const isAtBottom = placement === 'bottom';
 
   useEffect(() => {
@@ -57,18 +55,8 @@ export function ModalFrame({
   }, [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      // On phones the covering modal is a descendant, and the system hides what lies behind it.
-      aria-hidden={Platform.OS === 'web' && isCovered}
-      onRequestClose={onRequestClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
+    <ModalLayer label={label} onRequestClose={onRequestClose}>
+      <View
         style={[
           styles.window,
           isAtBottom ? styles.bottomWindow : styles.centerWindow,
@@ -89,8 +77,8 @@ export function ModalFrame({
         {/* After the panel, because the web modal focuses its first focusable descendant. */}
         <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.backdrop} />
         {overlay}
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }
 

@@ -12,7 +12,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { FeedbackOutlet } from './FeedbackOutlet';
 import { ModalFrame } from './ModalFrame';
-import { OverlayRegistryContext, SheetIdContext } from './overlayContext';
+import { OverlayRegistryContext } from './overlayContext';
 
 interface SheetProps {
   visible?: boolean;
@@ -63,37 +63,35 @@ function OpenSheet({
   };
 
   return (
-    <SheetIdContext value={sheetId}>
-      <ModalFrame
-        label={title}
-        placement={isWide ? 'center' : 'bottom'}
-        maxWidth={isWide ? DIALOG_WIDTHS[large ? 'large' : 'regular'] : WIDE_LAYOUT_MIN_WIDTH}
-        onRequestClose={() => void requestClose()}
-        overlay={<FeedbackOutlet />}
-      >
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text headingLevel={2} variant="subheading" numberOfLines={3}>
-              {title}
+    <ModalFrame
+      label={title}
+      placement={isWide ? 'center' : 'bottom'}
+      maxWidth={isWide ? DIALOG_WIDTHS[large ? 'large' : 'regular'] : WIDE_LAYOUT_MIN_WIDTH}
+      onRequestClose={() => void requestClose()}
+      overlay={<FeedbackOutlet sheetId={sheetId} />}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text headingLevel={2} variant="subheading" numberOfLines={3}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
             </Text>
-            {Boolean(subtitle) && (
-              <Text variant="caption" color="textSecondary">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <IconButton icon="close" label={t('close')} onPress={requestClose} />
+          )}
         </View>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, styles.shrinking]}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </ModalFrame>
-    </SheetIdContext>
+        <IconButton icon="close" label={t('close')} onPress={requestClose} />
+      </View>
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.shrinking]}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </ModalFrame>
   );
 }
 

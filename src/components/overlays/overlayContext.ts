@@ -18,4 +18,3 @@ export interface FeedbackLayer {
 
 export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
 export const FeedbackLayerContext = createContext<FeedbackLayer | null>(null);
-export const SheetIdContext = createContext<string | null>(null);
