@@ -1,6 +1,6 @@
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { cryptoAdapter as phoneCrypto , cryptoAdapter as browserCrypto } from '../../src/services/session/crypto';
+import { cryptoAdapter as phoneCrypto } from '../../src/services/session/crypto';
 import { nodeCrypto } from '../support/sessionPorts';
 
 // Native code cannot run here. The phone adapter calls expo-crypto's JavaScript API, backed by
@@ -15,6 +15,9 @@ jest.mock('react-native-quick-crypto', () => ({
     callback(null, Buffer.from(hash(message, nonce, options)));
   },
 }));
+
+// ESLint resolves "crypto" to "crypto.web" and would merge two imports of them.
+const browserCrypto = jest.requireActual('../../src/services/session/crypto.web').cryptoAdapter;
 
 /** Test case 16 of the GCM specification. `sealed` is nonce, ciphertext and tag. */
 const GCM_VECTOR = {
@@ -84,4 +87,14 @@ describe.each([
     const derivedKey = await crypto.deriveKey(secret, ARGON2_SALT, ARGON2_PARAMETERS);
     expect(bytesToHex(derivedKey)).toBe(expectedKey);
   });
+});
+
+it('drops the zero bytes that follow the plaintext before Android 10', async () => {
+  const { key, associatedData, plaintext, sealed } = GCM_VECTOR;
+  const nativeModule = jest.requireMock('expo-crypto/build/aes/ExpoCryptoAES').default;
+  const paddedOutput = hexToBytes(plaintext + '00'.repeat(16));
+  jest.spyOn(nativeModule, 'decryptAsync').mockResolvedValueOnce(paddedOutput);
+  const cipher = await phoneCrypto.createCipher(key);
+
+  expect(bytesToHex(await cipher.decrypt(sealed, associatedData))).toBe(plaintext);
 });

@@ -10,6 +10,8 @@ import { argon2 } from 'react-native-quick-crypto';
 
 import type { CryptoPort } from '../../ports/crypto';
 
+const NONCE_AND_TAG_LENGTH = 12 + 16;
+
 export const cryptoAdapter: CryptoPort = {
   // Unlike `getRandomBytes`, `getRandomValues` never falls back to `Math.random`.
   createRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
@@ -24,7 +26,10 @@ export const cryptoAdapter: CryptoPort = {
         return sealed.combined();
       },
       async decrypt(sealed, additionalData) {
-        return aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData });
+        const sealedData = AESSealedData.fromCombined(sealed);
+        const output = await aesDecryptAsync(sealedData, key, { additionalData });
+        // expo-crypto returns its whole output buffer, which is 16 bytes too long before Android 10.
+        return output.subarray(0, sealed.length - NONCE_AND_TAG_LENGTH);
       },
     };
   },
