@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { WebView } from 'react-native-webview';
 
 import { RichTextEditor } from '../../src/components/richText/RichTextEditor';
 import { LessonMaterials } from '../../src/screens/library/LessonMaterials';
@@ -94,4 +95,26 @@ test('the rich text editor passes the stored text to its web view', async () => 
   const webView = await screen.findByLabelText('Plan');
 
   expect(webView.props.injectedJavaScriptBeforeContentLoaded).toContain('<p>Warm-up</p>');
+});
+
+test.each([
+  ['<p></p>', []],
+  ['<p>Quiz</p>', [['<p>Quiz</p>']]],
+])('an empty rich text editor that reports %s saves %j', async (content, expectedCalls) => {
+  const postMessage = jest.spyOn(WebView.prototype, 'postMessage');
+  const onSave = jest.fn();
+  await renderScreen(<RichTextEditor label="Plan" value="" onSave={onSave} />);
+  const webView = await screen.findByLabelText('Plan');
+  const sendMessage = (message) =>
+    act(async () =>
+      fireEvent(webView, 'message', { nativeEvent: { data: JSON.stringify(message) } }),
+    );
+
+  await sendMessage({ type: 'content-update' });
+  const [request] = postMessage.mock.calls.findLast(([json]) => json.includes('get-html'));
+  const { messageId } = JSON.parse(request).payload.payload;
+  await sendMessage({ type: 'send-html-back', payload: { messageId, content } });
+  screen.unmount();
+
+  expect(onSave.mock.calls).toEqual(expectedCalls);
 });

@@ -24,6 +24,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { normalizeRichText } from '../../domain/richText';
 import { useAppTheme } from '../../hooks/useTheme';
 import { ScrollToViewContext } from '../ScreenBody';
 import { DOCUMENT_HEIGHT, buildDocumentCss } from './editorStyles';
@@ -60,11 +61,20 @@ export function EditorSurface({
     () => [CoreBridge.configureCSS(buildDocumentCss(theme)), ...FORMAT_BRIDGES],
     [theme],
   );
+
+  // tentap also reports a change when it makes the document editable, which must not save it.
+  const lastHtml = useRef(initialHtml);
+  const reportChange = (editorHtml: string): void => {
+    const html = normalizeRichText(editorHtml);
+    if (html !== lastHtml.current) onChange(html);
+    lastHtml.current = html;
+  };
+
   const editor = useEditorBridge({
     bridgeExtensions,
     initialContent,
     theme: EDITOR_THEME,
-    onChange: () => void editor.getHTML().then(onChange),
+    onChange: () => void editor.getHTML().then(reportChange),
   });
   const state = useBridgeState(editor);
 
