@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import type { FilePickerPort, OutputFile, SharePort } from '../../ports/device';
 
@@ -16,11 +15,29 @@ const PLAINTEXT_DIRECTORIES = [
   'Print',
 ];
 
-/** On Android, `shareAsync` can resolve before the receiving app has read the file. */
-const SHARED_FILE_LIFETIME_MS = Platform.OS === 'android' ? 60_000 : 0;
+/** `shareAsync` can resolve before the receiving app has read the file. */
+const SHARED_FILE_LIFETIME_MS = 60_000;
+
+const READ_BLOCK_BYTES = 4 * 1024 * 1024;
+
+let sharedFileCount = 0;
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+/** On Android, `file.bytes()` loads the file onto the Java heap, which a large backup exceeds. */
+async function readInBlocks(file: File): Promise<Uint8Array> {
+  const bytes = new Uint8Array(file.size);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < bytes.length; offset += READ_BLOCK_BYTES) {
+      bytes.set(handle.readBytes(READ_BLOCK_BYTES), offset);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
 }
 
 export const filePicker: FilePickerPort = {
@@ -32,7 +49,7 @@ export const filePicker: FilePickerPort = {
         name: asset.name,
         mimeType: asset.mimeType ?? 'application/octet-stream',
         sizeBytes: file.size,
-        readBytes: () => file.bytes(),
+        readBytes: () => readInBlocks(file),
       };
     });
   },
@@ -43,17 +60,16 @@ export async function withTemporaryFile(
   output: OutputFile,
   handOver: (file: File) => Promise<unknown>,
 ): Promise<void> {
-  const file = new File(
-    Paths.cache,
-    SHARE_DIRECTORY,
-    output.name.replace(/[\\/:*?"<>|#%[\]]/g, '-'),
-  );
+  // A directory per copy keeps the delayed deletion away from a later copy with the same name.
+  sharedFileCount += 1;
+  const directory = new Directory(Paths.cache, SHARE_DIRECTORY, String(sharedFileCount));
+  const file = new File(directory, output.name.replace(/[\\/:*?"<>|#%[\]]/g, '-'));
   file.create({ intermediates: true, overwrite: true });
   try {
     file.write(output.bytes);
     await handOver(file);
   } finally {
-    setTimeout(() => deleteIfPresent(file), SHARED_FILE_LIFETIME_MS);
+    setTimeout(() => deleteIfPresent(directory), SHARED_FILE_LIFETIME_MS);
   }
 }
 

@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
@@ -7,6 +9,11 @@ import {
   type ActionCodeSettings,
   type Persistence,
 } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { memoize } from '../../domain/memoize';
+
+const LAUNCH_LINK_KEY = 'kladde.launchLinkHash';
 
 export const authPersistence: Persistence = getReactNativePersistence(AsyncStorage);
 
@@ -22,14 +29,30 @@ export function getLinkSettings(app: FirebaseApp): ActionCodeSettings {
   };
 }
 
+/** Android repeats the link that launched the app each time it restarts the app's process. */
+const isRepeatedLaunchLink = memoize(async (link: string): Promise<boolean> => {
+  if (Platform.OS !== 'android') return false;
+  const hash = bytesToHex(sha256(utf8ToBytes(link)));
+  const previousHash = await AsyncStorage.getItem(LAUNCH_LINK_KEY);
+  await AsyncStorage.setItem(LAUNCH_LINK_KEY, hash);
+  return hash === previousHash;
+});
+
 export function subscribeToLinks(
   isSignInLink: (url: string) => boolean,
   listener: (link: string) => void,
 ): () => void {
-  const handleUrl = (url: string | null): void => {
-    if (url && isSignInLink(url)) listener(url);
-  };
-  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-  handleUrl(Linking.getLinkingURL());
+  const launchUrl = Linking.getLinkingURL();
+  if (launchUrl && isSignInLink(launchUrl)) {
+    isRepeatedLaunchLink(launchUrl).then(
+      (isRepeated) => !isRepeated && listener(launchUrl),
+      () => listener(launchUrl),
+    );
+  }
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    // `getLinkingURL` would otherwise repeat `url` to later subscribers.
+    Linking.clearInitialURL();
+    if (isSignInLink(url)) listener(url);
+  });
   return () => subscription.remove();
 }
