@@ -27,6 +27,9 @@ const withManifestAttributes = (config) =>
     application.$['android:dataExtractionRules'] = `@xml/${RULES_RESOURCE}`;
     // The debug manifest overrides this, so a development build still reaches Metro.
     application.$['android:usesCleartextTraffic'] = 'false';
+    const { addMetaDataItemToMainApplication: addMetaData } = AndroidConfig.Manifest;
+    addMetaData(application, 'android.webkit.WebView.EnableSafeBrowsing', 'false');
+    addMetaData(application, 'android.webkit.WebView.MetricsOptOut', 'true');
     return modConfig;
   });
 
@@ -41,5 +44,8 @@ const withDataExtractionRules = (config) =>
     },
   ]);
 
-/** Disables cloud backup, device-to-device transfer and cleartext traffic on Android. */
+/**
+ * Disables cloud backup, device-to-device transfer and cleartext traffic on Android, and the
+ * requests to Google of the editor's web view, which shows only a bundled page.
+ */
 module.exports = (config) => withDataExtractionRules(withManifestAttributes(config));
