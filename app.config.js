@@ -57,6 +57,8 @@ module.exports = {
     'expo-sqlite',
     'expo-web-browser',
     'react-native-quick-crypto',
+    // An app built with Xcode 27 does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     ['expo-local-authentication', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
     [
