@@ -1,4 +1,5 @@
-import type { DateRange, FieldsOf, LocalDate } from './records';
+import { groupBy } from './groupBy';
+import type { ClassRecords, DateRange, FieldsOf, LocalDate } from './records';
 import { buildInsert, type RecordChange } from './records/changes';
 import { compareText } from './text';
 
@@ -49,6 +50,19 @@ export function excludeExistingStudents<T extends StudentName>(
     if (matchIndex !== -1) unmatchedKeys.splice(matchIndex, 1);
     return matchIndex === -1;
   });
+}
+
+/** Counts the current students of `classes`, and those of a group with several subjects once. */
+export function countDistinctStudents(
+  classes: readonly ClassRecords<'students'>[],
+  today: LocalDate,
+): number {
+  const groups = groupBy(classes, ({ schoolClass }) => schoolClass.name.split(' ')[0]);
+  return [...groups.values()].flatMap((group) =>
+    group
+      .map(({ students }) => students.filter((student) => !hasLeftBefore(student, today)))
+      .reduce((counted, students) => [...counted, ...excludeExistingStudents(students, counted)]),
+  ).length;
 }
 
 export function buildStudentInsert(

@@ -1,9 +1,12 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import type { RecordChange } from '../domain/records/changes';
 import type { EditContext } from '../domain/records/ids';
+import type { RootState } from '../store';
 import { createEditContext, saveChanges } from '../store/records/thunks';
+import { selectSessionPhase } from '../store/session/selectors';
 import { useFeedback } from './useFeedback';
 import { useAppDispatch } from './useStore';
 
@@ -24,6 +27,7 @@ export type Save = (
 
 export function useSave(): Save {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { showMessage, showError } = useFeedback();
   const { t } = useTranslation();
 
@@ -36,7 +40,8 @@ export function useSave(): Save {
           saveChanges('then' in changes ? await changes : changes),
         );
         onSaved?.(undoChanges);
-        if (undoMessage) {
+        // The message may name a student, and the app may have locked during the write.
+        if (undoMessage && selectSessionPhase(store.getState()) === 'unlocked') {
           showMessage(undoMessage, {
             label: t('undo'),
             onPress: () => void save(() => undoChanges),
@@ -48,6 +53,6 @@ export function useSave(): Save {
         return false;
       }
     },
-    [dispatch, showError, showMessage, t],
+    [dispatch, showError, showMessage, store, t],
   );
 }

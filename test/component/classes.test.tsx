@@ -107,3 +107,11 @@ test('a second Enter during the save creates no second class', async () => {
   await pressEnter();
   expect(saveChanges).toHaveBeenCalledTimes(1);
 });
+
+test('a note typed into the student form is saved when the screen is closed', async () => {
+  const { loadRecords } = await renderScreen(<ClassScreen classId={CLASS_ID} />, { records });
+  await pressButton('Edit Elif Özdemir');
+  fireEvent.changeText(await screen.findByLabelText('Remark'), 'Needs extra time');
+  screen.unmount();
+  expect(await loadRecords('students', CLASS_ID)).toMatchObject([{ notes: 'Needs extra time' }]);
+});

@@ -22,7 +22,7 @@ function Register() {
       <AutoSaveField
         label="Name"
         value=""
-        onSave={(name) => save(() => [buildStudentInsert(name)])}
+        onSave={(name) => save(() => [buildStudentInsert(name)], { undoMessage: `${name} added` })}
       />
     </>
   );
@@ -131,6 +131,25 @@ describe('SessionGate', () => {
     await act(async () => store.dispatch(lockApp()));
     await typeInto('PIN', PIN);
     expect(getItem).not.toHaveBeenCalled();
+  });
+
+  it('shows no message of a save that completes after the lock', async () => {
+    const { store } = await renderLockedGate();
+    await unlockApp();
+    await typeInto('Name', 'Jörg');
+    await act(async () => store.dispatch(lockApp()));
+    await screen.findByLabelText('PIN');
+    expect(screen.queryByText('Jörg added')).toBeNull();
+  });
+
+  it('offers a sign-out when the database cannot be opened', async () => {
+    const { ports } = await renderLockedGate();
+    jest.spyOn(ports.sql, 'openDatabase').mockRejectedValue(new Error('SQLITE_CANTOPEN'));
+    await typeInto('PIN', PIN);
+    await pressButton('Unlock');
+    await screen.findByText(/cannot use this device/);
+    await pressButton('Use another account');
+    expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
   });
 
   it('saves pending text before it locks by itself', async () => {

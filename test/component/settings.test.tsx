@@ -188,6 +188,15 @@ describe('RecentlyDeletedScreen', () => {
     expect(await loadRecords('grades', CLASS_ID)).toHaveLength(1);
   });
 
+  it('restores the class of an undone import with its students', async () => {
+    const { loadRecords } = await renderScreen(<RecentlyDeletedScreen />, {
+      records: { ...deletedRecords, classes: [createRecord('classes', { deletedAt })] },
+    });
+    await pressButton('Restore Class: 7b Maths');
+    await screen.findByText('Nothing deleted');
+    expect(await loadRecords('students', CLASS_ID)).toHaveLength(1);
+  });
+
   it('erases a student with their grades', async () => {
     const { session } = await renderScreen(<RecentlyDeletedScreen />, { records: deletedRecords });
     await act(() => session.sync.syncNow());

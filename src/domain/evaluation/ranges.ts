@@ -24,13 +24,14 @@ export function resolveRange(
   year: SchoolCalendar,
   records: DatedRecords,
 ): DateRange {
+  const wholeYear = getWholeYearRange(year, records);
   switch (selection.preset) {
     case 'schoolYear':
-      return getWholeYearRange(year, records);
+      return wholeYear;
     case 'firstTerm':
-      return getTermRange(year, 1);
+      return { ...getTermRange(year, 1), from: wholeYear.from };
     case 'secondTerm':
-      return getTermRange(year, 2);
+      return { ...getTermRange(year, 2), to: wholeYear.to };
     case 'month':
       return getMonthRange(selection.date);
     case 'custom':

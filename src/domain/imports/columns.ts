@@ -89,6 +89,17 @@ function scoreAsLastNames(cells: readonly string[]): number {
   return 2 * cells.filter(startsWithParticle).length + Number(isSorted && cells.length > 3);
 }
 
+/** GPU001, the timetable, is easily picked for GPU010. Its teacher codes would pass for names. */
+function isUntisTimetable(rows: readonly string[][]): boolean {
+  const teacherCodes = new Set(rows.map(([, , teacherCode]) => teacherCode));
+  return (
+    teacherCodes.size <= rows.length / 2 &&
+    isTrueForMajority(rows, ([lesson, , , , , weekday, period]) =>
+      /^\d+,[1-6],\d+$/.test([lesson, weekday, period].join()),
+    )
+  );
+}
+
 function inferFromCells(rows: readonly string[][]): ColumnMapping {
   const sampleRows = rows
     .filter((row) => !isBlankRow(row) && !isLabel(getCell(row, 0)))
@@ -106,6 +117,7 @@ function inferFromCells(rows: readonly string[][]): ColumnMapping {
     nameIndexes.includes(UNTIS_COLUMNS.firstName) &&
     isTrueForMajority(sampleRows, (row) => !isNameLike(getCell(row, UNTIS_COLUMNS.lastName + 1)));
   if (isUntisLayout) return { ...EMPTY_MAPPING, ...UNTIS_COLUMNS };
+  if (!nameIndexes.includes(1) && isUntisTimetable(sampleRows)) return EMPTY_MAPPING;
   if (columns.length === 1) return { ...EMPTY_MAPPING, fullName: 0 };
 
   const classColumn = columns.find(({ cells }) =>

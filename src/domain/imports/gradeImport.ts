@@ -1,4 +1,6 @@
 import { parseGrade } from '../grades';
+import { parseDecimal } from '../grading/decimals';
+import { resolveGradeValue } from '../grading/entries';
 import { buildGradeChanges } from '../grading/gradeChanges';
 import { groupBy } from '../groupBy';
 import type { Assessment, ClassRecords } from '../records';
@@ -17,7 +19,7 @@ export interface RejectedCell {
   row: ClassListEntry;
   column: GradeColumn;
   text: string;
-  reason: 'outsideScale' | 'ambiguousStudent' | 'alreadyGraded';
+  reason: 'outsideScale' | 'ambiguousStudent' | 'alreadyGraded' | 'takesPoints';
 }
 
 interface AcceptedCell {
@@ -60,6 +62,7 @@ export function planGradeImport(
   records: GradeRecords,
 ): GradeImportPlan {
   const plan: GradeImportPlan = { columns: [], rejectedCells: [] };
+  const scale = records.schoolClass.gradeScale;
   const studentIds = matches.map((match) => (typeof match === 'object' ? match.id : null));
   const isAmbiguous = (index: number): boolean =>
     matches[index] === 'ambiguous' ||
@@ -86,10 +89,17 @@ export function planGradeImport(
         plan.rejectedCells.push({ row, column, text, reason });
       };
       const studentId = studentIds[index] ?? null;
-      const value = parseGrade(text, records.schoolClass.gradeScale);
+      const value = parseGrade(text, scale);
       const storedGrade = storedGrades.find((grade) => grade.studentId === studentId);
 
-      if (value === null) rejectCell('outsideScale');
+      if (assessment?.maxPoints) {
+        // The cell may hold the points or the grade, so it is only compared with a stored result.
+        const isStored =
+          storedGrade &&
+          (value === resolveGradeValue(storedGrade, assessment, scale) ||
+            (parseDecimal(text) ?? NaN) === storedGrade.points);
+        if (!isStored) rejectCell(storedGrade ? 'alreadyGraded' : 'takesPoints');
+      } else if (value === null) rejectCell('outsideScale');
       else if (isAmbiguous(index)) rejectCell('ambiguousStudent');
       else if (!storedGrade) cells.push({ row, studentId, value });
       else if (storedGrade.value !== value) rejectCell('alreadyGraded');

@@ -136,6 +136,7 @@ export const imports: Translation<'imports'> = {
     rejected: {
       outsideScale: 'Wert außerhalb der Skala',
       ambiguousStudent: 'Der Name kommt zweimal vor. Ordnen Sie ihn unten zu.',
+      takesPoints: 'Hier werden Punkte erfasst. Tragen Sie sie in die Notentabelle ein.',
       alreadyGraded: 'In Kladde steht hier eine andere Note, sie bleibt',
     },
   },

@@ -130,6 +130,7 @@ export const imports = {
     rejected: {
       outsideScale: 'Value outside scale',
       ambiguousStudent: 'The name occurs twice. Assign it below.',
+      takesPoints: 'This assessment takes points. Enter or paste them in the grade table.',
       alreadyGraded: 'Kladde has another grade here, which stays',
     },
   },

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 
 import { Button, DateField, FormTextField, Sheet } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
@@ -13,6 +14,7 @@ import { formatStudentName } from '../../domain/students';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSave } from '../../hooks/useSave';
+import { useSaveOnInterruption } from '../../hooks/useSaveOnInterruption';
 
 interface StudentSheetProps {
   classId: string;
@@ -46,24 +48,30 @@ export function StudentSheet({
     joinedOn = null,
     leftOn = null,
   } = student ?? {};
-  const { control, handleSubmit, formState, reset, setFocus } = useForm({
+  const { control, handleSubmit, formState, getValues, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     values: { firstName, lastName, notes, joinedOn, leftOn },
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields, isDirty, isSubmitting } = formState;
 
+  const saveValues = (values: z.infer<typeof formSchema>, onSaved?: () => void): Promise<boolean> =>
+    save(
+      ({ createId }) => [
+        student
+          ? buildUpdate('students', student, pickDirtyFields(values, dirtyFields))
+          : buildInsert('students', createId(), { ...values, classId }),
+      ],
+      { onSaved },
+    );
+
   const submitForm = (onSaved: () => void): Promise<unknown> =>
-    handleSubmit((values) =>
-      save(
-        ({ createId }) => [
-          student
-            ? buildUpdate('students', student, pickDirtyFields(values, dirtyFields))
-            : buildInsert('students', createId(), { ...values, classId }),
-        ],
-        { onSaved },
-      ),
-    )();
+    handleSubmit((values) => saveValues(values, onSaved))();
+
+  const closeSheet = useSaveOnInterruption(() => {
+    const { data } = formSchema.safeParse(getValues());
+    if (data && dirtyFields.notes && !isSubmitting) void saveValues(data);
+  }, onClose);
 
   const startNextStudent = (): void => {
     setFocus('firstName');
@@ -79,7 +87,7 @@ export function StudentSheet({
       destructive: true,
     });
     if (!isConfirmed) return;
-    onClose();
+    closeSheet();
     await deleteRecord(
       { table: 'students', record },
       { undoMessage: t('student.deleted', { name }), onSaved: onDeleted },
@@ -90,13 +98,13 @@ export function StudentSheet({
     <Sheet
       title={t(student ? 'student.editTitle' : 'students.add')}
       dirty={isDirty}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <>
           <Button
             label={t(student ? 'common:save' : 'common:add')}
             loading={isSubmitting}
-            onPress={() => submitForm(onClose)}
+            onPress={() => submitForm(closeSheet)}
           />
           {!student && (
             <Button
@@ -128,7 +136,7 @@ export function StudentSheet({
         label={t('student.lastName')}
         autoCapitalize="words"
         autoCorrect={false}
-        onSubmitEditing={() => void submitForm(onClose)}
+        onSubmitEditing={() => void submitForm(closeSheet)}
       />
       {(['joinedOn', 'leftOn'] as const).map((name) => (
         <Controller

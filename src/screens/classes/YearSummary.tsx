@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hero, Text } from '../../components';
-import { countCurrentStudents } from '../../domain/students';
+import { countDistinctStudents } from '../../domain/students';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
@@ -13,12 +13,11 @@ export function YearSummary(): ReactElement | null {
   if (!classes?.length) return null;
 
   const years = new Set(classes.map(({ schoolClass }) => schoolClass.schoolYear));
-  const students = classes.flatMap((records) => records.students);
   return (
     <Hero
       figures={[
         { label: t('summary.classes', { count: classes.length }), value: classes.length },
-        { label: t('tabs.students'), value: countCurrentStudents(students, today) },
+        { label: t('tabs.students'), value: countDistinctStudents(classes, today) },
       ]}
     >
       <Text variant="subheading" color="onHero">

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import { usePorts } from '../../hooks/usePorts';
-import { useAppDispatch } from '../../hooks/useStore';
-import { checkServerKey, restoreAccount } from '../../store/session';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { checkServerKey, restoreAccount, selectAccount } from '../../store/session';
 import { AccountFooter } from './AccountFooter';
 import { SessionLayout } from './SessionLayout';
 
@@ -35,8 +35,13 @@ export function KeyCheckFailedScreen(): ReactElement {
 export function StorageFailedScreen(): ReactElement {
   const { t } = useTranslation(['session', 'common']);
   const dispatch = useAppDispatch();
+  const account = useAppSelector(selectAccount);
   return (
-    <SessionLayout title={t('storageFailed.title')} subtitle={t('storageFailed.subtitle')}>
+    <SessionLayout
+      title={t('storageFailed.title')}
+      subtitle={t('storageFailed.subtitle')}
+      footer={account && <AccountFooter />}
+    >
       <Button label={t('common:retry')} onPress={() => dispatch(restoreAccount())} />
     </SessionLayout>
   );

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Section } from '../../components';
 import { AverageSheet } from '../../components/grades/AverageSheet';
 import { ReportGradeControl } from '../../components/grades/ReportGradeControl';
-import { getTermRange, TERMS, type Term } from '../../domain/calendar';
-import { isInRange } from '../../domain/dates';
+import { getTerm, TERMS, type Term } from '../../domain/calendar';
 import { computeAverage, type Average } from '../../domain/grading/averages';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import type { StudentProgress } from './useStudentProgress';
@@ -18,8 +17,7 @@ export function ReportGradesSection({ progress }: { progress: StudentProgress })
   const { student, table, entries, year } = progress;
 
   const computeTermAverage = (term: Term): Average => {
-    const range = getTermRange(year, term);
-    const termEntries = entries.filter(({ assessment }) => isInRange(assessment.date, range));
+    const termEntries = entries.filter(({ assessment }) => getTerm(year, assessment.date) === term);
     return computeAverage(termEntries, table.schoolClass);
   };
 

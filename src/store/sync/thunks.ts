@@ -5,6 +5,7 @@ import type { QuarantinedDownload } from '../../storage/quarantine';
 import type { RecordReference } from '../../storage/recordRepository';
 import type { SyncQueueItem } from '../../storage/syncQueue';
 import type { ConflictNotice, HistoryEntry } from '../../sync/syncController';
+import { getMaterialFiles } from '../materialFiles';
 import { readStoredRecords } from '../records/thunks';
 import type { AppThunk } from '../thunk';
 import { syncStatusChanged } from './slice';
@@ -86,6 +87,9 @@ export function eraseWithChildren(targets: readonly TableRecord[]): AppThunk<Pro
       [...new Set(classIds)].map((classId) => dispatch(readStoredRecords(classId))),
     );
     const entries = listErasedRecords(targets, classRecords.flat());
+    for (const { table, record } of targets) {
+      if (table === 'materials') await dispatch(getMaterialFiles()).markForErasure(record.id);
+    }
     await dataSession.get().records.eraseRecords(entries.map(toReference));
   };
 }

@@ -47,6 +47,11 @@ export class MaterialFiles {
     this.notifyListeners();
   }
 
+  /** Call before erasing the material, so that a crash right after that leaves no chunks behind. */
+  async markForErasure(materialId: string): Promise<void> {
+    await (await this.loadLocalFiles()).setMarker(materialId, 'erase');
+  }
+
   /** Removes a written file whose material could not be saved. */
   async discardFile(materialId: string): Promise<void> {
     await (await this.loadLocalFiles()).deleteFile(materialId);
@@ -130,8 +135,7 @@ export class MaterialFiles {
   }
 
   private async eraseFile(fileId: string): Promise<void> {
-    const local = await this.loadLocalFiles();
-    await local.setMarker(fileId, 'erase');
+    await this.markForErasure(fileId);
     await this.tracker.cancelTransfer(fileId);
     await this.discardFile(fileId);
     await this.transferNow();

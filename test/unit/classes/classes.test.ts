@@ -2,7 +2,7 @@ import { formatClassName, listYearsDueForErasure } from '../../../src/domain/cla
 import { addDaysToDate, getSchoolYearName } from '../../../src/domain/dates';
 import { buildPromotion, suggestNextClassName } from '../../../src/domain/promotion';
 import { buildRosterCopy } from '../../../src/domain/rosterCopy';
-import { compareStudents, isEnrolledOn } from '../../../src/domain/students';
+import { compareStudents, countDistinctStudents, isEnrolledOn } from '../../../src/domain/students';
 import { CLASS_ID, createEditContext, createId, createRecord } from '../../support/records';
 
 const elif = createRecord('students');
@@ -96,4 +96,12 @@ test('a copied roster holds a student who has yet to leave, with their last day'
   expect(buildRosterCopy(source, createId(), target, createEditContext())).toMatchObject([
     { patch: { firstName: 'Zoe', leftOn: '2027-01-29' } },
   ]);
+});
+
+test('a student of two subjects counts once, and a namesake in another group again', () => {
+  const classes = ['7b', '7b Physics', '9a'].map((name) => ({
+    schoolClass: { name },
+    students: [elif],
+  }));
+  expect(countDistinctStudents(classes, '2027-01-08')).toBe(2);
 });

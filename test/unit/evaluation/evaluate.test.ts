@@ -184,6 +184,14 @@ describe('range presets', () => {
     });
   });
 
+  test.each([
+    ['firstTerm', '2026-09-14', '2027-01-31'],
+    ['secondTerm', '2027-02-01', '2027-07-02'],
+  ])('%s includes the grades dated beyond its end of the year', (preset, from, to) => {
+    const assessments = [{ date: '2026-09-14' }, { date: '2027-07-02' }];
+    expect(resolveRange({ preset }, year, { ...noRecords, assessments })).toEqual({ from, to });
+  });
+
   test('the months of a year include its partial first and last month', () => {
     const starts = listMonthStarts(year);
     expect([starts.length, starts[0], starts.at(-1)]).toEqual([11, '2026-09-01', '2027-07-01']);

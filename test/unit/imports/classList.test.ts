@@ -233,6 +233,13 @@ describe('a class list file', () => {
     ]);
   });
 
+  test('takes no students from an Untis timetable', async () => {
+    const entries = await readEntries(
+      '1;"07b";"KLA";"M";"101";1;1;;\n1;"07b";"KLA";"M";"101";1;2;;',
+    );
+    expect(listNames(entries)).toEqual([]);
+  });
+
   test('joins a separate name prefix to the last name', async () => {
     expect(listNames(await readEntries('Nachname;Namenszusatz;Vorname\nArx;von;Jan'))).toEqual([
       ['Jan', 'von Arx'],

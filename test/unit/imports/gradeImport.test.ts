@@ -146,3 +146,21 @@ test('does not take group work for an exam', () => {
     { type: 'other' },
   ]);
 });
+
+describe('a column of an exam that takes points', () => {
+  const assessments = [{ ...exam, maxPoints: 50 }];
+
+  test('is listed instead of being read as grades', () => {
+    expect(importGrades('Name;KA 1\nMia Roth;2', { assessments })).toMatchObject({
+      changes: [],
+      rejectedCells: [{ reason: 'takesPoints' }],
+    });
+  });
+
+  test('is compared with the grade that the current key gives', () => {
+    const grades = [{ ...examGrade, points: 50 }];
+    expect(importGrades('Name;KA 1\nMia Roth;1', { assessments, grades }).rejectedCells).toEqual(
+      [],
+    );
+  });
+});

@@ -179,6 +179,17 @@ describe('deletion and restore', () => {
     expect(await phone.ports.blobStore.listBlobs(UID)).toEqual([`${file.id}.erased`]);
   });
 
+  test('an erasure is completed after a crash that follows the write of the record', async () => {
+    await phone.syncWithFiles();
+    await phone.files.markForErasure(file.id);
+    phone.files.stop();
+    await phone.eraseRecord(toMaterialReference(file));
+    await phone.restartApp();
+    await phone.syncWithFiles();
+
+    expect(remoteFiles.getChunks(file.id).size).toBe(0);
+  });
+
   test('a pending erasure skips a material that a backup has restored', async () => {
     await syncBothDevices();
     await pc.eraseRecord(toMaterialReference(file));

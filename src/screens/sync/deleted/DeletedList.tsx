@@ -8,7 +8,9 @@ import { buildCascadingRestore } from '../../../domain/relations';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSave } from '../../../hooks/useSave';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { useStoredRecords } from '../../../hooks/useStoredRecords';
+import { readStoredRecords } from '../../../store/records/thunks';
 import { describeRecord } from '../describeRecord';
 import { DeletedEntrySheet } from './DeletedEntrySheet';
 import { LoadingProgress } from './LoadingProgress';
@@ -20,6 +22,7 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
   const { t } = context;
   const { formatDateTime } = useFormat();
   const { showError } = useFeedback();
+  const dispatch = useAppDispatch();
   const save = useSave();
   const eraseRecords = useErase();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -33,9 +36,19 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
   async function restoreEntry(entry: TableRecord): Promise<void> {
     if (wouldOverlapAbsence(entry, storedRecords)) return showError(t('deleted.absenceOverlap'));
     setSelectedId(null);
-    await save(() => buildCascadingRestore(entry, storedRecords), {
-      undoMessage: t('deleted.restored'),
-    });
+    await save(
+      async () => {
+        // The records of a deleted class are not among `partitions`.
+        const candidates =
+          entry.table === 'classes'
+            ? await dispatch(readStoredRecords(entry.record.id))
+            : storedRecords;
+        return buildCascadingRestore(entry, candidates);
+      },
+      {
+        undoMessage: t('deleted.restored'),
+      },
+    );
   }
 
   if (!records) return <LoadingProgress partitions={partitions} />;
