@@ -7,6 +7,7 @@ import {
 } from 'expo-sqlite';
 
 import type { SqlDatabase, SqlPort, SqlStatement, SqlValue } from '../../ports/sql';
+import { completeFilePool } from './sqlFilePool';
 import { decodeRow, encodeParameter } from './sqlValues';
 
 export function createExpoSql(): SqlPort {
@@ -16,6 +17,7 @@ export function createExpoSql(): SqlPort {
   return {
     preloadEngine: () =>
       mutex.runExclusive(async () => {
+        await completeFilePool();
         await (await openConnection(':memory:')).closeAsync();
       }),
     openDatabase: (name) =>
