@@ -12,8 +12,8 @@ const LIST_MARKER_PATTERN = /^(\d+\s*[.):-]+|\d+\s|[-–•*·])\s*/;
 /** An e-mail address, a date, or a remark with a digit such as "(7b)". */
 const DETAIL_PATTERN = /(^| )(\S+@\S+|(geb\. ?|\* ?)?\d+[./-]\d+[./-]\d+|\([^()\d]*\d[^()]*\))/g;
 
-/** What umlauts and ß become in a file from an old Mac or MS-DOS, or in UTF-8 encoded twice. */
-const MISDECODED_PATTERN = /[\uFFFD§¶⁄£©]|\p{L}[„”]\p{L}|\p{Ll}[ŠŸŽÃ]/u;
+/** What umlauts and ß become when a file is decoded in the wrong encoding. */
+const MISDECODED_PATTERN = /[\uFFFD\p{Co}§¶⁄£©]|\p{L}[„”]\p{L}|\p{Ll}[ŠŸŽÃ]|Ã[^\u0020-\u007E]/u;
 
 /** A lower-case word among capitalised ones is a particle too: "auf der Heide". */
 function isParticle(word: string, words: readonly string[]): boolean {
