@@ -1,6 +1,7 @@
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { cryptoAdapter as phoneCrypto } from '../../src/services/session/crypto';
+import { computeArgon2id } from '../../src/services/session/webArgon2';
 import { nodeCrypto } from '../support/sessionPorts';
 
 // Native code cannot run here. The phone adapter calls expo-crypto's JavaScript API, backed by
@@ -17,7 +18,11 @@ jest.mock('react-native-quick-crypto', () => ({
 }));
 
 // ESLint resolves "crypto" to "crypto.web" and would merge two imports of them.
-const browserCrypto = jest.requireActual('../../src/services/session/crypto.web').cryptoAdapter;
+const browserCrypto = {
+  ...jest.requireActual('../../src/services/session/crypto.web').cryptoAdapter,
+  // Jest has no web workers, so this calls the function that the worker runs.
+  deriveKey: computeArgon2id,
+};
 
 /** Test case 16 of the GCM specification. `sealed` is nonce, ciphertext and tag. */
 const GCM_VECTOR = {

@@ -13,16 +13,13 @@ export const cryptoAdapter: CryptoPort = {
     );
   },
 
-  async deriveKey(secret, salt, { memoryKiB, passes, parallelism }) {
-    const { argon2id } = await import('hash-wasm');
-    return argon2id({
-      password: secret,
-      salt,
-      memorySize: memoryKiB,
-      iterations: passes,
-      parallelism,
-      hashLength: 32,
-      outputType: 'binary',
-    });
+  // On the main thread, Argon2id would freeze the page and leave its memory to the garbage collector.
+  deriveKey(...args) {
+    const worker = new Worker(new URL('./argon2Worker', window.location.href));
+    return new Promise<Uint8Array>((resolve, reject) => {
+      worker.onmessage = ({ data }: MessageEvent<Uint8Array>) => resolve(data);
+      worker.onerror = ({ message }) => reject(new Error(`The Argon2 worker failed: ${message}`));
+      worker.postMessage(args);
+    }).finally(() => worker.terminate());
   },
 };
