@@ -5,7 +5,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { darkPalette } from '../src/config/palettes';
 import { sizes, spacing, typography } from '../src/config/tokens';
 import { getPendingEmailItem } from '../src/storage/keys';
-import { completeSignIn, selectIsSignInExpired, selectSessionPhase } from '../src/store/session';
+import { completeSignIn, selectIsSignInExpired } from '../src/store/session';
 import type { AppDriver } from './driver';
 import { fetchLatestEmailLink } from './emailLinks';
 import { SERVER_PORTS } from './emulatorClient';
@@ -37,7 +37,9 @@ const ACTIONS = [
 
 /** Lies below the app, never over it, and is hidden once a teacher is signed in and unlocked. */
 export function DevBar({ driver }: { driver: AppDriver }): ReactElement | null {
-  const state = useSyncExternalStore(driver.store.subscribe, driver.store.getState);
+  const { subscribe, getState } = driver.store;
+  const { phase, account } = useSyncExternalStore(subscribe, () => getState().session);
+  const isSignInExpired = useSyncExternalStore(subscribe, () => selectIsSignInExpired(getState()));
   const [progressText, setProgressText] = useState('');
   const [errorText, setErrorText] = useState('');
 
@@ -48,10 +50,8 @@ export function DevBar({ driver }: { driver: AppDriver }): ReactElement | null {
     setProgressText('');
   };
 
-  const phase = selectSessionPhase(state);
-  const showsActions = !progressText && (phase === 'signedOut' || selectIsSignInExpired(state));
-  const needsCredentials =
-    state.session.account?.email === SAMPLE_TEACHER.email && phase !== 'unlocked';
+  const showsActions = !progressText && (phase === 'signedOut' || isSignInExpired);
+  const needsCredentials = account?.email === SAMPLE_TEACHER.email && phase !== 'unlocked';
   const credentialsText = needsCredentials
     ? `PIN: ${SAMPLE_TEACHER.pin}\nRecovery code: ${SAMPLE_TEACHER.recoveryCode}`
     : '';

@@ -72,7 +72,15 @@ export async function unlockWithUserKey(
   uid: string,
   userKey: Uint8Array,
 ): Promise<UnlockedKeys | null> {
-  const { keyId, wrappedDatabaseKey } = await readDeviceKeys(ports, uid);
+  return unwrapDatabaseKey(ports, uid, userKey, await readDeviceKeys(ports, uid));
+}
+
+async function unwrapDatabaseKey(
+  ports: KeyPorts,
+  uid: string,
+  userKey: Uint8Array,
+  { keyId, wrappedDatabaseKey }: DeviceKeys,
+): Promise<UnlockedKeys | null> {
   const context = { purpose: 'database', uid, keyId } as const;
   const databaseKey = await unwrapKey(ports.crypto, wrappedDatabaseKey, userKey, context);
   if (!databaseKey) return null;
@@ -91,7 +99,7 @@ export async function unlockWithPin(
   const pinKey = await derivePinKey(ports, pin, deviceKeys);
   const context = { purpose: 'pin', uid, keyId: deviceKeys.keyId } as const;
   const userKey = await unwrapKey(ports.crypto, deviceKeys.wrappedUserKey, pinKey, context);
-  const keys = userKey && (await unlockWithUserKey(ports, uid, userKey));
+  const keys = userKey && (await unwrapDatabaseKey(ports, uid, userKey, deviceKeys));
   if (!keys) throw new KeyError('wrongPin');
   return keys;
 }

@@ -12,7 +12,7 @@ import type { EditContext } from '../../domain/records/ids';
 import type { DataSession } from '../../sync/dataSession';
 import type { AppThunk } from '../thunk';
 import { partitionLoaded } from './reducer';
-import { listRequiredPartitions, selectClassRecords } from './selectors';
+import { listRequiredPartitions, selectActiveClasses, selectClassRecords } from './selectors';
 
 const loadsBySession = new WeakMap<DataSession, Map<string, Promise<void>>>();
 
@@ -42,6 +42,16 @@ export function loadPartitions(partitions: readonly Partition[]): AppThunk<Promi
         return loads.get(key);
       }),
     );
+  };
+}
+
+/** Loads the records from which the lessons of all active classes are listed. */
+export function loadAgendaRecords(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const accountTables = ['classes', 'schoolYears', 'bellSchedules'] as const;
+    await dispatch(loadPartitions(accountTables.map((table) => ({ table, classId: null }))));
+    const classIds = selectActiveClasses(getState())?.map(({ id }) => id) ?? [];
+    await dispatch(loadPartitions(listRequiredPartitions(classIds, ['slots', 'lessons'])));
   };
 }
 

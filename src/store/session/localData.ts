@@ -1,14 +1,16 @@
+import { yieldToEventLoop } from '../../domain/eventLoop';
 import { deleteLocalFiles } from '../../storage/files';
 import { reconcileServerKey } from '../../storage/keys';
 import type { UnlockedKeys } from '../../storage/unlockedKeys';
 import { deleteLocalDatabase, openDataSession } from '../../sync/dataSession';
 import { attachDataSession, detachDataSession } from '../dataSession';
 import { mirrorPendingFiles } from '../pendingFiles';
+import { loadAgendaRecords } from '../records/thunks';
 import { mirrorSyncStatus } from '../sync/thunks';
 import type { AppThunk } from '../thunk';
 import { sessionActions } from './slice';
 
-/** Opens the database with `keys`, starts sync and enters the phase `unlocked`. */
+/** Opens the database with `keys`, enters the phase `unlocked` and then starts sync. */
 export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
     const session = await openDataSession(ports, keys).catch((error: unknown) => {
@@ -19,7 +21,10 @@ export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
     dispatch(mirrorSyncStatus());
     dispatch(mirrorPendingFiles());
     session.sync.addRestoreHandler(() => reconcileServerKey(ports, keys));
+    // Spares Today its loading states. After a failure, Today repeats the read and reports it.
+    await Promise.allSettled([dispatch(loadAgendaRecords())]);
     dispatch(sessionActions.phaseChanged('unlocked'));
+    await yieldToEventLoop();
     session.sync.start();
     // Picks up a recovery code issued on another device. After a failure the next unlock retries.
     if (ports.network.isOnline()) void Promise.allSettled([reconcileServerKey(ports, keys)]);
