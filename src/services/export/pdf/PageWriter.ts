@@ -13,6 +13,7 @@ import {
   type RGB,
 } from 'pdf-lib';
 
+import { yieldToEventLoop } from '../../../domain/eventLoop';
 import type { ReportDocument } from '../../../domain/reports/document';
 import type { Typeface } from './Typeface';
 
@@ -74,7 +75,7 @@ export class PageWriter {
 
   /** Also yields to the event loop, so that a long document does not freeze the screen. */
   async startPage(): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     this.page = this.pdf.addPage(this.pageSize);
     this.cursor = PAGE_MARGIN;
   }

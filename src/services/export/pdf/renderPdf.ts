@@ -1,5 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 
+import { yieldToEventLoop } from '../../../domain/eventLoop';
 import { getCellText, type ReportDocument } from '../../../domain/reports/document';
 import type { RenderedPdf } from '../../../ports/exportPorts';
 import { getLineHeight, PAGE_MARGIN, PageWriter, type FontWeight } from './PageWriter';
@@ -51,8 +52,10 @@ export async function renderPdf(
   const bold = await Typeface.embed(pdf, fontBytes.bold);
   const writer = new PageWriter(pdf, { regular, bold }, document.orientation);
 
+  await yieldToEventLoop();
   await writeTitleBlock(writer, document);
   for (const table of document.tables) {
+    await yieldToEventLoop();
     await (table.isBarChart ? writeBarChart(writer, table) : writeTable(writer, table));
     if (table.footnote) {
       writer.cursor += PARAGRAPH_GAP;
@@ -64,6 +67,7 @@ export async function renderPdf(
     drawFooter(writer, document, document.formatPageNumber(index + 1, pages.length));
   });
 
+  await yieldToEventLoop();
   return {
     bytes: await pdf.save(),
     missingCharacters: [...new Set([...regular.missingCharacters, ...bold.missingCharacters])],

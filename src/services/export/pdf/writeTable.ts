@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../../domain/eventLoop';
 import { getCellText, type ReportTable } from '../../../domain/reports/document';
 import { distributeWidth, type ColumnExtent } from './columnWidths';
 import { getLineHeight, PAGE_MARGIN, type PageWriter, type TextStyle } from './PageWriter';
@@ -67,6 +68,7 @@ function getRowHeight({ cells, style }: RowLayout): number {
 /** Writes `table` with its head repeated on every page. */
 export async function writeTable(writer: PageWriter, table: ReportTable): Promise<void> {
   const widths = computeColumnWidths(writer, table);
+  await yieldToEventLoop();
 
   const layOutRow = (texts: string[], style: TextStyle): RowLayout => ({
     style,
