@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary, Screen, Skeleton } from '../components';
 import { useIsWide } from '../hooks/useIsWide';
 import { ScreenFocusContext, ScreenPlacementContext } from '../hooks/useScreenContext';
+import { SceneStoreProvider } from './SceneStoreProvider';
 import { isTabName } from './tabs';
 
 interface RouteSceneProps {
@@ -39,7 +40,7 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
                 </Screen>
               }
             >
-              {screen}
+              <SceneStoreProvider>{screen}</SceneStoreProvider>
             </Suspense>
           </ErrorBoundary>
         </ScreenFocusContext>

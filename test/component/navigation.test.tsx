@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildUpdate } from '../../src/domain/records/changes';
 import { AppNavigator } from '../../src/navigation/AppNavigator';
 import { NavigationMemory } from '../../src/navigation/navigationMemory';
 import { preferencesChanged } from '../../src/store/preferences';
@@ -28,6 +29,20 @@ test('a class opens from its tab, and the back button returns there', async () =
   await pressButton('Back');
 
   expect(screen.getByRole('tab', { name: 'Classes' })).toBeSelected();
+});
+
+test('a screen shows the changes that were saved while it was covered', async () => {
+  const { session, loadRecords } = await renderNavigator();
+  await pressControl('tab', 'Classes');
+  await pressButton(/7b Maths/);
+  await screen.findByText('No students yet');
+  const [schoolClass] = await loadRecords('classes');
+  await act(() =>
+    session.records.saveChanges([buildUpdate('classes', schoolClass, { name: '8a' })]),
+  );
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /8a Maths/ })).toBeOnTheScreen();
 });
 
 test('the navigator resumes where it was unmounted', async () => {

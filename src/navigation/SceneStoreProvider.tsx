@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Provider, useStore } from 'react-redux';
+
+/** Withholds store updates from a covered screen, which catches up when it is focused again. */
+export function SceneStoreProvider({ children }: { children: ReactNode }): ReactElement {
+  const store = useStore();
+  const navigation = useNavigation();
+  const sceneStore = useMemo(
+    () => ({
+      ...store,
+      subscribe(listener: () => void) {
+        const unsubscribeFromFocus = navigation.addListener('focus', listener);
+        const unsubscribeFromStore = store.subscribe(() => {
+          if (navigation.isFocused()) listener();
+        });
+        return () => {
+          unsubscribeFromFocus();
+          unsubscribeFromStore();
+        };
+      },
+    }),
+    [navigation, store],
+  );
+  return <Provider store={sceneStore}>{children}</Provider>;
+}
