@@ -6,6 +6,7 @@ export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { CardList } from './CardList';
 export { CardSegment } from './CardSegment';
+export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

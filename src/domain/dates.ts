@@ -4,6 +4,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 
+import { memoize } from './memoize';
 import type { DateRange, LocalDate } from './records';
 
 const FIRST_MONTH_OF_SCHOOL_YEAR = 8;
@@ -40,9 +41,7 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
 }
 
 /** 1 for Monday to 7 for Sunday. */
-export function getWeekday(date: LocalDate): number {
-  return getISODay(parseLocalDate(date));
-}
+export const getWeekday = memoize((date: LocalDate): number => getISODay(parseLocalDate(date)));
 
 export function getMonday(date: LocalDate): LocalDate {
   return addDaysToDate(date, 1 - getWeekday(date));
@@ -60,10 +59,12 @@ export function doRangesOverlap(left: DateRange, right: DateRange): boolean {
   return left.from <= right.to && right.from <= left.to;
 }
 
+const getNextDate = memoize((date: LocalDate): LocalDate => addDaysToDate(date, 1));
+
 /** Every date of `range` in order; empty if `range.to` is before `range.from`. */
 export function listDates(range: DateRange): LocalDate[] {
   const dates: LocalDate[] = [];
-  for (let date = range.from; date <= range.to; date = addDaysToDate(date, 1)) {
+  for (let date = range.from; date <= range.to; date = getNextDate(date)) {
     dates.push(date);
   }
   return dates;

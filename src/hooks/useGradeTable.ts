@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
   buildGradeTable,
@@ -7,8 +7,11 @@ import {
 } from '../domain/grading/gradeTable';
 import { useClassRecords } from './useRecords';
 
+// Screens that show the same records share one table.
+const getGradeTable = weakMapMemoize(buildGradeTable);
+
 /** The live grade table of a class, or undefined while loading. */
 export function useGradeTable(classId: string): GradeTable | undefined {
   const records = useClassRecords(classId, GRADE_TABLE_SOURCES);
-  return useMemo(() => records && buildGradeTable(records), [records]);
+  return records && getGradeTable(records);
 }

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { lightTheme, type AppTheme } from '../config/theme';
 import { memoize } from '../domain/memoize';
@@ -16,6 +16,8 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: AppTheme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const getStyles = memoize((theme: AppTheme) => StyleSheet.create<Styles>(buildStyles(theme)));
+  // A CSS rule that is added during a render makes the browser restyle the whole page.
+  if (Platform.OS === 'web') getStyles(lightTheme);
   return function useStyles() {
     return getStyles(useAppTheme());
   };

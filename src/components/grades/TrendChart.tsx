@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 
-import { typography } from '../../config/tokens';
+import { contentWidths, spacing, typography } from '../../config/tokens';
 import type { GradeEntry } from '../../domain/grading/entries';
 import { isFailing, normalizeGrade } from '../../domain/grading/scales';
 import { buildTrendSeries, type TrendPoint } from '../../domain/grading/statistics';
@@ -87,7 +87,11 @@ export function TrendChart({ entries, scale }: TrendChartProps): ReactElement {
   const { t } = useTranslation('grades');
   const { formatDate } = useFormat();
   const { formatDecimal } = useGradeFormat();
-  const [width, setWidth] = useState(0);
+  const { width: windowWidth } = useWindowDimensions();
+  // The width of a card's content stands in until the layout event, which follows the first paint.
+  const [width, setWidth] = useState(
+    Math.min(windowWidth, contentWidths.readable) - 4 * spacing.lg,
+  );
   const series = buildTrendSeries(entries);
   const firstPoint = series[0];
   const lastPoint = series[series.length - 1];

@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 /** The fixed-point value of 1. Arithmetic is exact for inputs with up to 9 decimal places. */
 export const FIXED_POINT_ONE = 1_000_000_000n;
 
@@ -10,9 +12,10 @@ export interface Fraction {
   denominator: bigint;
 }
 
-export function toFixedPoint(value: number): bigint {
-  return BigInt(Math.round(value * FIXED_POINT_FACTOR));
-}
+/** Memoised, because thousands of grades share few values and the conversion is slow. */
+export const toFixedPoint = memoize((value: number): bigint =>
+  BigInt(Math.round(value * FIXED_POINT_FACTOR)),
+);
 
 /** Rounds half up to `decimalPlaces`. */
 export function roundFraction({ numerator, denominator }: Fraction, decimalPlaces = 2): number {

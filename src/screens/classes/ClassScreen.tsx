@@ -1,11 +1,21 @@
 import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListDetail, Pills, Screen, ScreenBody, Skeleton } from '../../components';
+import {
+  Deferred,
+  EmptyState,
+  ErrorBoundary,
+  ListDetail,
+  Pills,
+  Screen,
+  ScreenBody,
+  Skeleton,
+} from '../../components';
 import { createLazyComponent } from '../../components/lazyComponent';
 import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { formatClassName } from '../../domain/classes';
-import { useAccountRecords } from '../../hooks/useRecords';
+import { CLASS_TABLES } from '../../domain/records';
+import { useAccountRecords, useClassRecords } from '../../hooks/useRecords';
 import type { ClassParamList, ClassTab } from '../../navigation/routes/classRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AbsencesTab } from '../absences/AbsencesTab';
@@ -51,6 +61,12 @@ export function ClassScreen({ classId, tab: tabName }: ClassParamList['Class']):
   );
 }
 
+/** Loads the records of the other tabs and of the student profiles. */
+function ClassPrefetch({ classId }: { classId: string }): null {
+  useClassRecords(classId, CLASS_TABLES);
+  return null;
+}
+
 function ClassDetail({ classId, tab }: { classId: string; tab: TabDefinition }): ReactElement {
   const { t } = useTranslation('classes');
   const { navigate, setParams } = useAppNavigation();
@@ -93,6 +109,12 @@ function ClassDetail({ classId, tab }: { classId: string; tab: TabDefinition }):
       <Suspense fallback={loadingPlaceholder}>
         <tab.Content key={classId} classId={classId} />
       </Suspense>
+      <Deferred>
+        {/* An unreadable table is reported by the tab that needs it. */}
+        <ErrorBoundary renderFallback={() => null}>
+          <ClassPrefetch classId={classId} />
+        </ErrorBoundary>
+      </Deferred>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Deferred,
   MultiChoiceChips,
   Notice,
   Picker,
@@ -99,7 +100,9 @@ function EvaluationResult({ evaluation, scope }: ResultProps): ReactElement {
         buildDocument={(format) => buildEvaluationDocument(format, evaluation, scope)}
       />
       <ViewLinks evaluation={evaluation} />
-      {!evaluation.student && <AttentionSection evaluation={evaluation} scope={scope} />}
+      <Deferred>
+        {!evaluation.student && <AttentionSection evaluation={evaluation} scope={scope} />}
+      </Deferred>
       <ResultColumns>
         {scope.includes('grades') && <GradeSections evaluation={evaluation} />}
         {scope.some((topic) => topic !== 'grades') && (

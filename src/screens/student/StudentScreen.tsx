@@ -1,7 +1,16 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, IconButton, Screen, Section, Skeleton } from '../../components';
+import {
+  Button,
+  Card,
+  Deferred,
+  EmptyState,
+  IconButton,
+  Screen,
+  Section,
+  Skeleton,
+} from '../../components';
 import { TrendChart } from '../../components/grades/TrendChart';
 import type { GradeParamList } from '../../navigation/routes/gradeRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -24,8 +33,6 @@ function ProfileSections({ progress, onEditStudent }: ProfileSectionsProps): Rea
   const navigation = useAppNavigation();
   const { student, table, entries, notes, absenceTotals } = progress;
   const { id: studentId, classId } = student;
-  // The sections below the first screenful must not delay the first paint.
-  const showsLowerSections = useDeferredValue(true, false);
 
   return (
     <>
@@ -35,22 +42,20 @@ function ProfileSections({ progress, onEditStudent }: ProfileSectionsProps): Rea
         </Card>
       </Section>
       <NotesSection student={student} notes={notes} onEditStudent={onEditStudent} />
-      {showsLowerSections && (
-        <>
-          <GradesSection student={student} table={table} />
-          <ReportGradesSection progress={progress} />
-          <Section title={t('absences')}>
-            <AbsenceTotalsCard totals={absenceTotals} />
-          </Section>
-          <Button
-            variant="secondary"
-            icon="people-outline"
-            label={t('parentsMeeting')}
-            onPress={() => navigation.navigate('ParentsMeeting', { classId, studentId })}
-          />
-          <StudentDataExportButton classId={classId} studentId={studentId} />
-        </>
-      )}
+      <Deferred>
+        <GradesSection student={student} table={table} />
+        <ReportGradesSection progress={progress} />
+        <Section title={t('absences')}>
+          <AbsenceTotalsCard totals={absenceTotals} />
+        </Section>
+        <Button
+          variant="secondary"
+          icon="people-outline"
+          label={t('parentsMeeting')}
+          onPress={() => navigation.navigate('ParentsMeeting', { classId, studentId })}
+        />
+        <StudentDataExportButton classId={classId} studentId={studentId} />
+      </Deferred>
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
-import { Stack } from '../../components';
+import { Deferred, Stack } from '../../components';
 import { findUpcomingEntry, type AgendaSources } from '../../domain/calendar';
 import { toLocalTime } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
@@ -23,7 +23,6 @@ interface TodayAgendaProps {
 export function TodayAgenda({ sources, date, hasTwoColumns }: TodayAgendaProps): ReactElement {
   const today = useToday();
   const time = useClockValue(toLocalTime);
-  const hasPainted = useDeferredValue(true, false);
   const entry = useMemo(() => findUpcomingEntry(sources, today, time), [sources, today, time]);
   const schedule = <DaySchedule sources={sources} date={date ?? today} today={today} />;
 
@@ -31,10 +30,14 @@ export function TodayAgenda({ sources, date, hasTwoColumns }: TodayAgendaProps):
     <Stack direction="row" align="flex-start" gap="xxl">
       <Stack grow gap="lg">
         {entry && <LessonHero entry={entry} today={today} time={time} />}
-        {hasPainted && <EmptyClassesNotice />}
+        <Deferred>
+          <EmptyClassesNotice />
+        </Deferred>
         {!hasTwoColumns && schedule}
         <UnexcusedAbsencesCard />
-        {hasPainted && <PlanningLinks />}
+        <Deferred>
+          <PlanningLinks />
+        </Deferred>
       </Stack>
       {hasTwoColumns && <Stack grow>{schedule}</Stack>}
     </Stack>
