@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { detectClassList, findClassListSheet, listEntries } from '../src/domain/imports/classList';
-import { findMappingWarning } from '../src/domain/imports/columns';
+import { findMappingWarning } from '../src/domain/imports/columnMapping';
 import { readSheets } from '../src/domain/imports/readSheets';
 import { ImportError } from '../src/domain/imports/sheet';
 import { isImportable } from '../src/domain/imports/studentImport';

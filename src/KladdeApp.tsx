@@ -7,7 +7,7 @@ import { SiteGate } from './components/site/SiteGate';
 import { useStartup } from './hooks/useStartup';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './navigation/AppNavigator';
-import { NavigationMemory } from './navigation/navigationMemory';
+import { NavigationStateCache } from './navigation/navigationStateCache';
 import type { Ports } from './ports';
 import { MaterialPrefetch } from './screens/library/MaterialPrefetch';
 import { SessionGate } from './screens/session/SessionGate';
@@ -20,16 +20,16 @@ interface KladdeAppProps {
 }
 
 function SessionRoot(): ReactElement {
-  const [navigationMemory] = useState(() => new NavigationMemory());
+  const [stateCache] = useState(() => new NavigationStateCache());
   const isSignedOut = useAppSelector((state) => selectSessionPhase(state) === 'signedOut');
 
   useEffect(() => {
-    if (isSignedOut) navigationMemory.forgetState();
-  }, [isSignedOut, navigationMemory]);
+    if (isSignedOut) stateCache.clearState();
+  }, [isSignedOut, stateCache]);
 
   return (
     <SessionGate>
-      <AppNavigator memory={navigationMemory} />
+      <AppNavigator stateCache={stateCache} />
       {/* Today reports unreadable lessons. Here they must not hide Settings and the backup. */}
       <ErrorBoundary renderFallback={() => null}>
         <MaterialPrefetch />

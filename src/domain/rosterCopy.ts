@@ -24,7 +24,8 @@ export function buildRosterCopy(
   const unmatchedStudents: Map<string, Student[]> = groupBy(target.students, getNameKey);
   const targetIds = new Map<string | null, string>();
 
-  for (const student of source.students.filter((each) => !hasLeftBefore(each, context.today))) {
+  for (const student of source.students) {
+    if (hasLeftBefore(student, context.today)) continue;
     const match = unmatchedStudents.get(getNameKey(student))?.shift();
     const targetId = match?.id ?? context.createId();
     targetIds.set(student.id, targetId);

@@ -8,17 +8,17 @@ const MINUTE_MS = 60_000;
 export function useClockValue<T extends string | number>(deriveValue: (now: Date) => T): T {
   const { clock, lifecycle } = usePorts();
   const subscribe = useCallback(
-    (notify: () => void) => {
+    (notifyListener: () => void) => {
       const startMinuteTimer = (): (() => void) =>
         clock.startTimer(
           () => {
             cancelTimer = startMinuteTimer();
-            notify();
+            notifyListener();
           },
           MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS),
         );
       let cancelTimer = startMinuteTimer();
-      const unsubscribe = lifecycle.subscribe(notify);
+      const unsubscribe = lifecycle.subscribe(notifyListener);
       return () => {
         cancelTimer();
         unsubscribe();

@@ -9,16 +9,16 @@ import { useAppSelector } from '../hooks/useStore';
 import { useAppTheme } from '../hooks/useTheme';
 import { selectAccount } from '../store/session';
 import { linking } from './linking';
-import type { NavigationMemory } from './navigationMemory';
+import type { NavigationStateCache } from './navigationStateCache';
 import { PageTitle } from './PageTitle';
 import { RootStack } from './RootStack';
 import { SideRail } from './SideRail';
 
 const DOCUMENT_TITLE = { enabled: false };
 
-export function AppNavigator({ memory }: { memory: NavigationMemory }): ReactElement {
+export function AppNavigator({ stateCache }: { stateCache: NavigationStateCache }): ReactElement {
   const uid = useAppSelector(selectAccount)?.uid;
-  const [initialState] = useState(() => memory.resumeState(uid));
+  const [initialState] = useState(() => stateCache.restoreState(uid));
   const isWide = useIsWide();
   const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -31,7 +31,7 @@ export function AppNavigator({ memory }: { memory: NavigationMemory }): ReactEle
   return (
     <NavigationContainer
       initialState={initialState}
-      onStateChange={memory.saveState}
+      onStateChange={stateCache.saveState}
       linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}

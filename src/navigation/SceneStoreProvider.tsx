@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Provider, useStore } from 'react-redux';
 
-/** Withholds store updates from a covered screen, which catches up when it is focused again. */
+/** Pauses the store subscriptions of an unfocused screen and notifies them on its next focus. */
 export function SceneStoreProvider({ children }: { children: ReactNode }): ReactElement {
   const store = useStore();
   const navigation = useNavigation();

@@ -12,11 +12,9 @@ import {
 } from '../../src/screens/imports';
 import { createPickedFile } from '../support/devicePorts';
 import { CLASS_ID, createRecord } from '../support/records';
-import { renderScreen } from '../support/render';
+import { pressButton, renderScreen } from '../support/render';
 
 const records = { classes: [createRecord('classes')], students: [createRecord('students')] };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function renderImport(element, content) {
   const { ports } = await renderScreen(element, { records });

@@ -6,7 +6,7 @@ import { OralMarkSheet } from '../../src/screens/grades/oral/OralMarkSheet';
 import { GradeScalesScreen } from '../../src/screens/grades/settings/GradeScalesScreen';
 import { StudentScreen } from '../../src/screens/student/StudentScreen';
 import { CLASS_ID, createRecord } from '../support/records';
-import { renderScreen } from '../support/render';
+import { fillField, renderScreen } from '../support/render';
 
 const mia = createRecord('students', { firstName: 'Mia', lastName: 'Adler' });
 const ben = createRecord('students', { firstName: 'Ben', lastName: 'Berg' });
@@ -29,8 +29,7 @@ const renderWithClass = (element, records = {}) =>
 const pressElement = (element) => act(async () => fireEvent.press(element));
 const pressLabel = async (label) => pressElement(await screen.findByLabelText(label));
 const pressText = async (text) => pressElement(await screen.findByText(text));
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+
 const expectLabel = async (label) => expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 

@@ -2,23 +2,23 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildUpdate } from '../../src/domain/records/changes';
 import { AppNavigator } from '../../src/navigation/AppNavigator';
-import { NavigationMemory } from '../../src/navigation/navigationMemory';
+import { NavigationStateCache } from '../../src/navigation/navigationStateCache';
 import { preferencesChanged } from '../../src/store/preferences';
 import { createRecord } from '../support/records';
 import { pressButton, pressControl, renderScreen } from '../support/render';
 
-const renderNavigator = (memory = new NavigationMemory()) =>
-  renderScreen(<AppNavigator memory={memory} />, {
+const renderNavigator = (stateCache = new NavigationStateCache()) =>
+  renderScreen(<AppNavigator stateCache={stateCache} />, {
     hasOwnNavigator: true,
     records: { classes: [createRecord('classes')] },
   });
 
 async function openLibraryAndUnmount() {
-  const memory = new NavigationMemory();
-  await renderNavigator(memory);
+  const stateCache = new NavigationStateCache();
+  await renderNavigator(stateCache);
   await pressControl('tab', 'Library');
   screen.unmount();
-  return memory;
+  return stateCache;
 }
 
 test('a class opens from its tab, and the back button returns there', async () => {
@@ -50,10 +50,10 @@ test('the navigator resumes where it was unmounted', async () => {
   expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
 });
 
-test('the navigator opens Today once its state is forgotten', async () => {
-  const memory = await openLibraryAndUnmount();
-  memory.forgetState();
-  await renderNavigator(memory);
+test('the navigator opens Today once its state is cleared', async () => {
+  const stateCache = await openLibraryAndUnmount();
+  stateCache.clearState();
+  await renderNavigator(stateCache);
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { AutoSaveField, Text } from '../../src/components';
 import { useSave } from '../../src/hooks/useSave';
@@ -7,7 +7,7 @@ import { enableBiometrics, getActiveAccountItem } from '../../src/storage/keys';
 import { readStoredRecords } from '../../src/store/records/thunks';
 import { lockApp } from '../../src/store/session';
 import { CLASS_ID } from '../support/records';
-import { pressButton, pressControl, renderScreen } from '../support/render';
+import { fillField, pressButton, pressControl, renderScreen } from '../support/render';
 import { buildAuthUser } from '../support/sessionPorts';
 import { buildStudentInsert } from '../support/syncDevice';
 import { createDevice, PIN, RECOVERY_CODE, setUpDevice, UID } from '../support/keyDevice';
@@ -44,18 +44,13 @@ async function renderLockedGate({ usesBiometrics = false } = {}) {
   return renderGate(ports);
 }
 
-async function typeInto(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
-
 async function typeNewPin() {
-  await typeInto('New PIN', PIN);
-  await typeInto('Repeat PIN', PIN);
+  await fillField('New PIN', PIN);
+  await fillField('Repeat PIN', PIN);
 }
 
 async function unlockApp() {
-  await typeInto('PIN', PIN);
+  await fillField('PIN', PIN);
   await pressButton('Unlock');
   await screen.findByText('Register');
 }
@@ -63,7 +58,7 @@ async function unlockApp() {
 describe('SessionGate', () => {
   it('refuses a malformed address without sending a link', async () => {
     const { ports } = await renderGate();
-    await typeInto('E-mail address', 'anna.example.org');
+    await fillField('E-mail address', 'anna.example.org');
     await pressButton('Send sign-in link');
     expect(await screen.findByText(/^Enter an e-mail address/)).toBeOnTheScreen();
     expect(ports.auth.sentLinks).toEqual([]);
@@ -85,7 +80,7 @@ describe('SessionGate', () => {
     await pressButton('Print');
     const [codeSuffix] = /\w{4}-\w{4}$/m.exec(ports.textPrinter.printedTexts[0]);
     await pressButton('I have stored the code');
-    await typeInto('Last 8 characters', codeSuffix);
+    await fillField('Last 8 characters', codeSuffix);
     await pressButton('Finish set-up');
     await screen.findByText('Register');
     await waitFor(() => expect(ports.biometricStorage.items.size).toBe(1));
@@ -95,7 +90,7 @@ describe('SessionGate', () => {
     const { keyServer } = (await setUpDevice()).ports;
     const { ports } = await renderGate(createDevice(keyServer));
     await act(async () => ports.auth.setUser(USER));
-    await typeInto('Recovery code', RECOVERY_CODE.toLowerCase());
+    await fillField('Recovery code', RECOVERY_CODE.toLowerCase());
     await pressButton('Continue');
     await typeNewPin();
     await pressButton('Open Kladde');
@@ -129,14 +124,14 @@ describe('SessionGate', () => {
     await screen.findByText('Register');
     const getItem = jest.spyOn(ports.biometricStorage, 'getItem');
     await act(async () => store.dispatch(lockApp()));
-    await typeInto('PIN', PIN);
+    await fillField('PIN', PIN);
     expect(getItem).not.toHaveBeenCalled();
   });
 
   it('shows no message of a save that completes after the lock', async () => {
     const { store } = await renderLockedGate();
     await unlockApp();
-    await typeInto('Name', 'Jörg');
+    await fillField('Name', 'Jörg');
     await act(async () => store.dispatch(lockApp()));
     await screen.findByLabelText('PIN');
     expect(screen.queryByText('Jörg added')).toBeNull();
@@ -145,7 +140,7 @@ describe('SessionGate', () => {
   it('offers a sign-out when the database cannot be opened', async () => {
     const { ports } = await renderLockedGate();
     jest.spyOn(ports.sql, 'openDatabase').mockRejectedValue(new Error('SQLITE_CANTOPEN'));
-    await typeInto('PIN', PIN);
+    await fillField('PIN', PIN);
     await pressButton('Unlock');
     await screen.findByText(/cannot use this device/);
     await pressButton('Use another account');
@@ -155,7 +150,7 @@ describe('SessionGate', () => {
   it('saves pending text before it locks by itself', async () => {
     const { ports, store } = await renderLockedGate();
     await unlockApp();
-    await typeInto('Name', 'Jörg');
+    await fillField('Name', 'Jörg');
     await act(async () => ports.clock.advance(5 * 60_000));
     expect(screen.queryByText('Register')).toBeNull();
     await unlockApp();

@@ -1,9 +1,9 @@
-import { argon2id } from 'hash-wasm';
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
 
 import { AuthError, type AuthPort, type AuthUser } from '../../src/ports/auth';
 import type { CryptoPort } from '../../src/ports/crypto';
 import type { KeyDocument, SessionPorts } from '../../src/ports/sessionPorts';
+import { computeArgon2id } from '../../src/services/session/webArgon2';
 
 /** Real AES-256-GCM and Argon2id. The cipher resolves in microtasks, so it needs no timers. */
 export const nodeCrypto: CryptoPort = {
@@ -27,16 +27,7 @@ export const nodeCrypto: CryptoPort = {
       },
     };
   },
-  deriveKey: (password, salt, { memoryKiB, passes, parallelism }) =>
-    argon2id({
-      password,
-      salt,
-      memorySize: memoryKiB,
-      iterations: passes,
-      parallelism,
-      hashLength: 32,
-      outputType: 'binary',
-    }),
+  deriveKey: computeArgon2id,
 };
 
 /** Derives keys at Argon2id's minimum cost, whatever the parameters. */

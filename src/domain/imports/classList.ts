@@ -1,5 +1,6 @@
 import type { StudentName } from '../students';
-import { detectColumns, type ColumnMapping } from './columns';
+import type { ColumnMapping } from './columnMapping';
+import { detectColumns } from './detectColumns';
 import { isLabel } from './headings';
 import { normalizeLayout } from './layouts';
 import { cleanName, isMisdecoded, splitFullName } from './names';

@@ -5,7 +5,7 @@ import type { AssessmentType, GradeScale, LocalDate, SchoolClass } from '../reco
 import { localDateSchema } from '../records/fields';
 import { weightSchema } from '../records/grading';
 import { detectClassList, listEntries, type ClassListEntry } from './classList';
-import { detectColumns } from './columns';
+import { detectColumns } from './detectColumns';
 import { normalizeHeading } from './headings';
 import {
   countColumns,
@@ -81,7 +81,7 @@ function parseWeightCell(text: string): number | null {
 }
 
 /** In a column of raw points, a few low results read as grades too. */
-function holdsGrades(cells: readonly string[], scale: GradeScale): boolean {
+function isGradeColumn(cells: readonly string[], scale: GradeScale): boolean {
   const isGrade = (cell: string): boolean => parseGrade(cell, scale) !== null;
   const results = cells.filter((cell) => isGrade(cell) || parseDecimal(cell) !== null);
   return results.length > 0 && !isTrueForMajority(results, (cell) => !isGrade(cell));
@@ -144,7 +144,7 @@ export function parseGradeSheet(sourceSheet: Sheet, schoolClass: GradedClass): G
       isIncluded:
         title !== '' &&
         !NON_ASSESSMENT_PATTERN.test(title) &&
-        holdsGrades(cells, schoolClass.gradeScale),
+        isGradeColumn(cells, schoolClass.gradeScale),
       cells,
     };
   };

@@ -1,4 +1,4 @@
-import { detectColumns } from './columns';
+import { detectColumns } from './detectColumns';
 import { findColumn } from './headings';
 import { cleanName, isFullName, isNameLike, stripListMarker } from './names';
 import { getCell, isTrueForMajority, isBlankRow, type Sheet } from './sheet';

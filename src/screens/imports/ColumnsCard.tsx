@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Picker, Row, RowGroup, Sheet } from '../../components';
 import type { ClassList } from '../../domain/imports/classList';
-import { assignColumn, findMappingWarning, type ColumnMapping } from '../../domain/imports/columns';
+import {
+  assignColumn,
+  findMappingWarning,
+  type ColumnMapping,
+} from '../../domain/imports/columnMapping';
 import { countColumns } from '../../domain/imports/sheet';
 import { joinDetails } from '../../i18n/format';
 

@@ -10,7 +10,7 @@ import {
   Section,
   TextField,
 } from '../../components';
-import { swapNameOrder } from '../../domain/imports/columns';
+import { swapNameOrder } from '../../domain/imports/columnMapping';
 import type { Sheet } from '../../domain/imports/sheet';
 import {
   buildStudentImport,

@@ -6,7 +6,7 @@ import {
   type ClassList,
   type ClassListEntry,
 } from '../../domain/imports/classList';
-import type { ColumnMapping } from '../../domain/imports/columns';
+import type { ColumnMapping } from '../../domain/imports/columnMapping';
 import { countColumns, type Sheet } from '../../domain/imports/sheet';
 
 export type CorrectEntry = (rowIndex: number, correction: Partial<ClassListEntry>) => void;

@@ -36,33 +36,35 @@ export function openFirestoreAccount(app: FirebaseApp, uid: string): RemoteAccou
   const head = doc(firestore, 'users', uid, 'sync', 'head');
   const log = collection(firestore, 'users', uid, 'log');
   const records = collection(firestore, 'users', uid, 'records');
-  const call = <Result>(request: () => Promise<Result>, timeoutMs?: number): Promise<Result> =>
-    callFirestore(app, uid, request, timeoutMs);
+  const runRequest = <Result>(
+    request: () => Promise<Result>,
+    timeoutMs?: number,
+  ): Promise<Result> => callFirestore(app, uid, request, timeoutMs);
 
   return {
     async getHead() {
-      const snapshot = await call(() => getDoc(head));
+      const snapshot = await runRequest(() => getDoc(head));
       return snapshot.exists() ? parseHead(snapshot) : null;
     },
 
     async getLogEntry(seq) {
-      const snapshot = await call(() => getDoc(doc(log, String(seq))), DOWNLOAD_TIMEOUT_MS);
+      const snapshot = await runRequest(() => getDoc(doc(log, String(seq))), DOWNLOAD_TIMEOUT_MS);
       return snapshot.exists() ? parseLogEntry(snapshot) : null;
     },
 
     async listLogEntries(recordId) {
       const logQuery = query(log, where('ids', 'array-contains', recordId));
-      const { docs } = await call(() => getDocs(logQuery), DOWNLOAD_TIMEOUT_MS);
+      const { docs } = await runRequest(() => getDocs(logQuery), DOWNLOAD_TIMEOUT_MS);
       return docs.map(parseLogEntry).sort((first, second) => first.seq - second.seq);
     },
 
     async listRecords(recordQuery) {
       const pageQuery = query(records, ...buildConstraints(recordQuery));
-      const { docs } = await call(() => getDocs(pageQuery), DOWNLOAD_TIMEOUT_MS);
+      const { docs } = await runRequest(() => getDocs(pageQuery), DOWNLOAD_TIMEOUT_MS);
       return docs.map(parseRecord);
     },
 
-    countRecords: async () => (await call(() => getCount(records))).data().count,
+    countRecords: async () => (await runRequest(() => getCount(records))).data().count,
 
     async commitBatch({ seq, keyId, records: uploads }) {
       const batch = writeBatch(firestore);
@@ -77,20 +79,20 @@ export function openFirestoreAccount(app: FirebaseApp, uid: string): RemoteAccou
       }
       batch.set(doc(log, String(seq)), { at, ids: Object.keys(entries), entries });
       batch.set(head, { seq, at, keyId });
-      await call(() => batch.commit(), timeoutMs);
+      await runRequest(() => batch.commit(), timeoutMs);
     },
 
     async eraseLogPayloads(recordIds, untilSeq) {
       for (let start = 0; start < recordIds.length; start += MAX_FILTER_VALUES) {
         const filterIds = recordIds.slice(start, start + MAX_FILTER_VALUES);
         const logQuery = query(log, where('ids', 'array-contains-any', filterIds));
-        const { docs } = await call(() => getDocs(logQuery), DOWNLOAD_TIMEOUT_MS);
+        const { docs } = await runRequest(() => getDocs(logQuery), DOWNLOAD_TIMEOUT_MS);
         for (const snapshot of docs) {
           const { seq, entries } = parseLogEntry(snapshot);
           const erasedIds = recordIds.filter((id) => id in entries);
           if (seq > untilSeq || erasedIds.length === 0) continue;
           const deletions = erasedIds.map((id) => [`entries.${id}`, deleteField()]);
-          await call(() => updateDoc(snapshot.ref, Object.fromEntries(deletions)));
+          await runRequest(() => updateDoc(snapshot.ref, Object.fromEntries(deletions)));
         }
       }
     },

@@ -58,7 +58,7 @@ export const filePicker: FilePickerPort = {
 /** Writes a plaintext copy of `output` for another app, and deletes it afterwards. */
 export async function withTemporaryFile(
   output: OutputFile,
-  handOver: (file: File) => Promise<unknown>,
+  consumeFile: (file: File) => Promise<unknown>,
 ): Promise<void> {
   // A directory per copy keeps the delayed deletion away from a later copy with the same name.
   sharedFileCount += 1;
@@ -67,7 +67,7 @@ export async function withTemporaryFile(
   file.create({ intermediates: true, overwrite: true });
   try {
     file.write(output.bytes);
-    await handOver(file);
+    await consumeFile(file);
   } finally {
     setTimeout(() => deleteIfPresent(directory), SHARED_FILE_LIFETIME_MS);
   }

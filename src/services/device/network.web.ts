@@ -5,12 +5,12 @@ export function createNetworkPort(): NetworkPort {
   return {
     isOnline: () => navigator.onLine,
     subscribe(listener) {
-      const notify = (): void => listener(navigator.onLine);
-      window.addEventListener('online', notify);
-      window.addEventListener('offline', notify);
+      const notifyListener = (): void => listener(navigator.onLine);
+      window.addEventListener('online', notifyListener);
+      window.addEventListener('offline', notifyListener);
       return () => {
-        window.removeEventListener('online', notify);
-        window.removeEventListener('offline', notify);
+        window.removeEventListener('online', notifyListener);
+        window.removeEventListener('offline', notifyListener);
       };
     },
   };

@@ -43,7 +43,7 @@ export function applyChange(
   if (getClassId(nextFields) !== classId) {
     throw new Error(`The classId field of ${table}/${id} differs from its partition ${classId}.`);
   }
-  // Undoing a generated record's first edit by a delete would take its other edits along.
+  // Undoing a generated record's first edit by a delete would also delete its other edits.
   const generatedFields =
     change.defaults && GENERATED_TABLES.includes(table)
       ? { ...change.defaults, deletedAt: null }

@@ -21,7 +21,7 @@ export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
     dispatch(mirrorSyncStatus());
     dispatch(mirrorPendingFiles());
     session.sync.addRestoreHandler(() => reconcileServerKey(ports, keys));
-    // Spares Today its loading states. After a failure, Today repeats the read and reports it.
+    // Avoids Today's loading states. After a failure, Today repeats the read and reports it.
     await Promise.allSettled([dispatch(loadAgendaRecords())]);
     dispatch(sessionActions.phaseChanged('unlocked'));
     await yieldToEventLoop();

@@ -5,7 +5,7 @@ import {
   findClassListSheet,
   listEntries,
 } from '../../../src/domain/imports/classList';
-import { swapNameOrder } from '../../../src/domain/imports/columns';
+import { swapNameOrder } from '../../../src/domain/imports/columnMapping';
 import { parseDelimitedText } from '../../../src/domain/imports/delimitedText';
 import { readSheets } from '../../../src/domain/imports/readSheets';
 import { isImportable } from '../../../src/domain/imports/studentImport';

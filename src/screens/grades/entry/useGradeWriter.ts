@@ -66,7 +66,7 @@ export function useGradeWriter(classId: string): GradeWriter {
   }
 
   /** As in a spreadsheet, clearing a cell and typing a new value keeps its comment. */
-  function carryComment(edit: GradeEdit, grades: readonly Grade[]): GradeEdit {
+  function preserveComment(edit: GradeEdit, grades: readonly Grade[]): GradeEdit {
     const clearedGrade = edit.input === null && findGrade(grades, edit);
     if (clearedGrade) clearedGrades.current.unshift(clearedGrade);
     return { ...edit, initialComment: findGrade(clearedGrades.current, edit)?.comment };
@@ -79,7 +79,7 @@ export function useGradeWriter(classId: string): GradeWriter {
         if (!records) throw new Error(`The grades of classId ${classId} are not loaded.`);
         return buildGradeEdits(
           records,
-          edits.map((edit) => carryComment(edit, records.grades)),
+          edits.map((edit) => preserveComment(edit, records.grades)),
           context,
         );
       },

@@ -45,9 +45,7 @@ export function DeletedList({ partitions }: { partitions: readonly Partition[] }
             : storedRecords;
         return buildCascadingRestore(entry, candidates);
       },
-      {
-        undoMessage: t('deleted.restored'),
-      },
+      { undoMessage: t('deleted.restored') },
     );
   }
 

@@ -1,35 +1,10 @@
 import { compareText } from '../text';
-import {
-  findColumn,
-  isLabel,
-  LAST_NAME_FIRST_HEADINGS,
-  normalizeHeading,
-  type ColumnRole,
-} from './headings';
+import { EMPTY_MAPPING, hasNameColumn, swapNameOrder, type ColumnMapping } from './columnMapping';
+import { findColumn, isLabel, LAST_NAME_FIRST_HEADINGS, normalizeHeading } from './headings';
 import { cleanName, isFullName, isNameLike, startsWithParticle } from './names';
 import { countColumns, getCell, isTrueForMajority, isBlankRow } from './sheet';
 
-/** Which column of a sheet holds what. `fullName` applies only if no other name column is set. */
-export type ColumnMapping = Record<ColumnRole, number | null> & {
-  /** -1 if the sheet has no header. */
-  headerRowIndex: number;
-  isLastNameFirst: boolean;
-};
-
 const SAMPLE_ROW_COUNT = 50;
-
-const EMPTY_MAPPING: ColumnMapping = {
-  headerRowIndex: -1,
-  isLastNameFirst: false,
-  firstName: null,
-  lastName: null,
-  fullName: null,
-  namePrefix: null,
-  className: null,
-  role: null,
-  status: null,
-  isEnabled: null,
-};
 
 /** The Untis student export, GPU010, has no header. */
 const UNTIS_COLUMNS = { lastName: 1, firstName: 7, className: 9 };
@@ -51,10 +26,6 @@ function mapHeaderRow(row: readonly string[], headerRowIndex: number): ColumnMap
     status: findColumn(row, 'status'),
     isEnabled: findColumn(row, 'isEnabled'),
   };
-}
-
-export function hasNameColumn({ firstName, lastName, fullName }: ColumnMapping): boolean {
-  return firstName !== null || lastName !== null || fullName !== null;
 }
 
 /** "Schüler" is also a last name. As a heading it would drop every row above it. */
@@ -89,7 +60,7 @@ function scoreAsLastNames(cells: readonly string[]): number {
   return 2 * cells.filter(startsWithParticle).length + Number(isSorted && cells.length > 3);
 }
 
-/** GPU001, the timetable, is easily picked for GPU010. Its teacher codes would pass for names. */
+/** Users mistake GPU001, the timetable, for GPU010. Its teacher codes would be read as names. */
 function isUntisTimetable(rows: readonly string[][]): boolean {
   const teacherCodes = new Set(rows.map(([, , teacherCode]) => teacherCode));
   return (
@@ -157,37 +128,4 @@ function resolveMergedHeading(rows: readonly string[][], mapping: ColumnMapping)
 export function detectColumns(rows: readonly string[][]): ColumnMapping {
   const mapping = findHeader(rows);
   return mapping ? resolveMergedHeading(rows, mapping) : inferFromCells(rows);
-}
-
-export function swapNameOrder(mapping: ColumnMapping): ColumnMapping {
-  return {
-    ...mapping,
-    firstName: mapping.lastName,
-    lastName: mapping.firstName,
-    isLastNameFirst: !mapping.isLastNameFirst,
-  };
-}
-
-/** A name is read either from one column or from two, so assigning one form clears the other. */
-export function assignColumn(
-  mapping: ColumnMapping,
-  role: ColumnRole,
-  columnIndex: number | null,
-): ColumnMapping {
-  const nextMapping = { ...mapping, [role]: columnIndex };
-  if (columnIndex === null) return nextMapping;
-  if (role === 'fullName') return { ...nextMapping, firstName: null, lastName: null };
-  return role === 'firstName' || role === 'lastName'
-    ? { ...nextMapping, fullName: null }
-    : nextMapping;
-}
-
-/** Why the user should check `mapping`; null if the header names all that is needed. */
-export function findMappingWarning({
-  headerRowIndex,
-  firstName,
-  lastName,
-}: ColumnMapping): 'noHeader' | 'oneNameColumn' | null {
-  if (headerRowIndex === -1) return 'noHeader';
-  return (firstName === null) === (lastName === null) ? null : 'oneNameColumn';
 }
