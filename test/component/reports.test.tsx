@@ -9,7 +9,7 @@ import { ParentsMeetingScreen } from '../../src/screens/evaluation/ParentsMeetin
 import { StudentDataExportButton } from '../../src/screens/evaluation/StudentDataExportButton';
 import { StudentSearchScreen } from '../../src/screens/evaluation/StudentSearchScreen';
 import { EVALUATED_CLASS, jan } from '../support/evaluatedClass';
-import { CLASS_ID, createAbsence } from '../support/records';
+import { CLASS_ID, createAbsence, createId, createRecord } from '../support/records';
 import { pressControl, renderScreen } from '../support/render';
 
 const records = { ...EVALUATED_CLASS, absences: [createAbsence(jan, '2027-03-01')] };
@@ -102,4 +102,13 @@ test("the export of all of a student's data has earlier values from the server",
     ['Often tired', 'Earlier value'],
     ['Alert', 'Current'],
   ]);
+});
+
+test('the export of all data names an archived class that has the student too', async () => {
+  const oldClass = createRecord('classes', { id: createId(), name: '6b', schoolYear: '2025/26', archived: true });
+  await renderScreen(<StudentDataExportButton {...janParams} />, {
+    records: { classes: [...records.classes, oldClass], students: [jan, { ...jan, id: createId(), classId: oldClass.id }] },
+  });
+  await pressControl('button', 'Export all data');
+  expect(await screen.findByText(/also in 6b Maths \(2025\/26\)\./)).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Notice, Sheet, Text } from '../../components';
+import { formatClassName } from '../../domain/classes';
 import { ALL_DATES } from '../../domain/dates';
 import { listEvaluationNotes, listMentionDates, NOTE_TABLES } from '../../domain/evaluation';
-import { formatStudentName } from '../../domain/students';
-import { useClassRecords } from '../../hooks/useRecords';
+import type { Student } from '../../domain/records';
+import { formatStudentName, getNameKey } from '../../domain/students';
+import { useAccountRecords, useClassRecords, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { loadStudentData } from '../../store/studentData';
@@ -45,6 +47,7 @@ export function StudentDataSheet({
           message={t('studentData.mentions', { dates })}
         />
       )}
+      <OtherClassesNotice student={student} />
       <ExportButtons
         buildDocument={async (format) =>
           buildStudentDataDocument(format, subject, await dispatch(loadStudentData(student)))
@@ -52,4 +55,16 @@ export function StudentDataSheet({
       />
     </Sheet>
   );
+}
+
+/** Only the teacher can tell a namesake from the same student, so these classes are not merged in. */
+function OtherClassesNotice({ student }: { student: Student }): ReactElement | null {
+  const { t } = useReportFormat();
+  const otherClasses = useAccountRecords('classes')?.filter(({ id }) => id !== student.classId);
+  const classNames = useRecordsOfClasses(otherClasses, ['students'])
+    ?.filter(({ students }) => students.map(getNameKey).includes(getNameKey(student)))
+    .map(({ schoolClass }) => `${formatClassName(schoolClass)} (${schoolClass.schoolYear})`)
+    .join(', ');
+  if (!classNames) return null;
+  return <Notice tone="warning" message={t('studentData.otherClasses', { classNames })} />;
 }
