@@ -105,9 +105,17 @@ test("the export of all of a student's data has earlier values from the server",
 });
 
 test('the export of all data names an archived class that has the student too', async () => {
-  const oldClass = createRecord('classes', { id: createId(), name: '6b', schoolYear: '2025/26', archived: true });
+  const oldClass = createRecord('classes', {
+    id: createId(),
+    name: '6b',
+    schoolYear: '2025/26',
+    archived: true,
+  });
   await renderScreen(<StudentDataExportButton {...janParams} />, {
-    records: { classes: [...records.classes, oldClass], students: [jan, { ...jan, id: createId(), classId: oldClass.id }] },
+    records: {
+      classes: [...records.classes, oldClass],
+      students: [jan, { ...jan, id: createId(), classId: oldClass.id }],
+    },
   });
   await pressControl('button', 'Export all data');
   expect(await screen.findByText(/also in 6b Maths \(2025\/26\)\./)).toBeOnTheScreen();

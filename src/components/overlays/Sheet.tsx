@@ -8,6 +8,8 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useIsScreenFocused } from '../../hooks/useScreenContext';
 import { createStyles } from '../../hooks/useTheme';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { ErrorBoundary } from '../ErrorBoundary';
+import { ErrorState } from '../ErrorState';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { FeedbackOutlet } from './FeedbackOutlet';
@@ -83,14 +85,19 @@ function OpenSheet({
         </View>
         <IconButton icon="close" label={t('close')} onPress={requestClose} />
       </View>
-      {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.content, styles.shrinking]}>{children}</View>
-      )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {/* On a phone, a sheet renders outside the error boundary of its screen. */}
+      <ErrorBoundary
+        renderFallback={(onRetry) => <ErrorState message={t('error.screen')} onRetry={onRetry} />}
+      >
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.shrinking]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </ErrorBoundary>
     </ModalFrame>
   );
 }

@@ -100,7 +100,8 @@ export const evaluation: Translation<'evaluation'> = {
     title: 'Datenauskunft',
     intro:
       'Für ein Auskunftsersuchen: alles, was in dieser Klasse zur Person gespeichert ist, auch Ihre Notizen, gelöschte Einträge und frühere Werte.',
-    otherClasses: 'Dieser Name steht auch in {{classNames}}. Wenn es dieselbe Person ist, exportieren Sie die Daten auch dort.',
+    otherClasses:
+      'Dieser Name steht auch in {{classNames}}. Wenn es dieselbe Person ist, exportieren Sie die Daten auch dort.',
     mentionsTitle: 'Weitere Notizen nennen diesen Namen',
     mentions:
       'Sie werden ausgelassen, weil sie auch andere betreffen können. Prüfen Sie die Notizen vom {{dates}}.',

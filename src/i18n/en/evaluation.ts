@@ -97,7 +97,8 @@ export const evaluation = {
     title: 'Stored personal data',
     intro:
       'For a subject access request: everything this class holds on the student, including your notes, deleted entries and earlier values.',
-    otherClasses: 'This name is also in {{classNames}}. If that is the same student, export their data there too.',
+    otherClasses:
+      'This name is also in {{classNames}}. If that is the same student, export their data there too.',
     mentionsTitle: 'Other notes mention this name',
     mentions:
       'They are left out, since they may be about classmates too. Check the notes of {{dates}}.',
