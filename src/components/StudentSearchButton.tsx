@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsWide } from '../hooks/useIsWide';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { IconButton } from './IconButton';
 
@@ -14,4 +15,9 @@ export function StudentSearchButton(): ReactElement {
       onPress={() => navigation.navigate('StudentSearch')}
     />
   );
+}
+
+/** For a screen's header. Renders nothing in the wide layout, whose side rail has the button. */
+export function HeaderSearchButton(): ReactElement | null {
+  return useIsWide() ? null : <StudentSearchButton />;
 }

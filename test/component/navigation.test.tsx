@@ -31,6 +31,27 @@ test('a class opens from its tab, and the back button returns there', async () =
   expect(screen.getByRole('tab', { name: 'Classes' })).toBeSelected();
 });
 
+test.each(['Today', 'Classes', 'Library', 'Settings'])(
+  'the student search opens from %s',
+  async (tabName) => {
+    await renderNavigator();
+    await pressControl('tab', tabName);
+    await pressButton('Find a student');
+
+    expect(await screen.findByLabelText('Name or class')).toBeOnTheScreen();
+  },
+);
+
+test('the student search opens from a class', async () => {
+  await renderNavigator();
+  await pressControl('tab', 'Classes');
+  await pressButton(/7b Maths/);
+  await screen.findByText('No students yet');
+  await pressButton('Find a student');
+
+  expect(await screen.findByLabelText('Name or class')).toBeOnTheScreen();
+});
+
 test('a screen shows the changes that were saved while it was covered', async () => {
   const { session, loadRecords } = await renderNavigator();
   await pressControl('tab', 'Classes');

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, Row, RowGroup, Screen, Skeleton } from '../../components';
-import { StudentSearchButton } from '../../components/StudentSearchButton';
+import { HeaderSearchButton } from '../../components/StudentSearchButton';
 import { formatClassName } from '../../domain/classes';
 import { countCurrentStudents } from '../../domain/students';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
@@ -37,7 +37,7 @@ export function ClassListPane({
   return (
     <Screen
       title={t('list.title')}
-      leading={hasClasses && <StudentSearchButton />}
+      leading={<HeaderSearchButton />}
       action={hasClasses && <IconButton icon="add" tinted {...createAction} />}
       testID="classes-list"
     >

@@ -12,6 +12,7 @@ import {
   Skeleton,
 } from '../../components';
 import { createLazyComponent } from '../../components/lazyComponent';
+import { HeaderSearchButton } from '../../components/StudentSearchButton';
 import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { formatClassName } from '../../domain/classes';
 import { CLASS_TABLES } from '../../domain/records';
@@ -92,7 +93,12 @@ function ClassDetail({ classId, tab }: { classId: string; tab: TabDefinition }):
     <Screen
       title={formatClassName(schoolClass)}
       subtitle={schoolClass.archived ? t('archive.subtitle', { year }) : year}
-      action={<ClassMenu schoolClass={schoolClass} />}
+      action={
+        <>
+          <HeaderSearchButton />
+          <ClassMenu schoolClass={schoolClass} />
+        </>
+      }
       toolbar={
         <Pills
           label={t('tabs.label')}

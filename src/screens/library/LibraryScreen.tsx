@@ -12,6 +12,7 @@ import {
   Skeleton,
   Stack,
 } from '../../components';
+import { HeaderSearchButton } from '../../components/StudentSearchButton';
 import { spacing } from '../../config/tokens';
 import { EMPTY_FILTER } from '../../domain/materials';
 import type { Material } from '../../domain/records';
@@ -41,6 +42,7 @@ export function LibraryScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
+      leading={<HeaderSearchButton />}
       action={hasMaterials && <IconButton tinted {...addAction} />}
       scroll={!hasMaterials}
       padded={!hasMaterials}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Screen, Section } from '../../components';
+import { HeaderSearchButton } from '../../components/StudentSearchButton';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SchoolSection } from '../schools/SchoolSection';
 import { AccountSection } from './AccountSection';
@@ -29,7 +30,7 @@ export function SettingsScreen(): ReactElement {
   const { navigate } = useAppNavigation();
 
   return (
-    <Screen title={t('title')} testID="settings-screen">
+    <Screen title={t('title')} leading={<HeaderSearchButton />} testID="settings-screen">
       <IdentityCard />
       <SyncSection />
       <Section title={t('teaching.title')}>

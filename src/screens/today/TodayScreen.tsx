@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Screen, Skeleton, Stack } from '../../components';
-import { StudentSearchButton } from '../../components/StudentSearchButton';
+import { HeaderSearchButton } from '../../components/StudentSearchButton';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { FirstDownloadProgress } from '../../components/sync/FirstDownloadProgress';
 import { SyncBadge } from '../../components/sync/SyncBadge';
@@ -31,14 +31,13 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
   const { formatDate } = useFormat();
   const today = useToday();
   const timeOfDay = useClockValue(getTimeOfDay);
-  const hasSideRail = useIsWide();
 
   return (
     <Screen
       testID="today-screen"
       title={t(`greeting.${timeOfDay}`)}
       subtitle={formatDate(today, 'long')}
-      leading={!hasSideRail && <StudentSearchButton />}
+      leading={<HeaderSearchButton />}
       action={<SyncBadge />}
       width="full"
     >
