@@ -13,6 +13,7 @@ import {
   Text,
   TextField,
 } from '../../src/components';
+import { useFeedback } from '../../src/hooks/useFeedback';
 import { pressButton, renderScreen } from '../support/render';
 
 const renderPart = (element) => renderScreen(element, { isLocked: true });
@@ -103,6 +104,34 @@ describe('Sheet', () => {
       </Sheet>
     );
   }
+
+  function SheetAfterMessage({ method }) {
+    const feedback = useFeedback();
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Text onPress={() => feedback[method]('Earlier text')}>Show the text</Text>
+        <Text onPress={() => setIsOpen(true)}>Open the sheet</Text>
+        {isOpen && <StudentSheet />}
+      </>
+    );
+  }
+
+  async function openSheetAfter(method) {
+    await renderPart(<SheetAfterMessage method={method} />);
+    fireEvent.press(screen.getByText('Show the text'));
+    await act(async () => fireEvent.press(screen.getByText('Open the sheet')));
+  }
+
+  test('dismisses an earlier message', async () => {
+    await openSheetAfter('showMessage');
+    expect(screen.queryByText('Earlier text')).toBeNull();
+  });
+
+  test('keeps an earlier error', async () => {
+    await openSheetAfter('showError');
+    expect(screen.getByText('Earlier text')).toBeOnTheScreen();
+  });
 
   test('presents no native modal', async () => {
     await renderPart(<StudentSheet />);

@@ -65,7 +65,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
 
   const registry = useMemo(
     (): OverlayRegistry => ({
-      registerSheet: (sheetId) => registerItem(setSheetIds, sheetId),
+      registerSheet: (sheetId) => {
+        // An earlier message would cover the header of the sheet, and its Undo would seem to apply there.
+        setMessage((current) => (current?.isError ? current : null));
+        return registerItem(setSheetIds, sheetId);
+      },
       registerBottomBar: (bar) => registerItem(setBottomBars, bar),
     }),
     [],
