@@ -9,6 +9,7 @@ export const sizes = {
   tabBar: 54,
   header: 56,
   row: 62,
+  sideRail: 112,
 } as const;
 
 /** Maximum widths of a screen's content. */
@@ -17,6 +18,9 @@ export const contentWidths = { narrow: 480, readable: 800, full: '100%' } as con
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 /** The window width from which a screen has room for several columns. */
 export const MULTI_COLUMN_MIN_WIDTH = 1100;
+
+/** Limits of the system's text size factor. Headings and text in a fixed frame grow less. */
+export const maxFontScales = { body: 2, heading: 1.6, fixedFrame: 1.3 } as const;
 
 /** Each weight is a font family of its own, so styles set `fontFamily` and never `fontWeight`. */
 export const fonts = {

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
-import { WIDE_LAYOUT_MIN_WIDTH } from '../config/tokens';
+import { sizes, WIDE_LAYOUT_MIN_WIDTH } from '../config/tokens';
 
 function subscribeToDimensions(listener: () => void): () => void {
   const subscription = Dimensions.addEventListener('change', listener);
@@ -14,4 +14,9 @@ export function useIsWide(minWidth: number = WIDE_LAYOUT_MIN_WIDTH): boolean {
     subscribeToDimensions,
     () => Dimensions.get('window').width >= minWidth,
   );
+}
+
+/** The part of `windowWidth` that the side rail leaves to a screen. */
+export function getSceneWidth(windowWidth: number): number {
+  return windowWidth >= WIDE_LAYOUT_MIN_WIDTH ? windowWidth - sizes.sideRail : windowWidth;
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '../components';
 import { StudentSearchButton } from '../components/StudentSearchButton';
-import { spacing } from '../config/tokens';
+import { sizes, spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { TabButtons } from './TabButtons';
 import { useActiveTab } from './useActiveTab';
@@ -33,9 +33,15 @@ export function SideRail(): ReactElement {
   );
 }
 
+const BORDER_WIDTH = 1;
+
 const useStyles = createStyles(({ colors }) => ({
-  rail: { backgroundColor: colors.surface, borderRightWidth: 1, borderRightColor: colors.border },
-  content: { width: 112, padding: spacing.sm },
+  rail: {
+    backgroundColor: colors.surface,
+    borderRightWidth: BORDER_WIDTH,
+    borderRightColor: colors.border,
+  },
+  content: { width: sizes.sideRail - BORDER_WIDTH, padding: spacing.sm },
   search: {
     alignItems: 'center',
     marginTop: spacing.md,

@@ -20,6 +20,7 @@ import {
   findPositionAt,
   type Point,
 } from '../../domain/seating/geometry';
+import { getSceneWidth } from '../../hooks/useIsWide';
 import { createStyles } from '../../hooks/useTheme';
 
 export interface PlanCanvasHandle {
@@ -39,7 +40,7 @@ export function PlanCanvas({ plan, renderDesk, ref }: PlanCanvasProps): ReactEle
   const { t } = useTranslation('seating');
   const styles = useStyles();
   const deskArea = useRef<View>(null);
-  const estimatedWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const estimatedWidth = getSceneWidth(useWindowDimensions().width) - 2 * spacing.lg;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const availableWidth = measuredWidth || estimatedWidth;
   const geometry = useMemo(() => computePlanGeometry(plan, availableWidth), [plan, availableWidth]);

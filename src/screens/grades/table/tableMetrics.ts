@@ -1,6 +1,7 @@
 import { PixelRatio } from 'react-native';
 
 import { sizes, WIDE_LAYOUT_MIN_WIDTH } from '../../../config/tokens';
+import { getSceneWidth } from '../../../hooks/useIsWide';
 
 /** The table has fixed dimensions, which grow with the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 1.4;
@@ -23,12 +24,16 @@ const WIDE_COLUMN_WIDTHS: ColumnWidths = {
   assessment: scaleSize(96),
 };
 
-/** On a phone, a whole number of assessments fills the space beside the names. */
+const NARROW_COLUMN_WIDTHS: ColumnWidths = {
+  name: scaleSize(98),
+  average: scaleSize(52),
+  assessment: scaleSize(75),
+};
+
+/** Widens the assessment columns, so that a whole number of them fills the space beside the names. */
 export function computeColumnWidths(windowWidth: number): ColumnWidths {
-  if (windowWidth >= WIDE_LAYOUT_MIN_WIDTH) return WIDE_COLUMN_WIDTHS;
-  const name = scaleSize(98);
-  const average = scaleSize(52);
-  const remainingWidth = windowWidth - name - average;
-  const visibleCount = Math.max(1, Math.floor(remainingWidth / scaleSize(75)));
-  return { name, average, assessment: Math.floor(remainingWidth / visibleCount) };
+  const widths = windowWidth >= WIDE_LAYOUT_MIN_WIDTH ? WIDE_COLUMN_WIDTHS : NARROW_COLUMN_WIDTHS;
+  const remainingWidth = getSceneWidth(windowWidth) - widths.name - widths.average;
+  const visibleCount = Math.max(1, Math.floor(remainingWidth / widths.assessment));
+  return { ...widths, assessment: Math.floor(remainingWidth / visibleCount) };
 }
