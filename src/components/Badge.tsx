@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import type { Tone } from '../config/palettes';
-import { radii, spacing } from '../config/tokens';
+import { maxFontScales, radii, spacing } from '../config/tokens';
 import { useAppTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,15 +12,27 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxFontScale?: number;
   testID?: string;
 }
 
-export function Badge({ label, tone = 'neutral', icon, testID }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  maxFontScale = maxFontScales.body,
+  testID,
+}: BadgeProps): ReactElement {
   const { fill, text } = useAppTheme().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text testID={testID} variant="label" style={[styles.label, { color: text }]}>
+      <Text
+        testID={testID}
+        variant="label"
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.label, { color: text }]}
+      >
         {label}
       </Text>
     </View>

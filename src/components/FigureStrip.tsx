@@ -23,7 +23,7 @@ export function FigureStrip({ figures, onHero = false }: FigureStripProps): Reac
   const dividerStyle = onHero ? styles.heroDivider : styles.divider;
   return (
     <View style={styles.strip}>
-      {figures.map(({ label, value, onPress, testID }, index) => {
+      {figures.map(({ label, value, onPress, testID }) => {
         const Cell = onPress ? Touchable : View;
         const valueColor = onPress ? 'primary' : 'text';
         return (
@@ -31,7 +31,7 @@ export function FigureStrip({ figures, onHero = false }: FigureStripProps): Reac
             key={label}
             accessible
             {...(onPress && { onPress })}
-            style={[styles.figure, index > 0 && dividerStyle]}
+            style={[styles.figure, dividerStyle]}
           >
             <Text
               testID={testID}
@@ -56,8 +56,18 @@ export function FigureStrip({ figures, onHero = false }: FigureStripProps): Reac
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  strip: { flexDirection: 'row' },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '22%', gap: 2, paddingHorizontal: spacing.xs },
-  divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
-  heroDivider: { borderLeftWidth: 1, borderLeftColor: colors.heroDivider },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, overflow: 'hidden' },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    // Moves the divider of each line's first figure out of view.
+    marginLeft: -1,
+    borderLeftWidth: 1,
+    outlineOffset: -3,
+  },
+  divider: { borderLeftColor: colors.border },
+  heroDivider: { borderLeftColor: colors.heroDivider },
 }));

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../config/tokens';
+import { maxFontScales, sizes, spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,13 +41,20 @@ export function ScreenHeader({
             variant="bodyStrong"
             align="center"
             numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.fixedFrame}
             style={styles.title}
           >
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="label" color="textSecondary" align="center" numberOfLines={2}>
+          <Text
+            variant="label"
+            color="textSecondary"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.fixedFrame}
+          >
             {subtitle}
           </Text>
         )}

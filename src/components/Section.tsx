@@ -43,12 +43,20 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
     minHeight: 28,
     paddingLeft: spacing.xs,
   },
-  title: { flex: 1, fontFamily: fonts.semiBold, letterSpacing: 0.6, textTransform: 'uppercase' },
+  title: {
+    flexShrink: 1,
+    fontFamily: fonts.semiBold,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   // Keeps a 44 pt target without making the heading taller than one without an action.
-  action: { marginVertical: -spacing.sm, maxWidth: '65%' },
+  action: { marginVertical: -spacing.sm, marginRight: -spacing.sm, maxWidth: '100%' },
 });

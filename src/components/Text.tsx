@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, type TextVariant } from '../config/tokens';
+import { maxFontScales, typography, type TextVariant } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 
 export type TextColor = keyof ReturnType<typeof useColorStyles>;
@@ -23,10 +23,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colorStyles = useColorStyles();
+  const isHeadingSize = typography[variant].fontSize > typography.body.fontSize;
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isHeadingSize ? maxFontScales.heading : maxFontScales.body}
       {...props}
       style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />

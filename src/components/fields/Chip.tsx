@@ -70,6 +70,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   pill: {
@@ -78,7 +79,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.hero,
     borderWidth: 1,

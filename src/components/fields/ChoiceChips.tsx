@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../config/tokens';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Chip } from './Chip';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -100,6 +99,6 @@ export function MultiChoiceChips<Value extends OptionValue>({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -69,6 +69,6 @@ export function Pills<Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   viewport: { flexGrow: 0, flexShrink: 0 },
-  list: { flexDirection: 'row', gap: spacing.sm },
+  list: { flexDirection: 'row', gap: 6 },
   padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

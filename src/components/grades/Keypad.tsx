@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IconName } from '../../config/icons';
-import { radii, sizes } from '../../config/tokens';
+import { maxFontScales, radii, sizes } from '../../config/tokens';
 import { KEYPAD_ROWS } from '../../domain/grading/scales';
 import type { GradeScale } from '../../domain/records';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
@@ -45,7 +45,7 @@ export function KeypadKey({
         <Text
           variant={emphasis === 'low' ? 'caption' : 'subheading'}
           color={color}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontScales.fixedFrame}
         >
           {label}
         </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Touchable } from '..';
-import { sizes } from '../../config/tokens';
+import { maxFontScales, sizes } from '../../config/tokens';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -18,7 +18,13 @@ export function SyncBadge(): ReactElement {
       onPress={() => navigate('SyncStatus')}
       style={styles.target}
     >
-      <Badge testID="sync-badge" label={label} tone={tone} icon={icon} />
+      <Badge
+        testID="sync-badge"
+        label={label}
+        tone={tone}
+        icon={icon}
+        maxFontScale={maxFontScales.fixedFrame}
+      />
     </Touchable>
   );
 }

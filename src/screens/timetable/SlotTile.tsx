@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../components';
-import { radii, spacing } from '../../config/tokens';
+import { maxFontScales, radii, spacing } from '../../config/tokens';
 import { useClassAccent } from '../../hooks/useClassAccent';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useAppTheme } from '../../hooks/useTheme';
@@ -14,6 +14,8 @@ interface SlotTileProps {
   /** Set for the slots of other classes in the timetable of one class. */
   isMuted: boolean;
 }
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.fixedFrame };
 
 export function SlotTile({ view, isMuted }: SlotTileProps): ReactElement {
   const { slot, schoolClass, title, shortWeekPattern, isOverlapping } = view;
@@ -29,12 +31,12 @@ export function SlotTile({ view, isMuted }: SlotTileProps): ReactElement {
     <View style={[styles.tile, { backgroundColor: fill }]}>
       <View style={styles.heading}>
         {isOverlapping && <Icon name="warning" size={14} color={color} />}
-        <Text variant="captionStrong" numberOfLines={1} style={[styles.name, { color }]}>
+        <Text {...LINE_PROPS} variant="captionStrong" style={[styles.name, { color }]}>
           {heading}
         </Text>
       </View>
       {lines.filter(Boolean).map((line, index) => (
-        <Text key={index} variant="label" numberOfLines={1} style={{ color }}>
+        <Text key={index} {...LINE_PROPS} variant="label" style={{ color }}>
           {line}
         </Text>
       ))}
