@@ -1,5 +1,5 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { ActivityIndicator, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { darkPalette } from '../src/config/palettes';
@@ -29,7 +29,7 @@ async function openEmailLink(driver: AppDriver): Promise<void> {
 const ACTIONS = [
   {
     label: 'Sample teacher',
-    progressText: 'Preparing the sample teacher…',
+    progressText: 'Preparing the sample teacher. The classes appear one by one…',
     run: signInSampleTeacher,
   },
   { label: 'Open latest link', progressText: 'Opening the link…', run: openEmailLink },
@@ -66,6 +66,13 @@ export function DevBar({ driver }: { driver: AppDriver }): ReactElement | null {
         </Text>
       )}
       <View style={styles.actions}>
+        {Boolean(progressText) && (
+          <ActivityIndicator
+            aria-hidden
+            color={darkPalette.tones.warning.text}
+            style={styles.spinner}
+          />
+        )}
         {showsActions &&
           ACTIONS.map((action) => (
             <Pressable
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
     color: darkPalette.colors.text,
   },
   actions: { flexDirection: 'row', justifyContent: 'center' },
+  spinner: { marginBottom: spacing.sm },
   button: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   buttonLabel: { ...typography.captionStrong, color: darkPalette.tones.warning.text },
 });
