@@ -8,7 +8,13 @@ export const library: Translation<'library'> = {
   types: { worksheet: 'Arbeitsblatt', image: 'Bild', pdf: 'PDF', link: 'Link', other: 'Sonstiges' },
   allTypes: 'Alle',
   tags: 'Schlagwörter',
-  summary: { files: 'Dateien', links: 'Links', size: 'Speicher' },
+  summary: {
+    files_one: 'Datei',
+    files_other: 'Dateien',
+    links_one: 'Link',
+    links_other: 'Links',
+    size: 'Speicher',
+  },
   empty: {
     title: 'Noch keine Materialien',
     hint: 'Sammeln Sie hier Arbeitsblätter, Bilder und Links und hängen Sie sie an Ihre Stunden an.',

@@ -6,7 +6,13 @@ export const library = {
   types: { worksheet: 'Worksheet', image: 'Image', pdf: 'PDF', link: 'Link', other: 'Other' },
   allTypes: 'All',
   tags: 'Tags',
-  summary: { files: 'Files', links: 'Links', size: 'Storage' },
+  summary: {
+    files_one: 'File',
+    files_other: 'Files',
+    links_one: 'Link',
+    links_other: 'Links',
+    size: 'Storage',
+  },
   empty: {
     title: 'No materials yet',
     hint: 'Keep worksheets, pictures and links here, and attach them to your lessons.',

@@ -5,7 +5,7 @@ import { Row, RowGroup, Section } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const ACTIONS = [
-  { route: 'ImportTimetable', icon: 'calendar-outline' },
+  { route: 'ImportTimetable', icon: 'grid-outline' },
   { route: 'ImportStudents', icon: 'document-text-outline' },
   { route: 'NewSchoolYear', icon: 'arrow-forward-circle-outline' },
 ] as const;

@@ -10,12 +10,13 @@ export function LibrarySummary({ materials }: { materials: readonly Material[] }
   const { t } = useTranslation('library');
   const { formatFileSize, formatNumber } = useFormat();
   const fileCount = materials.filter(hasFile).length;
+  const linkCount = materials.length - fileCount;
   const byteCount = materials.reduce((sum, material) => sum + material.sizeBytes, 0);
   return (
     <Hero
       figures={[
-        { label: t('summary.files'), value: formatNumber(fileCount) },
-        { label: t('summary.links'), value: formatNumber(materials.length - fileCount) },
+        { label: t('summary.files', { count: fileCount }), value: formatNumber(fileCount) },
+        { label: t('summary.links', { count: linkCount }), value: formatNumber(linkCount) },
         { label: t('summary.size'), value: formatFileSize(byteCount) },
       ]}
     />

@@ -57,6 +57,6 @@ export function SessionLayout({
 const styles = StyleSheet.create({
   content: { marginVertical: 'auto', paddingTop: spacing.sm },
   logo: { marginBottom: spacing.sm },
-  subtitle: { maxWidth: '100%' },
+  subtitle: { width: '100%', maxWidth: 360 },
   card: { padding: spacing.xl, gap: spacing.lg },
 });

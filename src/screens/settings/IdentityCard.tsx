@@ -6,6 +6,9 @@ import { useAccountName } from '../../hooks/useAccountName';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectAccount } from '../../store/session';
 
+/** Lets a long e-mail address wrap before its domain instead of inside it. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation('settings');
   const name = useAccountName();
@@ -13,11 +16,11 @@ export function IdentityCard(): ReactElement {
 
   return (
     <Hero>
-      <Stack direction="row" gap="lg">
+      <Stack direction="row" gap="md">
         <Avatar name={name} size={52} />
         <Stack grow gap={2}>
           <Text variant="bodyStrong" color="onHero">
-            {name}
+            {name.replace('@', `${ZERO_WIDTH_SPACE}@`)}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
             {t(`identity.${authProvider}`)}

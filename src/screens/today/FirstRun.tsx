@@ -29,7 +29,7 @@ export function FirstRun({ hasClasses }: { hasClasses: boolean }): ReactElement 
             onPress={() => navigate('ImportTimetable')}
           />
           <Row
-            icon="people-outline"
+            icon="document-text-outline"
             title={t('setup.importStudents')}
             subtitle={t('setup.importStudentsHint')}
             onPress={() => navigate('ImportStudents')}

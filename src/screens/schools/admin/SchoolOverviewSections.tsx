@@ -55,7 +55,7 @@ export function SchoolOverviewSections({
                 </Text>
               </Stack>
               <IconButton
-                icon="pencil-outline"
+                icon="create-outline"
                 color="onHero"
                 label={t('admin.rename')}
                 onPress={() => setIsNameSheetOpen(true)}
