@@ -1,21 +1,12 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '../../components';
-import { useIsScreenFocused } from '../../hooks/useScreenContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useUnexcusedAbsences } from './useUnexcusedAbsences';
 
-/**
- * Leads to the unexcused absences, if there are any. It loads after its screen has been painted,
- * and does not recount while marks are entered on another screen.
- */
+/** Leads to the unexcused absences, if there are any. */
 export function UnexcusedAbsencesCard(): ReactElement | null {
-  const isActive = useDeferredValue(useIsScreenFocused(), false);
-  return isActive ? <UnexcusedSummary /> : null;
-}
-
-function UnexcusedSummary(): ReactElement | null {
   const { t } = useTranslation('absences');
   const navigation = useAppNavigation();
   const count = useUnexcusedAbsences()?.flatMap(({ students }) => students).length;

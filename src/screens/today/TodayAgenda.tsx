@@ -34,8 +34,8 @@ export function TodayAgenda({ sources, date, hasTwoColumns }: TodayAgendaProps):
           <EmptyClassesNotice />
         </Deferred>
         {!hasTwoColumns && schedule}
-        <UnexcusedAbsencesCard />
         <Deferred>
+          <UnexcusedAbsencesCard />
           <PlanningLinks />
         </Deferred>
       </Stack>

@@ -1,10 +1,11 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
+import { useHasPainted } from '../../../hooks/useHasPainted';
 import { createStyles } from '../../../hooks/useTheme';
 import { CellCursor } from '../entry/CellCursor';
 import type { TableEditor } from '../entry/useTableEditor';
@@ -41,10 +42,9 @@ export function GradeTableView({
   const columnCount = table.assessments.length;
   const { startIndex, endIndex, onHorizontalScroll } = useVisibleColumns(columnCount, widths);
   // The rows below the first screenful must not delay the first paint.
-  const rowCount = useDeferredValue(
-    Infinity,
-    Math.ceil((windowHeight - MIN_BODY_OFFSET) / ROW_HEIGHT),
-  );
+  const rowCount = useHasPainted()
+    ? Infinity
+    : Math.ceil((windowHeight - MIN_BODY_OFFSET) / ROW_HEIGHT);
   const rows = useMemo(
     () =>
       table.students

@@ -1,13 +1,14 @@
-import { memo, type ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GradeKey } from '../../../domain/grading/gradeChanges';
-import type { GradeTable } from '../../../domain/grading/gradeTable';
+import type { GradeCell, GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
-import { useCellDescription } from '../useCellDescription';
+import { useCellDescription, type CellDescription } from '../useCellDescription';
 import { MeanCell, TableCell } from './TableCell';
 
 interface TableBodyProps {
@@ -17,6 +18,45 @@ interface TableBodyProps {
   endIndex: number;
   onSelect: (key: GradeKey) => void;
 }
+
+interface StudentRowProps extends Pick<TableBodyProps, 'onSelect'> {
+  student: Student;
+  columns: { assessment: Assessment; cell: GradeCell }[];
+  describeCell: (cell: GradeCell) => CellDescription;
+  labels: { points: string; hasComment: string };
+}
+
+// Each save builds a new table, so rows are compared by content.
+const StudentRow = memo(function StudentRow({
+  student,
+  columns,
+  describeCell,
+  labels,
+  onSelect,
+}: StudentRowProps): ReactElement {
+  return (
+    <View role="row" style={styles.row}>
+      {columns.map(({ assessment, cell }) => {
+        const description = describeCell(cell);
+        const details = [
+          description.label,
+          description.pointsText && `${labels.points} ${description.pointsText}`,
+          description.hasComment && labels.hasComment,
+        ].filter(Boolean);
+        return (
+          <TableCell
+            key={assessment.id}
+            {...description}
+            label={`${formatStudentName(student)}, ${assessment.title}: ${details.join(', ')}`}
+            assessmentId={assessment.id}
+            studentId={student.id}
+            onSelect={onSelect}
+          />
+        );
+      })}
+    </View>
+  );
+}, isEqual);
 
 /** The cells of the columns from `startIndex` up to `endIndex`, with a last row of means. */
 export const TableBody = memo(function TableBody({
@@ -30,26 +70,10 @@ export const TableBody = memo(function TableBody({
   const { formatAverage } = useGradeFormat();
   const describeCell = useCellDescription(table.schoolClass.gradeScale);
   const assessments = table.assessments.slice(startIndex, endIndex);
-  const labels = { points: t('points'), hasComment: t('table.hasComment'), mean: t('table.mean') };
-
-  const renderCell = (student: Student, assessment: Assessment): ReactElement => {
-    const description = describeCell(table.getCell(student, assessment));
-    const details = [
-      description.label,
-      description.pointsText && `${labels.points} ${description.pointsText}`,
-      description.hasComment && labels.hasComment,
-    ].filter(Boolean);
-    return (
-      <TableCell
-        key={assessment.id}
-        {...description}
-        label={`${formatStudentName(student)}, ${assessment.title}: ${details.join(', ')}`}
-        assessmentId={assessment.id}
-        studentId={student.id}
-        onSelect={onSelect}
-      />
-    );
-  };
+  const labels = useMemo(
+    () => ({ points: t('points'), hasComment: t('table.hasComment'), mean: t('table.mean') }),
+    [t],
+  );
 
   const renderMean = (assessment: Assessment): ReactElement => {
     const text = formatAverage(table.getMean(assessment));
@@ -65,9 +89,17 @@ export const TableBody = memo(function TableBody({
   return (
     <View role="table" aria-label={t('table.label')}>
       {table.students.slice(0, rowCount).map((student) => (
-        <View key={student.id} role="row" style={styles.row}>
-          {assessments.map((assessment) => renderCell(student, assessment))}
-        </View>
+        <StudentRow
+          key={student.id}
+          student={student}
+          columns={assessments.map((assessment) => ({
+            assessment,
+            cell: table.getCell(student, assessment),
+          }))}
+          describeCell={describeCell}
+          labels={labels}
+          onSelect={onSelect}
+        />
       ))}
       <View role="row" style={styles.row}>
         {assessments.map(renderMean)}

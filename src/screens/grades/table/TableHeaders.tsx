@@ -33,7 +33,11 @@ interface ColumnHeaderProps {
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
-export function TableCorner({ widths }: { widths: ColumnWidths }): ReactElement {
+export const TableCorner = memo(function TableCorner({
+  widths,
+}: {
+  widths: ColumnWidths;
+}): ReactElement {
   const { t } = useTranslation('grades');
   const styles = useStyles();
   return (
@@ -53,9 +57,9 @@ export function TableCorner({ widths }: { widths: ColumnWidths }): ReactElement 
       </Text>
     </View>
   );
-}
+});
 
-export function MeanRowHeader(): ReactElement {
+export const MeanRowHeader = memo(function MeanRowHeader(): ReactElement {
   const { t } = useTranslation('grades');
   const styles = useStyles();
   return (
@@ -65,7 +69,7 @@ export function MeanRowHeader(): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 export const RowHeader = memo(function RowHeader({
   student,
