@@ -1,4 +1,5 @@
 import type { Ports } from '../ports';
+import type { SqlDatabase } from '../ports/sql';
 import { createRecordRepository } from '../storage/createRecordRepository';
 import { deleteDatabaseFile } from '../storage/database/databaseFile';
 import { LocalStore } from '../storage/database/localStore';
@@ -24,13 +25,17 @@ export interface DataSession {
   close(): Promise<void>;
 }
 
-/** Opens the local database of `keys.uid`. It needs no network and does not start sync. */
+/**
+ * Opens the local database of `keys.uid`, or takes over `databaseFile` if the caller has begun to.
+ * It needs no network and does not start sync.
+ */
 export async function openDataSession(
   ports: DataSessionPorts,
   keys: UnlockedKeys,
+  databaseFile?: Promise<SqlDatabase>,
 ): Promise<DataSession> {
   const codec = await createPayloadCodec(ports.crypto, keys);
-  const store = await LocalStore.open(ports, keys);
+  const store = await LocalStore.open(ports, keys, databaseFile);
   const { scheduleAfterEdit, ...sync } = createSyncController(ports, {
     store,
     codec,

@@ -35,10 +35,14 @@ export class LocalStore {
     this.schedulePrefetch = (partition) => this.pages.schedulePrefetch(partition);
   }
 
-  static async open(ports: Pick<Ports, 'crypto' | 'sql'>, keys: UnlockedKeys): Promise<LocalStore> {
-    const cipher = await createRowCipher(ports.crypto, keys);
-    const database = await openDatabaseFile(ports.sql, keys.uid);
+  static async open(
+    ports: Pick<Ports, 'crypto' | 'sql'>,
+    keys: UnlockedKeys,
+    databaseFile = openDatabaseFile(ports.sql, keys.uid),
+  ): Promise<LocalStore> {
+    const database = await databaseFile;
     try {
+      const cipher = await createRowCipher(ports.crypto, keys);
       const metadata = await readSyncMetadata(database, cipher);
       return new LocalStore(keys.uid, database, cipher, metadata, await readQueueSummary(database));
     } catch (error) {

@@ -1,4 +1,5 @@
 import { yieldToEventLoop } from '../../domain/eventLoop';
+import type { SqlDatabase } from '../../ports/sql';
 import { deleteLocalFiles } from '../../storage/files';
 import { reconcileServerKey } from '../../storage/keys';
 import type { UnlockedKeys } from '../../storage/unlockedKeys';
@@ -11,9 +12,12 @@ import type { AppThunk } from '../thunk';
 import { sessionActions } from './slice';
 
 /** Opens the database with `keys`, enters the phase `unlocked` and then starts sync. */
-export function openLocalData(keys: UnlockedKeys): AppThunk<Promise<void>> {
+export function openLocalData(
+  keys: UnlockedKeys,
+  databaseFile?: Promise<SqlDatabase>,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
-    const session = await openDataSession(ports, keys).catch((error: unknown) => {
+    const session = await openDataSession(ports, keys, databaseFile).catch((error: unknown) => {
       dispatch(sessionActions.phaseChanged('storageFailed'));
       throw error;
     });

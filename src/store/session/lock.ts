@@ -1,3 +1,4 @@
+import { openDatabaseFile } from '../../storage/database/databaseFile';
 import { getPinDelayMs, KeyError, unlockWithBiometrics, unlockWithPin } from '../../storage/keys';
 import type { UnlockedKeys } from '../../storage/unlockedKeys';
 import type { AppThunk } from '../thunk';
@@ -22,12 +23,23 @@ export function finishLocking(): AppThunk<Promise<void>> {
   });
 }
 
-/** Rejects with a `KeyError` for a wrong PIN. */
-export function unlockByPin(pin: string): AppThunk<Promise<void>> {
+function unlockApp(releaseKeys: AppThunk<Promise<UnlockedKeys>>): AppThunk<Promise<void>> {
   return runTransition(async (dispatch, getState, { ports }) => {
     if (selectSessionPhase(getState()) !== 'locked') return;
-    await dispatch(openLocalData(await unlockWithPin(ports, requireUid(getState()), pin)));
+    // Opening the file needs no key, so it overlaps with the key derivation.
+    const databaseFile = openDatabaseFile(ports.sql, requireUid(getState()));
+    const [keys, database] = await Promise.allSettled([dispatch(releaseKeys), databaseFile]);
+    if (keys.status === 'fulfilled') return dispatch(openLocalData(keys.value, databaseFile));
+    if (database.status === 'fulfilled') await database.value.close();
+    throw keys.reason;
   });
+}
+
+/** Rejects with a `KeyError` for a wrong PIN. */
+export function unlockByPin(pin: string): AppThunk<Promise<void>> {
+  return unlockApp((_dispatch, getState, { ports }) =>
+    unlockWithPin(ports, requireUid(getState()), pin),
+  );
 }
 
 /** Rejects with a `KeyError` if the check fails or is cancelled. */
@@ -45,10 +57,7 @@ export function releaseBiometricKeys(prompt: string): AppThunk<Promise<UnlockedK
 }
 
 export function unlockByBiometrics(prompt: string): AppThunk<Promise<void>> {
-  return runTransition(async (dispatch, getState) => {
-    if (selectSessionPhase(getState()) !== 'locked') return;
-    await dispatch(openLocalData(await dispatch(releaseBiometricKeys(prompt))));
-  });
+  return unlockApp(releaseBiometricKeys(prompt));
 }
 
 export function readPinDelayMs(): AppThunk<Promise<number>> {

@@ -68,6 +68,17 @@ describe('locking', () => {
   });
 });
 
+describe('a wrong PIN', () => {
+  it('leaves the database closed', async () => {
+    const app = await startUnlockedApp();
+    await lockAndClose(app);
+    const openDatabase = jest.spyOn(app.ports.sql, 'openDatabase');
+    await Promise.allSettled([app.dispatch(unlockByPin('902817'))]);
+    const database = await openDatabase.mock.results[0].value;
+    await expect(database.queryRows({ sql: 'SELECT 1' })).rejects.toThrow('closed');
+  });
+});
+
 describe('a database that fails to open during set-up', () => {
   it('is reported, and opens with the PIN on a retry', async () => {
     const app = startApp();
