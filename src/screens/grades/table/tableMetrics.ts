@@ -35,5 +35,9 @@ export function computeColumnWidths(windowWidth: number): ColumnWidths {
   const widths = windowWidth >= WIDE_LAYOUT_MIN_WIDTH ? WIDE_COLUMN_WIDTHS : NARROW_COLUMN_WIDTHS;
   const remainingWidth = getSceneWidth(windowWidth) - widths.name - widths.average;
   const visibleCount = Math.max(1, Math.floor(remainingWidth / widths.assessment));
-  return { ...widths, assessment: Math.floor(remainingWidth / visibleCount) };
+  return {
+    name: widths.name + (remainingWidth % visibleCount),
+    average: widths.average,
+    assessment: Math.floor(remainingWidth / visibleCount),
+  };
 }
