@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '../../config/icons';
-import { sizes, spacing, typography } from '../../config/tokens';
+import { maxFontScales, sizes, spacing, typography } from '../../config/tokens';
 import { useAppTheme } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
@@ -50,7 +50,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.placeholder}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.body}
           // Keeps students' names and grades out of the browser's unencrypted form history.
           autoComplete="off"
           {...props}

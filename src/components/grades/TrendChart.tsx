@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 
-import { contentWidths, spacing, typography } from '../../config/tokens';
+import { contentWidths, maxFontScales, spacing, typography } from '../../config/tokens';
 import type { GradeEntry } from '../../domain/grading/entries';
 import { isFailing, normalizeGrade } from '../../domain/grading/scales';
 import { buildTrendSeries, type TrendPoint } from '../../domain/grading/statistics';
@@ -117,7 +117,12 @@ export function TrendChart({ entries, scale }: TrendChartProps): ReactElement {
       </View>
       <Stack direction="row" justify="space-between" wrap style={styles.captions}>
         {captions.map((caption, index) => (
-          <Text key={index} variant="label" color="textSecondary">
+          <Text
+            key={index}
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScales.fixedFrame}
+          >
             {caption}
           </Text>
         ))}

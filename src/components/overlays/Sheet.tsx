@@ -105,12 +105,12 @@ function OpenSheet({
 const useStyles = createStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingTop: spacing.md,
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingTop: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
   shrinking: { flexShrink: 1 },
   footer: {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { contentWidths, radii, sizes, spacing } from '../../config/tokens';
+import { contentWidths, maxFontScales, radii, sizes, spacing } from '../../config/tokens';
 import type { MessageAction } from '../../hooks/useFeedback';
 import { createStyles, useAppTheme } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
@@ -49,12 +49,20 @@ export function Snackbar({ message, edge, bottomOffset, onDismiss }: SnackbarPro
           role={message.isError ? 'alert' : undefined}
           style={[styles.snackbar, message.isError && styles.error]}
         >
-          <Text variant="caption" style={[styles.text, { color }]}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={maxFontScales.fixedFrame}
+            style={[styles.text, { color }]}
+          >
             {message.text}
           </Text>
           {message.action && (
             <Touchable onPress={runAction} style={styles.action}>
-              <Text variant="captionStrong" style={styles.actionLabel}>
+              <Text
+                variant="captionStrong"
+                maxFontSizeMultiplier={maxFontScales.fixedFrame}
+                style={styles.actionLabel}
+              >
                 {message.action.label}
               </Text>
             </Touchable>

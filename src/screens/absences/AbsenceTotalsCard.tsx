@@ -1,20 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Card, Text } from '../../components';
-import { spacing } from '../../config/tokens';
+import { maxFontScales, spacing } from '../../config/tokens';
 import type { AbsenceTotals } from '../../domain/absences';
 import { getCellText } from '../../domain/reports/document';
 import { createStyles } from '../../hooks/useTheme';
 import { buildAbsenceTotalsTable } from './totalsTable';
 
 /** The relative widths of the label, excused, unexcused and total columns. */
-const COLUMN_STYLES = [{ flex: 35 }, { flex: 19 }, { flex: 26 }, { flex: 20 }];
+const COLUMN_STYLES: ViewStyle[] = [{ flex: 35 }, { flex: 19 }, { flex: 26 }, { flex: 20 }];
+/** Enlarged text leaves no room for four columns, so the label gets a line of its own. */
+const LARGE_TEXT_COLUMN_STYLES: ViewStyle[] = [
+  { width: '100%' },
+  { width: '29%' },
+  { width: '40%' },
+  { width: '30%' },
+];
 
 export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactElement {
   const { t } = useTranslation('absences');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const columnStyles = fontScale > 1 ? LARGE_TEXT_COLUMN_STYLES : COLUMN_STYLES;
   const { title, columns, rows, footnote } = buildAbsenceTotalsTable(t, totals);
   return (
     <Card>
@@ -27,7 +36,8 @@ export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactE
               variant="label"
               color="textSecondary"
               align={isNumeric ? 'right' : 'left'}
-              style={COLUMN_STYLES[index]}
+              maxFontSizeMultiplier={maxFontScales.heading}
+              style={columnStyles[index]}
             >
               {label}
             </Text>
@@ -41,7 +51,7 @@ export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactE
                 role={index === 0 ? 'rowheader' : 'cell'}
                 variant={index === cells.length - 1 ? 'captionStrong' : 'caption'}
                 align={index === 0 ? 'left' : 'right'}
-                style={COLUMN_STYLES[index]}
+                style={columnStyles[index]}
               >
                 {getCellText(cell)}
               </Text>
@@ -57,9 +67,10 @@ export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactE
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  head: { flexDirection: 'row', paddingBottom: spacing.sm },
+  head: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: spacing.sm },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
