@@ -2,7 +2,6 @@ import { createLazyComponent } from '../../components/lazyComponent';
 import { ClassesScreen } from '../../screens/classes/ClassesScreen';
 import { ClassFormScreen } from '../../screens/classes/ClassFormScreen';
 import { ClassScreen } from '../../screens/classes/ClassScreen';
-import { NewSchoolYearScreen } from '../../screens/classes/NewSchoolYearScreen';
 import type { RouteTable } from './routeTable';
 
 export type ClassTab = 'students' | 'timetable' | 'seating' | 'grades' | 'absences' | 'evaluation';
@@ -25,7 +24,13 @@ export const classRoutes: RouteTable<ClassParamList> = {
   Classes: { path: 'classes', component: ClassesScreen },
   Class: { path: 'classes/:classId', component: ClassScreen },
   ClassForm: { path: 'class-form', component: ClassFormScreen },
-  NewSchoolYear: { path: 'new-school-year', component: NewSchoolYearScreen },
+  NewSchoolYear: {
+    path: 'new-school-year',
+    component: createLazyComponent(
+      () => import('../../screens/classes/NewSchoolYearScreen'),
+      'NewSchoolYearScreen',
+    ),
+  },
   PasteStudents: {
     path: 'classes/:classId/paste',
     component: createLazyComponent(loadImportScreens, 'PasteStudentsScreen'),
