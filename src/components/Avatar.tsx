@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { getAccent } from '../config/palettes';
@@ -16,7 +16,7 @@ function getInitials(words: string[]): string {
   return outerWords.map(([initial = '']) => initial.toUpperCase()).join('');
 }
 
-export function Avatar({ name, size = 38 }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({ name, size = 38 }: AvatarProps): ReactElement {
   const words = name.split(',').reverse().join(' ').trim().split(/\s+/);
   const { fill, text } = getAccent(useAppTheme(), words.join(' '));
   const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor: fill };
@@ -30,7 +30,7 @@ export function Avatar({ name, size = 38 }: AvatarProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { IconName } from '../config/icons';
 import { useColorStyles, type TextColor } from './Text';
@@ -12,9 +12,13 @@ export interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const namedColors: Record<string, { color: string }> = useColorStyles();
   return (
     <Ionicons aria-hidden name={name} size={size} color={namedColors[color]?.color ?? color} />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { maxFontScales, typography, type TextVariant } from '../config/tokens';
@@ -14,7 +14,7 @@ export interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -32,7 +32,7 @@ export function Text({
       style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />
   );
-}
+});
 
 const variantStyles = StyleSheet.create(typography);
 
