@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { getAccent } from '../config/palettes';
 import { fonts } from '../config/tokens';
 import { useAppTheme } from '../hooks/useTheme';
+import { layerStyles } from './layerStyles';
 
 interface AvatarProps {
   /** "Anna Weiß" and "Weiß, Anna" give the same initials and colour. */
@@ -21,10 +22,14 @@ export const Avatar = memo(function Avatar({ name, size = 38 }: AvatarProps): Re
   const { fill, text } = getAccent(useAppTheme(), words.join(' '));
   const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor: fill };
   return (
-    <View aria-hidden style={[styles.circle, shape]}>
+    <View aria-hidden style={[layerStyles.unlayered, styles.circle, shape]}>
       <Text
         allowFontScaling={false}
-        style={[styles.initials, { color: text, fontSize: Math.max(12, size * 0.36) }]}
+        style={[
+          layerStyles.unlayered,
+          styles.initials,
+          { color: text, fontSize: Math.max(12, size * 0.36) },
+        ]}
       >
         {getInitials(words)}
       </Text>

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
 
 import type { IconName } from '../config/icons';
+import { layerStyles } from './layerStyles';
 import { useColorStyles, type TextColor } from './Text';
 
 export interface IconProps {
@@ -19,6 +20,12 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const namedColors: Record<string, { color: string }> = useColorStyles();
   return (
-    <Ionicons aria-hidden name={name} size={size} color={namedColors[color]?.color ?? color} />
+    <Ionicons
+      aria-hidden
+      style={layerStyles.unlayered}
+      name={name}
+      size={size}
+      color={namedColors[color]?.color ?? color}
+    />
   );
 });

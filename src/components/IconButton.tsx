@@ -4,6 +4,7 @@ import type { IconName } from '../config/icons';
 import { radii, sizes } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { Icon, type IconProps } from './Icon';
+import { layerStyles } from './layerStyles';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'onPress' | 'children'> {
@@ -30,7 +31,13 @@ export function IconButton({
       {...props}
       aria-label={label}
       onPress={() => void onPress()}
-      style={[styles.button, tinted && styles.tinted, props.disabled && styles.disabled, style]}
+      style={[
+        layerStyles.unlayered,
+        styles.button,
+        tinted && styles.tinted,
+        props.disabled && styles.disabled,
+        style,
+      ]}
     >
       <Icon name={icon} size={22} color={color} />
     </Touchable>

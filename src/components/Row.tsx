@@ -10,6 +10,7 @@ import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { getSpaceKeyProps } from './keyboardActivation';
+import { layerStyles } from './layerStyles';
 import { Text } from './Text';
 
 export interface RowProps extends AccessibilityProps {
@@ -69,7 +70,7 @@ export function Row({
       {leading}
       {icon && <IconTile icon={icon} tone={tone} size={leadingSize} />}
       {avatarName !== undefined && <Avatar name={avatarName} size={leadingSize} />}
-      <View style={styles.texts}>
+      <View style={[layerStyles.unlayered, styles.texts]}>
         <Text style={styles.title}>{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="textSecondary">
@@ -107,7 +108,7 @@ export function Row({
   );
   if (!accessory) return row;
   return (
-    <View style={[styles.withAccessory, selected && styles.selected]}>
+    <View style={[layerStyles.unlayered, styles.withAccessory, selected && styles.selected]}>
       {row}
       {accessory}
     </View>

@@ -3,6 +3,7 @@ import type { ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Card } from './Card';
+import { layerStyles } from './layerStyles';
 
 /** A card whose children are separated by dividers. */
 export function RowGroup({ children, ...props }: ViewProps): ReactElement {
@@ -11,7 +12,7 @@ export function RowGroup({ children, ...props }: ViewProps): ReactElement {
     <Card padded={false} {...props}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider bold />}
+          {index > 0 && <Divider bold style={layerStyles.unlayered} />}
           {row}
         </Fragment>
       ))}

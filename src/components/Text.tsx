@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { maxFontScales, typography, type TextVariant } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
+import { layerStyles } from './layerStyles';
 
 export type TextColor = keyof ReturnType<typeof useColorStyles>;
 
@@ -29,7 +30,13 @@ export const Text = memo(function Text({
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       maxFontSizeMultiplier={isHeadingSize ? maxFontScales.heading : maxFontScales.body}
       {...props}
-      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
+      style={[
+        layerStyles.unlayered,
+        variantStyles[variant],
+        colorStyles[color],
+        align && alignStyles[align],
+        style,
+      ]}
     />
   );
 });

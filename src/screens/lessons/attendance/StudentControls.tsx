@@ -12,6 +12,7 @@ import {
   type IconName,
   type Tone,
 } from '../../../components';
+import { layerStyles } from '../../../components/layerStyles';
 import { fonts, radii, sizes, spacing } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
@@ -45,15 +46,15 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
   const styles = useStyles();
   const name = formatStudentName(student);
   return (
-    <View style={styles.row}>
+    <View style={[layerStyles.unlayered, styles.row]}>
       <Touchable
         aria-label={getAccessibleName(props)}
         onPress={() => onPress(student)}
         onLongPress={onOpenOptions && (() => onOpenOptions(student))}
-        style={styles.rowButton}
+        style={[layerStyles.unlayered, styles.rowButton]}
       >
         <Avatar name={name} size={32} />
-        <View style={styles.texts}>
+        <View style={[layerStyles.unlayered, styles.texts]}>
           <Text style={styles.name}>{name}</Text>
           {!!details && (
             <Text variant="label" color="textSecondary">
