@@ -18,7 +18,7 @@ export interface UntisRow {
 export interface UntisTimetable {
   rows: UntisRow[];
   teacherCodes: string[];
-  /** The numbers of the rows below the first lesson that hold no weekday or period. */
+  /** The numbers of the rows, other than headings, that hold no weekday or period. */
   unreadableRowNumbers: number[];
 }
 
@@ -46,7 +46,7 @@ function parseRow(cells: readonly string[]): UntisRow | null {
     weekday = '',
     period = '',
   ] = cells;
-  if (![lessonNumber, weekday, period].every((cell) => /^\d+([.,]0+)?$/.test(cell))) return null;
+  if (![lessonNumber, weekday, period].every((cell) => /^\d+([.,]0*)?$/.test(cell))) return null;
   return {
     lessonNumber,
     className: stripLeadingZeros(className),
@@ -63,8 +63,9 @@ export function parseUntisTimetable(sheet: Sheet): UntisTimetable {
   const unreadableRowNumbers: number[] = [];
   sheet.rows.forEach((cells, rowIndex) => {
     const row = parseRow(cells);
+    const isHeading = rows.length === 0 && !/^\d/.test(cells[0] ?? '');
     if (row) rows.push(row);
-    else if (rows.length > 0 && !isBlankRow(cells)) unreadableRowNumbers.push(rowIndex + 1);
+    else if (!isHeading && !isBlankRow(cells)) unreadableRowNumbers.push(rowIndex + 1);
   });
   const teacherCodes = listDistinct(rows.map(({ teacherCode }) => teacherCode));
   if (teacherCodes.length === 0) throw new ImportError('noTimetableRows');

@@ -68,6 +68,14 @@ test('names the rows that it cannot read', () => {
   expect(parseExport(`${UNTIS_EXPORT}\n16;"9c";"KLA";"M";;Mo;2`).unreadableRowNumbers).toEqual([8]);
 });
 
+test('does not take an unreadable first lesson for a heading', () => {
+  expect(parseExport(`16;"9c";"KLA";"M";;Mo;2\n${UNTIS_EXPORT}`).unreadableRowNumbers).toEqual([1]);
+});
+
+test('reads a period that is written as an ordinal', () => {
+  expect(parseExport('11;"7b";"KLA";"M";;1;3.').rows).toMatchObject([{ period: 3 }]);
+});
+
 test('refuses a file that is no timetable', () => {
   expect(() => parseExport('Nachname;Vorname\nRoth;Mia')).toThrow('noTimetableRows');
 });
