@@ -8,7 +8,7 @@ import { schoolYearSchema, type Holiday } from '../records/schedule';
 import { listLessons } from './lessons';
 import { buildRelocationChanges } from './relocation';
 import { findHoliday, getYearRange, type SchoolCalendar } from './schoolYear';
-import { hasEntriesBefore, type ClassSchedule } from './slotEdit';
+import { getFirstOpenDate, hasEntriesBefore, type ClassSchedule } from './slotEdit';
 
 export type SchoolYearPatch = Partial<Omit<SchoolCalendar, 'name'>>;
 
@@ -86,7 +86,7 @@ export function buildSchoolYearChanges(
 }
 
 /**
- * Lists the dates before `today` whose figures `patch` can change: those on which a class with
+ * Lists the past dates whose figures `patch` can change: those on which a class with
  * entries gains or loses a lesson, or has an absence while the date becomes or stops being a holiday.
  */
 export function listChangedPastDates(
@@ -97,22 +97,22 @@ export function listChangedPastDates(
 ): LocalDate[] {
   const editedYear = { ...year, ...patch };
   const from = editedYear.startDate < year.startDate ? editedYear.startDate : year.startDate;
-  const past = { from, to: addDaysToDate(today, -1) };
 
-  const dates = classes
-    .filter((records) => hasEntriesBefore(records, today))
-    .flatMap((records) => {
-      const listKeys = (calendar: SchoolCalendar): string[] => [
-        ...listLessons(records, calendar, past).map(({ date, period }) => `${date}/${period}`),
-        ...records.absences
-          .filter(({ date }) => date < today && findHoliday(calendar, date))
-          .map(({ date }) => `${date}/holiday`),
-      ];
-      const keysBefore = new Set(listKeys(year));
-      const keysAfter = new Set(listKeys(editedYear));
-      return [...keysBefore, ...keysAfter]
-        .filter((key) => keysBefore.has(key) !== keysAfter.has(key))
-        .map((key) => key.slice(0, key.indexOf('/')));
-    });
+  const dates = classes.flatMap((records) => {
+    const openDate = getFirstOpenDate([records], today);
+    if (!hasEntriesBefore(records, openDate)) return [];
+    const past = { from, to: addDaysToDate(openDate, -1) };
+    const listKeys = (calendar: SchoolCalendar): string[] => [
+      ...listLessons(records, calendar, past).map(({ date, period }) => `${date}/${period}`),
+      ...records.absences
+        .filter(({ date }) => date < openDate && findHoliday(calendar, date))
+        .map(({ date }) => `${date}/holiday`),
+    ];
+    const keysBefore = new Set(listKeys(year));
+    const keysAfter = new Set(listKeys(editedYear));
+    return [...keysBefore, ...keysAfter]
+      .filter((key) => keysBefore.has(key) !== keysAfter.has(key))
+      .map((key) => key.slice(0, key.indexOf('/')));
+  });
   return [...new Set(dates)].sort();
 }

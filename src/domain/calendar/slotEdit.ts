@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { addDaysToDate } from '../dates';
 import type { ClassRecords, LocalDate, TimetableSlot } from '../records';
 import type { RecordChange } from '../records/changes';
 import type { EditContext } from '../records/ids';
 import { slotSchema } from '../records/schedule';
 import { PERIODS, type BellTimes } from './bellTimes';
-import type { SchoolCalendar } from './schoolYear';
+import { clampToYear, type SchoolCalendar } from './schoolYear';
 import { findOverlap, narrowValidity } from './slots';
 import { buildSlotChanges, isSameSlot, type SlotDraft } from './timetable';
 
@@ -33,24 +34,43 @@ export function hasEntriesBefore({ lessons, absences }: ClassSchedule, date: Loc
   return [lessons, absences].some((records) => records.some((record) => record.date < date));
 }
 
+/** The first date that is not past. `today` is past once an absence is recorded for it. */
+export function getFirstOpenDate(classes: readonly ClassSchedule[], today: LocalDate): LocalDate {
+  const hasAbsenceToday = classes.some(({ absences }) =>
+    absences.some(({ date }) => date === today),
+  );
+  return hasAbsenceToday ? addDaysToDate(today, 1) : today;
+}
+
+/**
+ * The first date from which the lessons of `classes` can change without changing a past figure.
+ * Null means the whole year.
+ */
+export function getDefaultEditStart(
+  classes: readonly ClassSchedule[],
+  year: SchoolCalendar,
+  today: LocalDate,
+): LocalDate | null {
+  const date = getFirstOpenDate(classes, today);
+  return classes.some((records) => hasEntriesBefore(records, date))
+    ? clampToYear(year, date)
+    : null;
+}
+
 export function listAllSlots({ classes }: Timetable): TimetableSlot[] {
   return classes.flatMap(({ slots }) => slots);
 }
 
-/**
- * The first date that an edit of `slots` affects. Unless a date was chosen, it is null (the whole
- * year) where that changes no past figure.
- */
+/** The first date that an edit of `slots` affects. Null means the whole year. */
 export function getEditStart(
   timetable: Timetable,
   slots: readonly ({ classId: string } | null)[],
 ): LocalDate | null {
-  const hasPastEntries = timetable.classes.some(
-    (records) =>
-      slots.some((slot) => slot?.classId === records.schoolClass.id) &&
-      hasEntriesBefore(records, timetable.today),
+  if (timetable.isDateChosen) return timetable.date;
+  const editedClasses = timetable.classes.filter(({ schoolClass }) =>
+    slots.some((slot) => slot?.classId === schoolClass.id),
   );
-  return timetable.isDateChosen || hasPastEntries ? timetable.date : null;
+  return getDefaultEditStart(editedClasses, timetable.year, timetable.today);
 }
 
 function createDrafts(
@@ -63,10 +83,11 @@ function createDrafts(
     (records) => records.schoolClass.id === classId,
   )?.schoolClass;
   const otherSlots = listAllSlots(timetable).filter((slot) => !replaced.includes(slot));
+  const startDates = [getEditStart(timetable, [...replaced, values]), replaced[0]?.validFrom];
   const draft = {
     ...fields,
     subject: fields.subject === schoolClass?.subject ? null : fields.subject,
-    validFrom: getEditStart(timetable, [...replaced, values]) ?? replaced[0]?.validFrom,
+    validFrom: startDates.filter(Boolean).sort().at(-1),
     validUntil: replaced[0]?.validUntil,
   };
   return PERIODS.slice(fields.period - 1, fields.period + (isDouble ? 1 : 0)).map((period) =>

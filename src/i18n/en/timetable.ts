@@ -29,7 +29,7 @@ export const timetable = {
     hint: 'You start from the timetable as it is and change what is different. Earlier lessons and figures stay as they were, and lessons planned ahead move to the new periods.',
     notice: 'Your changes apply from {{date}}. Earlier lessons stay as they were.',
     pastNotice:
-      'Your changes apply from {{date}}, which has passed. Whole-day absences since then are counted with the changed timetable.',
+      'Your changes are backdated to {{date}}. Whole-day absences since then are counted with the changed timetable.',
   },
   slot: {
     add: 'Add to timetable',

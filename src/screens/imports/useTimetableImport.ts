@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { clampToYear, hasEntriesBefore } from '../../domain/calendar';
+import { clampToYear, getDefaultEditStart } from '../../domain/calendar';
 import { getWorkingSchoolYear } from '../../domain/classes';
 import { addDaysToDate, getMonday } from '../../domain/dates';
 import {
@@ -40,8 +40,7 @@ export function useTimetableImport(courses: readonly Course[]): TimetableImportD
   // A first timetable covers the whole year, unless that would recount past absences.
   const hasTimetable = classes.some(({ slots }) => slots.length > 0);
   const nextMonday = clampToYear(year, getMonday(addDaysToDate(today, 7)));
-  const hasPastEntries = classes.some((records) => hasEntriesBefore(records, today));
-  const firstDate = hasPastEntries ? clampToYear(year, today) : year.startDate;
+  const firstDate = getDefaultEditStart(classes, year, today) ?? year.startDate;
   const from = fromDate ?? (hasTimetable ? nextMonday : firstDate);
   const assignments = suggestAssignments(courses, yearClasses).map((assignment) => ({
     ...assignment,

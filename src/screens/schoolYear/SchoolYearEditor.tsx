@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Row, RowGroup, Section } from '../../components';
 import {
+  getDefaultEditStart,
   getTermRange,
   getWeekCycle,
-  hasEntriesBefore,
   mergeHolidays,
   TERMS,
   type ClassSchedule,
@@ -122,7 +122,7 @@ export function SchoolYearEditor({ year, classes }: SchoolYearEditorProps): Reac
       {sheet?.name === 'cycle' && (
         <WeekCycleSheet
           {...sheetProps}
-          hasPastEntries={classes.some((records) => hasEntriesBefore(records, today))}
+          initialStartDate={getDefaultEditStart(classes, year, today) ?? year.startDate}
         />
       )}
     </>

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { appendWeekCycle, clampToYear, getWeekCycle, listSchoolDays } from '../../domain/calendar';
 import { getMonday } from '../../domain/dates';
+import type { LocalDate } from '../../domain/records';
 import type { WeekCycle } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
@@ -21,15 +22,14 @@ import { useToday } from '../../hooks/useToday';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 
 interface WeekCycleSheetProps extends SchoolYearSheetProps {
-  /** With past entries, a new cycle starts today instead of at the start of the year. */
-  hasPastEntries: boolean;
+  initialStartDate: LocalDate;
 }
 
 const PREVIEW_WEEK_COUNT = 4;
 
 export function WeekCycleSheet({
   year,
-  hasPastEntries,
+  initialStartDate,
   onSave,
   onClose,
 }: WeekCycleSheetProps): ReactElement {
@@ -40,7 +40,7 @@ export function WeekCycleSheet({
   const { control, formState } = useForm<WeekCycle>({
     defaultValues: {
       ...getWeekCycle(year, year.endDate),
-      validFrom: hasPastEntries ? currentDate : year.startDate,
+      validFrom: initialStartDate,
     },
   });
   const { field: validFrom } = useController({ control, name: 'validFrom' });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Row, RowGroup, Skeleton, Text } from '../../components';
-import { clampToYear, type Timetable } from '../../domain/calendar';
+import { clampToYear, getFirstOpenDate, type Timetable } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import { useBellTimes, useClassSchedules, useSchoolYear } from '../../hooks/useCalendar';
 import { useToday } from '../../hooks/useToday';
@@ -30,7 +30,7 @@ export function TimetableEditor({ yearName, classId }: TimetableEditorProps): Re
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   if (!year || !classes || !bellTimes) return <Skeleton rowCount={6} />;
 
-  const date = chosenDate ?? clampToYear(year, today);
+  const date = chosenDate ?? clampToYear(year, getFirstOpenDate(classes, today));
   const timetable = { classes, year, bellTimes, today, date, isDateChosen: chosenDate !== null };
   const hasSlots = classes.some(({ slots }) => slots.length > 0);
   return (

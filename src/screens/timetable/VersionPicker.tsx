@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Pills, Stack } from '../../components';
 import { DateSheet } from '../../components/fields/DateSheet';
-import { clampToYear, listAllSlots, listChangeDates, type Timetable } from '../../domain/calendar';
+import {
+  clampToYear,
+  getFirstOpenDate,
+  listAllSlots,
+  listChangeDates,
+  type Timetable,
+} from '../../domain/calendar';
 import { addDaysToDate, getMonday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
@@ -26,7 +32,8 @@ export function VersionPicker({
   const { t } = useTranslation(['timetable', 'common']);
   const { formatDate } = useFormat();
   const [isAskingForDate, setIsAskingForDate] = useState(false);
-  const changeDates = listChangeDates(listAllSlots(timetable), clampToYear(year, today));
+  const openDate = getFirstOpenDate(timetable.classes, today);
+  const changeDates = listChangeDates(listAllSlots(timetable), clampToYear(year, openDate));
   const startDates = [...new Set([...changeDates, ...(isDateChosen ? [date] : [])])].sort();
 
   return (
@@ -58,8 +65,8 @@ export function VersionPicker({
       )}
       {isDateChosen && (
         <Notice
-          tone={date < today ? 'warning' : 'primary'}
-          message={t(date < today ? 'version.pastNotice' : 'version.notice', {
+          tone={date < openDate ? 'warning' : 'primary'}
+          message={t(date < openDate ? 'version.pastNotice' : 'version.notice', {
             date: formatDate(date),
           })}
         />

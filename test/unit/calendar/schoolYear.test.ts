@@ -150,6 +150,14 @@ describe('holidays', () => {
     ]);
   });
 
+  test('a holiday reports today once an absence is recorded for it', () => {
+    const today = '2027-01-11';
+    const absences = [createRecord('absences', { date: today })];
+    const records = createSchedule({ slots: [monday], absences });
+    const patch = { holidays: [{ name: 'Snow day', from: today, to: today }] };
+    expect(listChangedPastDates(YEAR, patch, [records], today)).toEqual([today]);
+  });
+
   test('a past holiday reports no date for a class without entries', () => {
     const records = createSchedule({ slots: [monday] });
     expect(listChangedPastDates(YEAR, { holidays: [CHRISTMAS] }, [records], '2027-01-11')).toEqual(

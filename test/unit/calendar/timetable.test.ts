@@ -1,3 +1,4 @@
+import { countAbsences, createTeachingDayLookup } from '../../../src/domain/absences';
 import {
   buildNewTimetable,
   buildSlotEdit,
@@ -7,7 +8,13 @@ import {
   getSlotGroup,
   listLessons,
 } from '../../../src/domain/calendar';
-import { applyChanges, createSchedule, createSlot, YEAR } from '../../support/calendar';
+import {
+  applyChanges,
+  createLesson,
+  createSchedule,
+  createSlot,
+  YEAR,
+} from '../../support/calendar';
 import { CLASS_ID, createEditContext, createId, createRecord } from '../../support/records';
 
 const TODAY = '2027-01-08';
@@ -133,6 +140,49 @@ describe('editing a slot', () => {
     const slots = [3, 4, 5].map((period) => createSlot(1, period));
     const groups = slots.map((slot) => getSlotGroup(slot, slots).map(({ period }) => period));
     expect(groups).toEqual([[3, 4], [3, 4], [5]]);
+  });
+});
+
+describe('with an absence recorded today', () => {
+  const TOMORROW = '2027-01-09';
+  const friday = createSlot(5, 2);
+  const wholeDay = createRecord('absences', { date: TODAY, periods: 'day' });
+  const doublePeriod = createValues({ weekday: 5, isDouble: true });
+  const getTotals = (records) =>
+    countAbsences(records.absences, createTeachingDayLookup(records, YEAR));
+
+  test.each([
+    ['adding a period', { absences: [wholeDay, ...pastAbsences] }, doublePeriod],
+    ['removing the slot', { absences: [wholeDay, ...pastAbsences] }, null],
+    ['editing a class without earlier entries', { absences: [wholeDay] }, doublePeriod],
+    [
+      'removing the slot of a cancelled lesson',
+      {
+        absences: [{ ...wholeDay, periods: [2] }],
+        lessons: [createLesson(friday, TODAY, { status: 'cancelled', topic: '' })],
+      },
+      null,
+    ],
+  ])('%s keeps the totals', (_, entries, values) => {
+    const records = createSchedule({ slots: [friday], ...entries });
+    const changes = buildSlotEdit(createTimetable([records]), [friday], values, context);
+    expect(getTotals(applyChanges(records, changes))).toEqual(getTotals(records));
+  });
+
+  test.each([
+    [null, TODAY],
+    [TOMORROW, TOMORROW],
+  ])("another class's slot with validFrom %s is edited from %s", (validFrom, expected) => {
+    const slots = [createSlot(1, 2, { validFrom })];
+    const classes = [
+      createSchedule({ slots, absences: pastAbsences }),
+      createSchedule({ schoolClass: otherClass, absences: [wholeDay] }),
+    ];
+    const timetable = createTimetable(classes, { date: TOMORROW });
+    const changes = buildSlotEdit(timetable, slots, createValues({ room: '202' }), context);
+    expect(applyChanges(classes[0], changes).slots).toContainEqual(
+      expect.objectContaining({ room: '202', validFrom: expected }),
+    );
   });
 });
 
