@@ -4,6 +4,7 @@ import { detectColumns } from './detectColumns';
 import { isLabel } from './headings';
 import { normalizeLayout } from './layouts';
 import { cleanName, isMisdecoded, splitFullName } from './names';
+import { listSectionClassNames } from './sections';
 import { getCell, isTrueForMajority, isBlankRow, type Sheet } from './sheet';
 
 export type ExclusionReason =
@@ -84,7 +85,7 @@ export function listEntries(classList: ClassList): ClassListEntry[] {
   );
   // Among names, "Mathe 7b" is a title. A list of pseudonyms has digits in most rows.
   const allowsDigits = isTrueForMajority(bodyRows, ([, row]) => hasDigitInName(row, mapping));
-  return bodyRows.map(([rowIndex, row]) => ({
+  const entries = bodyRows.map(([rowIndex, row]) => ({
     ...readName(row, mapping),
     rowIndex,
     className: getCell(row, mapping.className),
@@ -92,5 +93,13 @@ export function listEntries(classList: ClassList): ClassListEntry[] {
       DEACTIVATED_PATTERN.test(getCell(row, mapping.status)) ||
       getCell(row, mapping.isEnabled).toLowerCase() === 'false',
     exclusionReason: findExclusionReason(row, classList, allowsDigits),
+  }));
+  const sectionClassNames = listSectionClassNames(
+    sheet.rows,
+    entries.filter(({ exclusionReason }) => !exclusionReason).map(({ rowIndex }) => rowIndex),
+  );
+  return entries.map((entry) => ({
+    ...entry,
+    className: entry.className || (sectionClassNames[entry.rowIndex] ?? ''),
   }));
 }

@@ -261,6 +261,57 @@ describe('a class list file', () => {
   });
 });
 
+describe('section titles', () => {
+  const listClassNames = (entries) =>
+    entries
+      .filter(isImportable)
+      .map(({ lastName, className }) => `${lastName} ${className}`.trim());
+  const EXPECTED_CLASS_NAMES = ['Otto 7a', 'Roth 7a', 'Lang 7b', 'Weiß 7b'];
+
+  test.each([
+    'Klasse 7#',
+    'KLASSE: 7#',
+    'Klasse 7 #',
+    'Klasse;7#',
+    'Klassenliste 7# (Frau Meier);',
+    'Schuljahr 2026/27, Klasse 7#',
+    'Klasse 7#\nRaum 12c',
+    'Class 7#\nClass teacher: Ms Smith',
+    '7#',
+    '--- 7# ---',
+    'Mathe 7#',
+  ])('such as %j name the class of the rows below', (title) => {
+    const [first, second] = ['a', 'b'].map((letter) => title.replace('#', letter));
+    const text = `Name;Vorname\n${first}\nOtto;Ben\nRoth;Mia\n\n${second}\nLang;Zoe\nWeiß;Anna`;
+    expect(listClassNames(parsePaste(text))).toEqual(EXPECTED_CLASS_NAMES);
+  });
+
+  test.each([
+    ['plain names', 'Klasse 7a\nBen Otto\nMia Roth\nKlasse 7b\nZoe Lang\nWeiß, Anna'],
+    ['no header', 'Klasse 7a\nOtto;Ben\nRoth;Mia\nKlasse 7b\nLang;Zoe\nWeiß;Anna'],
+    ['a column of titles', '7a;;\n;Otto;Ben\n;Roth;Mia\n7b;;\n;Lang;Zoe\n;Weiß;Anna'],
+    [
+      'a header and a total in each section',
+      'Klasse 7a\nNr;Name;Vorname\n1;Otto;Ben\n2;Roth;Mia\nKlasse 7a: 2 Schüler\n' +
+        'Klasse 7b\nNr;Name;Vorname\n1;Lang;Zoe\nSeite 2\n2;Weiß;Anna\nKlasse 7b: 2 Schüler',
+    ],
+  ])('split a list with %s', (_, text) => {
+    expect(listClassNames(parsePaste(text))).toEqual(EXPECTED_CLASS_NAMES);
+  });
+
+  test('may name courses', () => {
+    const entries = parsePaste('Kurs Q1\nBen Otto\nMia Roth\nKurs Bio LK\nZoe Lang');
+    expect(listClassNames(entries)).toEqual(['Otto Q1', 'Roth Q1', 'Lang Bio LK']);
+  });
+
+  test.each([
+    ['one title above all names', 'Klasse 7a\nBen Otto\nMia Roth'],
+    ['a house number', 'Name;Vorname;Adresse\nOtto;Ben;\nLang;;Lindenweg 3a\nRoth;Mia;'],
+  ])('are not inferred from %s', (_, text) => {
+    expect(listClassNames(parsePaste(text))).toEqual(['Otto', 'Roth']);
+  });
+});
+
 describe('a file that cannot be imported', () => {
   test('is refused above 5 MB without being read', async () => {
     const readBytes = jest.fn();
