@@ -1,6 +1,6 @@
 import { findOverlappingAbsences } from './absences/state';
-import { getClassId, type Table, type TableRecord } from './records';
-import { excludeDeleted, listChildren } from './relations';
+import type { Table, TableRecord } from './records';
+import { excludeDeleted, hasParentIn, listChildren } from './relations';
 
 /** Editing the timetable deletes slots as a side effect, and restoring one could cause an overlap. */
 const UNLISTED_TABLES: readonly Table[] = ['slots', 'schoolYears', 'bellSchedules'];
@@ -10,24 +10,16 @@ export interface DeletedEntry {
   deletedAt: string;
 }
 
-function listParentIds({ record }: TableRecord): unknown[] {
-  return [
-    getClassId(record),
-    'studentId' in record && record.studentId,
-    'assessmentId' in record && record.assessmentId,
-  ];
-}
-
 /** Lists the deleted records, newest first. A child of a deleted record is part of that entry. */
 export function listDeletedEntries(storedRecords: readonly TableRecord[]): DeletedEntry[] {
   const deletedEntries = storedRecords.flatMap((entry) => {
     const { deletedAt } = entry.record;
     return deletedAt === null ? [] : [{ entry, deletedAt }];
   });
-  const deletedIds = new Set<unknown>(deletedEntries.map(({ entry }) => entry.record.id));
+  const deletedIds = new Set(deletedEntries.map(({ entry }) => entry.record.id));
   return deletedEntries
     .filter(({ entry }) => !UNLISTED_TABLES.includes(entry.table))
-    .filter(({ entry }) => !listParentIds(entry).some((id) => deletedIds.has(id)))
+    .filter(({ entry }) => !hasParentIn(entry.record, deletedIds))
     .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
 }
 

@@ -47,7 +47,15 @@ export function excludeOrphans<R extends RecordBase & ParentReferences>(
   });
 }
 
-function canOwnRecords(table: Table): table is keyof typeof REFERENCE_FIELDS {
+/** Whether the class, student or assessment that owns `record` is among `parentIds`. */
+export function hasParentIn(
+  record: Pick<RecordBase, 'id'> & ParentReferences,
+  parentIds: ReadonlySet<unknown>,
+): boolean {
+  return Object.values(REFERENCE_FIELDS).some((field) => parentIds.has(record[field]));
+}
+
+export function canOwnRecords(table: Table): table is keyof typeof REFERENCE_FIELDS {
   return table in REFERENCE_FIELDS;
 }
 

@@ -1,16 +1,22 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import type { Partition, Table } from '../domain/records';
+import { deduplicatePartitions, type Partition, type Table } from '../domain/records';
 import type { RecordChange } from '../domain/records/changes';
 import type { Ports } from '../ports';
 import type { LocalStore } from './database/localStore';
 import type { Transaction } from './database/transaction';
 import { createDeriveId } from './deriveId';
+import { addPendingErasures, removePendingErasures } from './pendingErasures';
 import type { RecordReference, RecordRepository } from './recordRepository';
 import { applyChange } from './replica/applyChange';
 import { applyConflictResolution, applyErasure } from './replica/editState';
 import { readRecord } from './replica/readState';
-import { createEmptyState, type EditStamp, type RecordState } from './replica/recordState';
+import {
+  createEmptyState,
+  hasCreation,
+  type EditStamp,
+  type RecordState,
+} from './replica/recordState';
 import { enqueueRecords } from './syncQueue';
 
 interface RepositoryOptions {
@@ -48,6 +54,7 @@ export function createRecordRepository(
         transaction,
         records.map((record) => ({ ...record, ...queueOptions })),
       );
+      addPendingErasures(transaction);
       return records.length > 0;
     };
     return store.runTransaction(writeEdits).then((hasWritten) => {
@@ -83,6 +90,20 @@ export function createRecordRepository(
         (state) => (state.edits.length > 0 ? applyErasure(state, replicaId) : state),
         { erasesLog: true },
       ),
+
+    loadErasedIds: (partitions) =>
+      store.runTransaction(async ({ pages }) => {
+        await pages.loadPartitions(partitions);
+        const states = deduplicatePartitions(partitions).flatMap((partition) =>
+          pages.listStates(partition),
+        );
+        return new Set(states.filter(({ edits }) => !hasCreation(edits)).map(({ id }) => id));
+      }),
+
+    listPendingErasures: () => store.metadata.pendingErasures ?? [],
+
+    completeErasures: (references) =>
+      store.runTransaction((transaction) => removePendingErasures(transaction, references)),
 
     resolveConflict: (reference, conflictId, resolution) =>
       editRecords([reference], (state, _reference, stamp) =>

@@ -23,6 +23,12 @@ export interface RecordRepository {
   saveChanges(changes: readonly RecordChange[]): Promise<RecordChange[]>;
   /** Irreversibly empties the records on every device and in the server's log. */
   eraseRecords(references: readonly RecordReference[]): Promise<void>;
+  /** Returns the ids in `partitions` that are erased and have not been created anew. */
+  loadErasedIds(partitions: readonly Partition[]): Promise<Set<string>>;
+  /** Lists the erased records whose children have not been checked for. It decrypts nothing. */
+  listPendingErasures(): readonly RecordReference[];
+  /** Removes `references`, which must be elements of `listPendingErasures()`, from that list. */
+  completeErasures(references: readonly RecordReference[]): Promise<void>;
   /**
    * Removes the entry `conflictId` from the record's `conflicts` on every device. `take` also makes
    * the entry's value the current one. Does nothing if the entry no longer exists.

@@ -35,6 +35,8 @@ export interface SyncMetadata {
   isRestorePending: boolean;
   conflictNotices: readonly ConflictNotice[];
   lastSuccessAt: string | null;
+  /** The erased classes, students and assessments that may still have children on this device. */
+  pendingErasures?: readonly RecordReference[];
 }
 
 const ROW_NAME = 'sync_metadata';

@@ -25,11 +25,13 @@ export function attachDataSession(session: DataSession): AppThunk {
     dataSession.current = session;
     // The files must observe erasures and server restores from the first sync cycle on.
     dispatch(getMaterialFiles());
+    // After a failure the erasures stay pending, and the next unlock retries.
+    const startOrphanErasure = (): void => void Promise.allSettled([eraseOrphans(session.records)]);
+    startOrphanErasure();
     session.records.subscribe((event) => {
       if (dataSession.current !== session) return;
       dispatch(recordsChanged(event));
-      // If a lock interrupts this, the orphans stay hidden until their class is erased.
-      void Promise.allSettled([eraseOrphans(session.records, event.erased)]);
+      if (event.erased.length > 0) startOrphanErasure();
     });
   };
 }

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { EncryptedRecord } from '../ports/remote';
 import type { StoredRecord, Transaction } from '../storage/database/transaction';
+import { addPendingErasures } from '../storage/pendingErasures';
 import { addToQuarantine, removeFromQuarantine } from '../storage/quarantine';
 import { listConflicts, resolveFields } from '../storage/replica/readState';
 import type { RecordState } from '../storage/replica/recordState';
@@ -31,6 +32,7 @@ export async function mergeDownloads(
     const references = readable.map(({ reference }) => reference);
     await transaction.pages.loadPartitions(references);
     mergeRecords(transaction, readable);
+    addPendingErasures(transaction);
     addToQuarantine(transaction, unreadable);
     removeFromQuarantine(
       transaction,

@@ -57,12 +57,15 @@ export const backup: Translation<'backup'> = {
     checking: 'Datei wird geprüft',
     tables: { classes: 'Klassen', students: 'Lernende', materials: 'Materialien' },
     consequence:
-      'Einträge, die in Ihrem Konto fehlen, kommen hinzu, auch endgültig gelöschte. Was Sie hier geändert oder gelöscht haben, bleibt so.',
+      'Einträge, die in Ihrem Konto fehlen, kommen hinzu, außer endgültig gelöschten. Was Sie hier geändert oder gelöscht haben, bleibt so.',
     submit: 'Wiederherstellen',
     progress: 'Wird wiederhergestellt',
     done: 'Wiederherstellung abgeschlossen',
     result:
       'Neue Einträge: {{addedCount}}. Aktualisiert: {{updatedCount}}. Schon vorhanden und unverändert: {{keptCount}}.',
+    erased_one: '1 Eintrag wurde ausgelassen, weil er zu endgültig gelöschten Daten gehört.',
+    erased_other:
+      '{{count}} Einträge wurden ausgelassen, weil sie zu endgültig gelöschten Daten gehören.',
   },
   errors: {
     notBackup:

@@ -48,12 +48,15 @@ export const backup = {
     checking: 'Checking the file',
     tables: { classes: 'Classes', students: 'Students', materials: 'Materials' },
     consequence:
-      'Records that your account lacks are added, even ones that you erased for good. Whatever you have changed or deleted here stays as it is.',
+      'Records that your account lacks are added, except ones that you erased for good. Whatever you have changed or deleted here stays as it is.',
     submit: 'Restore',
     progress: 'Restoring',
     done: 'Restore complete',
     result:
       'Records added: {{addedCount}}. Updated: {{updatedCount}}. Already here and left unchanged: {{keptCount}}.',
+    erased_one: '1 record was left out, because you erased it, or what it belongs to, for good.',
+    erased_other:
+      '{{count}} records were left out, because you erased them, or what they belong to, for good.',
   },
   errors: {
     notBackup: 'This is not a Kladde backup or class file. Choose a file that ends in .kladde.',

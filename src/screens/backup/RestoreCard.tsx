@@ -40,6 +40,9 @@ export function RestoreCard(): ReactElement {
           message={t('restore.result', { ...result })}
         />
       )}
+      {!!result?.erasedCount && (
+        <Notice message={t('restore.erased', { count: result.erasedCount })} />
+      )}
       <Button variant="secondary" label={t('restore.choose')} onPress={picking.run} />
       {pickedBackup && (
         <RestoreSheet

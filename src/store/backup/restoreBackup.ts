@@ -1,8 +1,14 @@
 import type { BackupRecord } from '../../domain/backup/backupRecord';
 import { remapIds } from '../../domain/backup/remapIds';
 import { buildRestoreChange } from '../../domain/backup/restoreChange';
-import { deduplicatePartitions, getClassId, type RecordBase } from '../../domain/records';
+import {
+  deduplicatePartitions,
+  getClassId,
+  type Partition,
+  type RecordBase,
+} from '../../domain/records';
 import type { RecordChange } from '../../domain/records/changes';
+import { hasParentIn } from '../../domain/relations';
 import type { BackupReader } from '../../storage/backup';
 import type { RecordRepository } from '../../storage/recordRepository';
 import type { MaterialFiles } from '../../sync/files';
@@ -17,6 +23,14 @@ export interface RestoreResult {
   updatedCount: number;
   /** The records that the account already had, and that were left as they are. */
   keptCount: number;
+  /** The records left out because the account has erased them or their parent. */
+  erasedCount: number;
+}
+
+function listPartitions(entries: readonly BackupRecord[]): Partition[] {
+  return deduplicatePartitions(
+    entries.map(({ table, record }) => ({ table, classId: getClassId(record) })),
+  );
 }
 
 /** Returns the stored records in the partitions of `entries`, by id. */
@@ -24,11 +38,20 @@ async function loadStoredRecords(
   records: RecordRepository,
   entries: readonly BackupRecord[],
 ): Promise<Map<string, RecordBase>> {
-  const partitions = entries.map(({ table, record }) => ({ table, classId: getClassId(record) }));
   const tables = await Promise.all(
-    deduplicatePartitions(partitions).map((partition) => records.loadPartition(partition)),
+    listPartitions(entries).map((partition) => records.loadPartition(partition)),
   );
   return new Map(tables.flat().map((record) => [record.id, record]));
+}
+
+async function excludeErased(
+  records: RecordRepository,
+  entries: readonly BackupRecord[],
+): Promise<BackupRecord[]> {
+  const erasedIds = await records.loadErasedIds(listPartitions(entries));
+  return entries.filter(
+    ({ record }) => !erasedIds.has(record.id) && !hasParentIn(record, erasedIds),
+  );
 }
 
 /** A colleague's holidays and week cycle would change the figures of the account's own classes. */
@@ -63,16 +86,19 @@ export function restoreBackup(
   onProgress: ProgressListener,
 ): AppThunk<Promise<RestoreResult>> {
   return async (dispatch) => {
-    const { records } = await dispatch(requireCompleteSession());
+    const { records, sync } = await dispatch(requireCompleteSession());
+    // A record that is added without knowledge of its erasure would survive that erasure.
+    await sync.syncNow();
     const files = dispatch(getMaterialFiles());
     const { scope, recordFrameIndexes, fileFrameIndexes } = reader.manifest;
     const stepCount = recordFrameIndexes.length + Object.keys(fileFrameIndexes).length;
     const completeStep = createStepCounter(stepCount, onProgress);
-    const result: RestoreResult = { addedCount: 0, updatedCount: 0, keptCount: 0 };
+    const result: RestoreResult = { addedCount: 0, updatedCount: 0, keptCount: 0, erasedCount: 0 };
 
     for (const frameIndex of recordFrameIndexes) {
       const group = remapIds(await reader.readRecords(frameIndex), records.deriveId);
-      const entries = scope === 'class' ? await excludeSchoolYearsInUse(records, group) : group;
+      const candidates = scope === 'class' ? await excludeSchoolYearsInUse(records, group) : group;
+      const entries = await excludeErased(records, candidates);
       const storedById = await loadStoredRecords(records, entries);
       const changes = entries.flatMap(
         (entry) => buildRestoreChange(entry, storedById.get(entry.record.id)) ?? [],
@@ -84,6 +110,7 @@ export function restoreBackup(
       result.addedCount += additions.length;
       result.updatedCount += changes.length - additions.length;
       result.keptCount += entries.length - changes.length;
+      result.erasedCount += candidates.length - entries.length;
       completeStep();
     }
     return result;

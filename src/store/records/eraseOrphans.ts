@@ -1,4 +1,6 @@
+import { groupBy } from '../../domain/groupBy';
 import { CLASS_TABLES, type RecordBase } from '../../domain/records';
+import { hasParentIn } from '../../domain/relations';
 import type { RecordReference, RecordRepository } from '../../storage/recordRepository';
 
 /** A record from a backup can be downloaded before the parent that is restored with it. */
@@ -8,29 +10,32 @@ function isRestored(record: RecordBase): boolean {
 
 async function listOrphans(
   records: RecordRepository,
-  parent: RecordReference,
+  classId: string,
+  parents: readonly RecordReference[],
 ): Promise<RecordReference[]> {
-  const classId = parent.classId ?? parent.id;
-  const isChild = (record: RecordBase): boolean =>
-    parent.table === 'classes' || ('studentId' in record && record.studentId === parent.id);
-  const orphans = await Promise.all(
-    CLASS_TABLES.map(async (table) =>
-      (await records.loadPartition({ table, classId }))
-        .filter((record) => isChild(record) && !isRestored(record))
-        .map(({ id }) => ({ table, classId, id })),
-    ),
+  const tables = await Promise.all(
+    CLASS_TABLES.map(async (table) => ({
+      table,
+      rows: await records.loadPartition({ table, classId }),
+    })),
   );
-  const isParentRestored = (await records.loadPartition(parent)).some(({ id }) => id === parent.id);
-  return isParentRestored ? [] : orphans.flat();
+  // Read last, so that a parent created anew during the reads above keeps its children.
+  const erasedIds = await records.loadErasedIds(parents);
+  return tables.flatMap(({ table, rows }) =>
+    rows
+      .filter((record) => hasParentIn(record, erasedIds) && !isRestored(record))
+      .map(({ id }) => ({ table, classId, id })),
+  );
 }
 
-/** Erases the records of the `erased` classes and students that the erasing device did not have. */
-export async function eraseOrphans(
-  records: RecordRepository,
-  erased: readonly RecordReference[],
-): Promise<void> {
-  const parents = erased.filter(({ table }) => table === 'classes' || table === 'students');
-  for (const parent of parents) {
-    await records.eraseRecords(await listOrphans(records, parent));
+/** Erases the children of erased records that the erasing device did not have. */
+export async function eraseOrphans(records: RecordRepository): Promise<void> {
+  const parentsByClassId = groupBy(
+    records.listPendingErasures(),
+    ({ classId, id }) => classId ?? id,
+  );
+  for (const [classId, parents] of parentsByClassId) {
+    await records.eraseRecords(await listOrphans(records, classId, parents));
+    await records.completeErasures(parents);
   }
 }

@@ -1,4 +1,5 @@
 import { deriveRecordId } from '../../../src/domain/records/ids';
+import { eraseWithChildren } from '../../../src/store/sync/thunks';
 import { CLASS_ID } from '../../support/records';
 import { insertSampleClass, openAccount, WORKSHEET_BYTES } from './testAccount';
 
@@ -73,12 +74,12 @@ describe('restoring again', () => {
 
   test('changes nothing', async () => {
     const result = await target.restoreBackup(backup);
-    expect(result).toEqual({ addedCount: 0, updatedCount: 0, keptCount: 10 });
+    expect(result).toEqual({ addedCount: 0, updatedCount: 0, keptCount: 10, erasedCount: 0 });
   });
 
   test('changes nothing in the account that wrote the backup', async () => {
     const result = await source.restoreBackup(backup);
-    expect(result).toEqual({ addedCount: 0, updatedCount: 0, keptCount: 10 });
+    expect(result).toEqual({ addedCount: 0, updatedCount: 0, keptCount: 10, erasedCount: 0 });
   });
 
   test.each([[{ value: 1 }], [{ deletedAt: DELETED_AT }]])(
@@ -107,6 +108,51 @@ describe('restoring again', () => {
     await target.updateFirstRecord('grades', { value: 1 });
     await source.restoreBackup(await target.createBackup({ classId: CLASS_ID }));
     expect(await source.loadRecords('grades')).toMatchObject([{ value: 1 }]);
+  });
+});
+
+describe('after an erasure', () => {
+  async function eraseFirstRecord(table, classId = CLASS_ID) {
+    const [record] = await target.loadRecords(table, classId);
+    await target.dispatch(eraseWithChildren([{ table, record }]));
+    return record;
+  }
+
+  test('leaves out an erased student with their grades, and counts them', async () => {
+    await copyToTarget();
+    await eraseFirstRecord('students');
+    expect(await copyToTarget()).toMatchObject({ addedCount: 0, keptCount: 7, erasedCount: 3 });
+    expect(await target.loadRecords('students')).toEqual([]);
+  });
+
+  test.each([
+    ['students', CLASS_ID],
+    ['classes', null],
+  ])('leaves out a child of erased %s that only the file holds', async (table, classId) => {
+    await copyToTarget();
+    await eraseFirstRecord(table, classId);
+    const [student] = await source.loadRecords('students');
+    await source.insertRecord('absences', { studentId: student.id });
+    await copyToTarget();
+    expect(await target.loadRecords('absences')).toEqual([]);
+  });
+
+  test('does not write the file of an erased material', async () => {
+    await copyToTarget();
+    await eraseFirstRecord('materials', null);
+    const writeFile = jest.spyOn(target.files, 'writeFile');
+    await copyToTarget();
+    expect(writeFile).not.toHaveBeenCalled();
+  });
+
+  test('downloads the erasures of other devices first', async () => {
+    const staleDevice = await openAccount(target);
+    await staleDevice.sync.syncNow();
+    await copyToTarget();
+    await eraseFirstRecord('students');
+    await target.sync.syncNow();
+    await staleDevice.restoreBackup(await source.createBackup());
+    expect(await staleDevice.loadRecords('students')).toEqual([]);
   });
 });
 

@@ -27,6 +27,11 @@ export async function openAccount(existingAccount = undefined) {
     ...createTestDataPorts(existingAccount?.ports.remote),
     clock,
   };
+  return unlockDevice({ ports, keys });
+}
+
+/** Opens a session on the database that `ports` hold. */
+export async function unlockDevice({ ports, keys }) {
   const { dispatch } = createStore(ports);
   const session = await openDataSession(ports, keys);
   dispatch(attachDataSession(session));
@@ -39,6 +44,7 @@ export async function openAccount(existingAccount = undefined) {
   return {
     ...session,
     ports,
+    dispatch,
     files: dispatch(getMaterialFiles()),
     async insertRecord(table, overrides = {}) {
       const record = createRecord(table, overrides);

@@ -1,5 +1,6 @@
+import { detachDataSession } from '../../../src/store/dataSession';
 import { CLASS_ID } from '../../support/records';
-import { openAccount } from '../backup/testAccount';
+import { openAccount, unlockDevice } from '../backup/testAccount';
 
 let pc, phone, student;
 
@@ -47,4 +48,35 @@ test('a restored note is kept while its student is still erased', async () => {
   await pc.insertRecord('notes', { studentId: student.id, restored });
   await syncBothDevices();
   expect(await phone.loadRecords('notes')).toHaveLength(1);
+});
+
+test('erasing an assessment erases a grade that was entered offline on another device', async () => {
+  const { id } = await pc.insertRecord('assessments');
+  await syncBothDevices();
+  await phone.insertRecord('grades', { assessmentId: id, studentId: student.id });
+  await pc.records.eraseRecords([{ table: 'assessments', classId: CLASS_ID, id }]);
+  await syncBothDevices();
+  expect(await phone.loadRecords('grades')).toEqual([]);
+});
+
+describe('an erasure that a lock interrupts', () => {
+  beforeEach(async () => {
+    await phone.insertRecord('notes', { studentId: student.id });
+    await eraseStudent();
+    await pc.sync.syncNow();
+    phone.records.subscribe(() => void phone.dispatch(detachDataSession()));
+    await phone.sync.syncNow();
+    await phone.close();
+
+    phone = await unlockDevice(phone);
+    await syncBothDevices();
+  });
+
+  test('is completed after the next unlock', async () => {
+    expect([await pc.loadRecords('notes'), await phone.loadRecords('notes')]).toEqual([[], []]);
+  });
+
+  test('leaves no class to decrypt on later unlocks', () => {
+    expect(phone.records.listPendingErasures()).toEqual([]);
+  });
 });
