@@ -69,11 +69,22 @@ test('the keyboard marks a student absent', async ({ page }) => {
   await openLesson(page, '7b Maths');
   await getStudentButton(page, 'Elif Özdemir').focus();
 
-  await page.keyboard.press('Tab');
-  await page.keyboard.press('Tab');
+  await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Space');
 
   await expect(getStudentButton(page, 'Jörg von Arx', 'Absent')).toBeFocused();
+});
+
+test('the list of students has two tab stops', async ({ page }) => {
+  await openLesson(page, '7b Maths');
+  await getStudentButton(page, 'Elif Özdemir').focus();
+
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Late or excused: Elif Özdemir' })).toBeFocused();
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByTestId('lesson-students').locator(':focus')).toHaveCount(0);
+  await expect(page.getByText('The arrow keys move between students.')).toBeVisible();
 });
 
 test('opening a date and its lesson writes nothing', async ({ page, teacher }) => {

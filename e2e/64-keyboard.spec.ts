@@ -36,6 +36,8 @@ test.beforeEach(({ teacher }) =>
 
 test('a lesson is recorded by keyboard alone', async ({ page, teacher }) => {
   await pressByKeyboard(page.getByTestId('today-hero').getByRole('button', { name: '7b Maths' }));
+  await focusByKeyboard(getStudentButton(page, 'Mia Adler'));
+  await page.keyboard.press('ArrowDown');
   await pressByKeyboard(getStudentButton(page, 'Ben Berg', 'Present'));
   await pressByKeyboard(page.getByRole('button', { name: 'The rest are present' }));
   await expect(page.getByRole('radio', { name: 'Held' })).toBeChecked();

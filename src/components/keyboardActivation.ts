@@ -20,3 +20,8 @@ const spaceKeyProps = {
 export function getSpaceKeyProps(role: Role): object | undefined {
   return Platform.OS === 'web' && role !== 'button' && role !== 'link' ? spaceKeyProps : undefined;
 }
+
+/** For the buttons of an `ArrowKeyGroup`. On Android, a negative `tabIndex` would disable focus. */
+export function getTabStopProps(isTabStop: boolean): { tabIndex: -1 } | undefined {
+  return Platform.OS === 'web' && !isTabStop ? { tabIndex: -1 } : undefined;
+}

@@ -50,6 +50,7 @@ export const lessons: Translation<'lessons'> = {
     details: 'Grund und Details',
     profile: 'Profil öffnen',
     showPlan: 'Sitzplan',
+    keyboardHint: 'Die Pfeiltasten wechseln den Namen. Leertaste oder Eingabetaste trägt ein.',
     showList: 'Liste',
     cancelledTitle: 'Diese Stunde entfällt',
     cancelledHint: 'Sie zählt für niemanden als Fehlstunde.',

@@ -43,6 +43,7 @@ export const lessons = {
     details: 'Reason and details',
     profile: 'Student profile',
     showPlan: 'Seating plan',
+    keyboardHint: 'The arrow keys move between students. Space or Enter marks one.',
     showList: 'List',
     cancelledTitle: 'This lesson is cancelled',
     cancelledHint: 'It counts as an absence for nobody.',

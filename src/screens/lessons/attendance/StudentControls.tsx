@@ -12,6 +12,7 @@ import {
   type IconName,
   type Tone,
 } from '../../../components';
+import { getTabStopProps } from '../../../components/keyboardActivation';
 import { layerStyles } from '../../../components/layerStyles';
 import { fonts, radii, sizes, spacing } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
@@ -30,8 +31,10 @@ export interface StudentStatus {
   details?: string;
 }
 
-interface StudentControlProps extends StudentStatus {
+export interface StudentControlProps extends StudentStatus {
   student: Student;
+  /** Whether Tab reaches this student. The arrow keys reach the others. */
+  isTabStop: boolean;
   onPress: (student: Student) => void;
   onOpenOptions?: (student: Student) => void;
 }
@@ -48,6 +51,7 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
   return (
     <View style={[layerStyles.unlayered, styles.row]}>
       <Touchable
+        {...getTabStopProps(props.isTabStop)}
         aria-label={getAccessibleName(props)}
         onPress={() => onPress(student)}
         onLongPress={onOpenOptions && (() => onOpenOptions(student))}
@@ -66,6 +70,7 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
       </Touchable>
       {onOpenOptions && (
         <IconButton
+          {...getTabStopProps(props.isTabStop)}
           icon="ellipsis-vertical"
           color="textSecondary"
           label={t('attendance.options', { name })}
@@ -83,6 +88,7 @@ export const StudentSeat = memo(function StudentSeat(props: StudentControlProps)
   const color = tone ? tones[tone].text : colors.text;
   return (
     <Touchable
+      {...getTabStopProps(props.isTabStop)}
       aria-label={getAccessibleName(props)}
       onPress={() => onPress(student)}
       onLongPress={onOpenOptions && (() => onOpenOptions(student))}

@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Section, Skeleton } from '../../../components';
+import { ArrowKeyGroup } from '../../../components/ArrowKeyGroup';
 import type { Student } from '../../../domain/records';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { preferencesChanged, selectPreferences } from '../../../store/preferences';
 import { LessonSeatingPlan } from '../../seating/LessonSeatingPlan';
-import { StudentRow, StudentSeat, type StudentStatus } from './StudentControls';
+import {
+  StudentRow,
+  StudentSeat,
+  type StudentControlProps,
+  type StudentStatus,
+} from './StudentControls';
 
 interface StudentLayoutProps {
   classId: string;
@@ -35,6 +41,12 @@ export function StudentLayout({
 
   const hasPlan = !!records?.seatingPlans.length;
   const showsPlan = prefersPlan && hasPlan;
+  const getControlProps = (student: Student): StudentControlProps => ({
+    student,
+    isTabStop: student === students[0],
+    ...getStatus(student),
+    ...handlers,
+  });
   return (
     <Section
       testID="lesson-students"
@@ -48,21 +60,21 @@ export function StudentLayout({
         }
       }
     >
-      {showsPlan ? (
-        <LessonSeatingPlan
-          classId={classId}
-          students={students}
-          renderSeat={(student) => (
-            <StudentSeat student={student} {...getStatus(student)} {...handlers} />
-          )}
-        />
-      ) : (
-        <Card padded={false}>
-          {students.map((student) => (
-            <StudentRow key={student.id} student={student} {...getStatus(student)} {...handlers} />
-          ))}
-        </Card>
-      )}
+      <ArrowKeyGroup label={title} hint={t('attendance.keyboardHint')}>
+        {showsPlan ? (
+          <LessonSeatingPlan
+            classId={classId}
+            students={students}
+            renderSeat={(student) => <StudentSeat {...getControlProps(student)} />}
+          />
+        ) : (
+          <Card padded={false}>
+            {students.map((student) => (
+              <StudentRow key={student.id} {...getControlProps(student)} />
+            ))}
+          </Card>
+        )}
+      </ArrowKeyGroup>
     </Section>
   );
 }
