@@ -9,6 +9,7 @@ import { SettingsScreen } from '../../src/screens/settings/SettingsScreen';
 import { ConflictsScreen } from '../../src/screens/sync/ConflictsScreen';
 import { SyncStatusScreen } from '../../src/screens/sync/SyncStatusScreen';
 import { readLockSettings } from '../../src/storage/keys';
+import { preferencesChanged } from '../../src/store/preferences';
 import { createMemoryRemote } from '../support/memoryRemote';
 import { CLASS_ID, createRecord } from '../support/records';
 import { pressButton, pressControl, renderScreen } from '../support/render';
@@ -30,6 +31,9 @@ function createRemoteFailingIn(method) {
   const rejectRequest = () => Promise.reject(new RemoteError('unavailable'));
   return { openAccount: (uid) => ({ ...remote.openAccount(uid), [method]: rejectRequest }) };
 }
+
+const switchToGerman = (store) =>
+  act(async () => store.dispatch(preferencesChanged({ language: 'de' })));
 
 const editGrade = (patch) => [buildUpdate('grades', grade, patch)];
 
@@ -124,6 +128,13 @@ describe('ConflictsScreen', () => {
     expect(await loadRecords('grades', CLASS_ID)).toHaveLength(1);
   });
 
+  it('writes both grades as the grade table does', async () => {
+    const { store } = await renderConflict(editGrade({ value: 1.75 }), editGrade({ value: 3.25 }));
+    await switchToGerman(store);
+    expect(await screen.findByTestId('conflict-other-value')).toHaveTextContent('2+');
+    expect(screen.getByTestId('conflict-current-value')).toHaveTextContent('3-');
+  });
+
   it('leads to the student of the grade', async () => {
     const { getCurrentRoute } = await renderConflict();
     await pressButton(/Grade: Elif Özdemir/);
@@ -162,6 +173,16 @@ describe('RecordHistory', () => {
     await pressButton('Show history');
     const states = (await screen.findAllByText(/Whole day/)).map(({ props }) => props.children);
     expect(states).toEqual(['Whole day · Excused', 'Whole day · Unexcused']);
+  });
+
+  it('writes a grade as the grade table does', async () => {
+    const { session, store } = await renderScreen(<RecordHistory table="grades" record={grade} />, {
+      records: { ...records, grades: [{ ...grade, value: 1.75 }] },
+    });
+    await act(() => session.sync.syncNow());
+    await pressButton('Show history');
+    await switchToGerman(store);
+    expect(await screen.findByText('2+')).toBeOnTheScreen();
   });
 
   it('says that it needs the server', async () => {

@@ -1,13 +1,15 @@
 import type { TFunction } from 'i18next';
 
 import { formatDecimal, formatGrade } from '../../domain/grading/format';
-import type { Absence, Grade, ReportGrade, TableRecord } from '../../domain/records';
+import type { Absence, Grade, ReportGrade, SchoolClass, TableRecord } from '../../domain/records';
 import { getPlainText } from '../../domain/richText';
 import { joinDetails } from '../../i18n/format';
 
 export interface FormatContext {
   t: TFunction<['sync', 'absences']>;
   language: string;
+  /** Supplies the scale of a grade that has none of its own. Undefined while loading. */
+  classes: readonly SchoolClass[] | undefined;
 }
 
 function formatPoints({ t, language }: FormatContext, points: number): string {
@@ -15,10 +17,11 @@ function formatPoints({ t, language }: FormatContext, points: number): string {
 }
 
 export function formatGradeValue(
-  { language }: FormatContext,
-  { value, scale }: Pick<Grade | ReportGrade, 'value' | 'scale'>,
+  { language, classes }: FormatContext,
+  grade: Grade | ReportGrade,
 ): string {
-  return scale ? formatGrade(value, scale, language) : formatDecimal(value, language);
+  const scale = grade.scale ?? classes?.find(({ id }) => id === grade.classId)?.gradeScale;
+  return scale ? formatGrade(grade.value, scale, language) : formatDecimal(grade.value, language);
 }
 
 /** "2 · 27.5 points · Good reasoning" */
@@ -44,7 +47,7 @@ export function formatAbsenceState({ t }: FormatContext, absence: Absence): stri
 /** Formats `value` as a value of `field` in the record of `entry`. */
 export function formatFieldValue(
   context: FormatContext,
-  { record }: TableRecord,
+  { table, record }: TableRecord,
   field: string,
   value: unknown,
 ): string {
@@ -52,7 +55,9 @@ export function formatFieldValue(
   if (field === 'deletedAt') return t(value === null ? 'values.kept' : 'values.deleted');
   if (typeof value === 'number') {
     if (field === 'points') return formatPoints(context, value);
-    return formatGradeValue(context, { value, scale: 'scale' in record ? record.scale : null });
+    return table === 'grades' || table === 'reportGrades'
+      ? formatGradeValue(context, { ...record, value })
+      : formatDecimal(value, context.language);
   }
   const text = typeof value === 'string' ? value : '';
   return (field === 'content' ? getPlainText(text) : text) || t('values.empty');
