@@ -15,6 +15,8 @@ export function PlatformChrome(): ReactElement {
   return (
     <style>{`
       :root { color-scheme: ${dark ? 'dark' : 'light'}; }
+      :root:lang(de) { hyphens: auto; hyphenate-limit-chars: 12 4 4; }
+      textarea, [contenteditable] { hyphens: manual; }
       * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
       :where(:focus-visible), input:focus-visible { outline: 2px solid ${colors.primary}; }
       textarea { field-sizing: content; }

@@ -1,12 +1,22 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useAppTheme } from '../../hooks/useTheme';
+import { spacing } from '../../config/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { createStyles, useAppTheme } from '../../hooks/useTheme';
+import { Text } from '../Text';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 import { useFieldStyles } from './FieldFrame';
 
 // While a year is being typed, the browser reports years such as 0002 and 0020.
 const DATE_LIMITS = { min: '1900-01-01', max: '2999-12-31' };
 
+const PICKER_BUTTON_WIDTH = 34;
+
+/**
+ * The browser's input orders day and month by the browser's language. So the value in the app's
+ * language covers it, and moves above it while it has the focus.
+ */
 export function DateTimeInput({
   mode,
   label,
@@ -18,6 +28,9 @@ export function DateTimeInput({
 }: DateTimeInputProps): ReactElement {
   const { colors } = useAppTheme();
   const { box, inputText } = useFieldStyles();
+  const styles = useStyles();
+  const { formatDate } = useFormat();
+  const [isFocused, setIsFocused] = useState(false);
   const [draft, setDraft] = useState<{ text: string; isValid: boolean } | null>(null);
   const { paddingHorizontal, ...boxStyle } = box;
   const style: CSSProperties = {
@@ -26,24 +39,54 @@ export function DateTimeInput({
     width: '100%',
     boxSizing: 'border-box',
     paddingInline: paddingHorizontal,
+    paddingTop: isFocused ? spacing.lg : 0,
     borderStyle: 'solid',
     borderColor: isInvalid || draft?.isValid === false ? colors.error : box.borderColor,
   };
 
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      aria-invalid={isInvalid}
-      {...(mode === 'date' && { min: min || DATE_LIMITS.min, max: max || DATE_LIMITS.max })}
-      value={draft?.text ?? value}
-      style={style}
-      onChange={({ target }) => {
-        const isValid = target.value !== '' && target.validity.valid;
-        setDraft({ text: target.value, isValid });
-        if (isValid) onChange(target.value);
-      }}
-      onBlur={() => setDraft(null)}
-    />
+    <View>
+      <input
+        type={mode}
+        aria-label={label}
+        aria-invalid={isInvalid}
+        {...(mode === 'date' && { min: min || DATE_LIMITS.min, max: max || DATE_LIMITS.max })}
+        value={draft?.text ?? value}
+        style={style}
+        onChange={({ target }) => {
+          const isValid = target.value !== '' && target.validity.valid;
+          setDraft({ text: target.value, isValid });
+          if (isValid) onChange(target.value);
+        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          setDraft(null);
+        }}
+      />
+      {value !== '' && (
+        <View aria-hidden style={[styles.overlay, !isFocused && styles.cover]}>
+          <Text
+            variant={isFocused ? 'label' : 'body'}
+            color={isFocused ? 'primary' : 'text'}
+            numberOfLines={1}
+          >
+            {mode === 'date' ? formatDate(value) : value}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: spacing.md,
+    right: PICKER_BUTTON_WIDTH,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  cover: { bottom: spacing.xs, backgroundColor: colors.inputFill },
+}));
