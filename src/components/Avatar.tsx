@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getAccent } from '../config/palettes';
 import { fonts } from '../config/tokens';
 import { useAppTheme } from '../hooks/useTheme';
-import { layerStyles } from './layerStyles';
+import { BareText } from './primitives/BareText';
+import { Box } from './primitives/Box';
 
 interface AvatarProps {
   /** "Anna Weiß" and "Weiß, Anna" give the same initials and colour. */
@@ -22,18 +23,14 @@ export const Avatar = memo(function Avatar({ name, size = 38 }: AvatarProps): Re
   const { fill, text } = getAccent(useAppTheme(), words.join(' '));
   const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor: fill };
   return (
-    <View aria-hidden style={[layerStyles.unlayered, styles.circle, shape]}>
-      <Text
+    <Box aria-hidden style={[styles.circle, shape]}>
+      <BareText
         allowFontScaling={false}
-        style={[
-          layerStyles.unlayered,
-          styles.initials,
-          { color: text, fontSize: Math.max(12, size * 0.36) },
-        ]}
+        style={[styles.initials, { color: text, fontSize: Math.max(12, size * 0.36) }]}
       >
         {getInitials(words)}
-      </Text>
-    </View>
+      </BareText>
+    </Box>
   );
 });
 

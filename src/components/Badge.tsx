@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import type { Tone } from '../config/palettes';
 import { maxFontScales, radii, spacing } from '../config/tokens';
 import { useAppTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
+import { Box } from './primitives/Box';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -25,7 +26,7 @@ export function Badge({
 }: BadgeProps): ReactElement {
   const { fill, text } = useAppTheme().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
+    <Box style={[styles.badge, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <Text
         testID={testID}
@@ -35,7 +36,7 @@ export function Badge({
       >
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { IconName } from '../config/icons';
-import type { AppTheme } from '../config/theme';
 import { radii, sizes, spacing } from '../config/tokens';
-import { useAppTheme } from '../hooks/useTheme';
+import { createStyles } from '../hooks/useTheme';
 import { Icon } from './Icon';
+import type { TouchableProps } from './primitives/props';
+import { Touchable } from './primitives/Touchable';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'add' | 'onHero' | 'text';
 
@@ -26,29 +26,6 @@ interface ButtonProps extends Action, Omit<TouchableProps, 'onPress' | 'children
   style?: StyleProp<ViewStyle>;
 }
 
-interface ButtonColors {
-  text: string;
-  fill?: string;
-  border?: string;
-}
-
-function getButtonColors({ colors, tones }: AppTheme, variant: ButtonVariant): ButtonColors {
-  switch (variant) {
-    case 'primary':
-      return { text: colors.onPrimary, fill: colors.primary };
-    case 'secondary':
-      return tones.primary;
-    case 'danger':
-      return { text: tones.error.solid, border: tones.error.solid };
-    case 'add':
-      return { text: colors.primary, border: colors.primary };
-    case 'onHero':
-      return { text: colors.hero, fill: colors.onHero };
-    case 'text':
-      return { text: colors.primary };
-  }
-}
-
 export function Button({
   label,
   onPress,
@@ -60,7 +37,9 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactElement {
-  const { text, fill, border = 'transparent' } = getButtonColors(useAppTheme(), variant);
+  const frameStyle = useFrameStyles()[variant];
+  const labelStyle = useLabelStyles()[variant];
+  const { color } = labelStyle;
   return (
     <Touchable
       {...props}
@@ -70,19 +49,14 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        variant === 'add' && styles.dashed,
-        variant === 'onHero' && { outlineColor: fill },
         disabled && styles.disabled,
-        { backgroundColor: fill, borderColor: border },
+        frameStyle,
         style,
       ]}
     >
-      {loading && <ActivityIndicator aria-hidden color={text} />}
-      {!loading && icon && <Icon name={icon} size={compact ? 18 : 20} color={text} />}
-      <Text
-        variant={compact ? 'captionStrong' : 'bodyStrong'}
-        style={[styles.label, { color: text }]}
-      >
+      {loading && <ActivityIndicator aria-hidden color={color} />}
+      {!loading && icon && <Icon name={icon} size={compact ? 18 : 20} color={color} />}
+      <Text variant={compact ? 'captionStrong' : 'bodyStrong'} style={[styles.label, labelStyle]}>
         {label}
       </Text>
     </Touchable>
@@ -101,10 +75,28 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1.5,
+    borderColor: 'transparent',
     outlineOffset: 2,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
-  dashed: { borderStyle: 'dashed' },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, textAlign: 'center' },
 });
+
+const useFrameStyles = createStyles(({ colors, tones }) => ({
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: tones.primary.fill },
+  danger: { borderColor: tones.error.solid },
+  add: { borderColor: colors.primary, borderStyle: 'dashed' },
+  onHero: { backgroundColor: colors.onHero, outlineColor: colors.onHero },
+  text: {},
+}));
+
+const useLabelStyles = createStyles(({ colors, tones }) => ({
+  primary: { color: colors.onPrimary },
+  secondary: { color: tones.primary.text },
+  danger: { color: tones.error.solid },
+  add: { color: colors.primary },
+  onHero: { color: colors.hero },
+  text: { color: colors.primary },
+}));

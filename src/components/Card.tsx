@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
 
 import type { Tone } from '../config/palettes';
 import { radii, spacing } from '../config/tokens';
 import { createStyles, useAppTheme } from '../hooks/useTheme';
-import { Touchable } from './Touchable';
+import { Box } from './primitives/Box';
+import type { BoxProps } from './primitives/props';
+import { Touchable } from './primitives/Touchable';
 
-interface CardProps extends ViewProps {
+interface CardProps extends BoxProps {
   /** Pads the content and spaces the children. */
   padded?: boolean;
   /** The tone of a stripe along the leading edge. */
@@ -24,7 +25,7 @@ export function Card({ padded = true, stripe, onPress, style, ...props }: CardPr
     style,
   ];
   if (onPress) return <Touchable {...props} onPress={onPress} style={cardStyle} />;
-  return <View {...props} style={cardStyle} />;
+  return <Box {...props} style={cardStyle} />;
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { contentWidths, spacing } from '../config/tokens';
+import { Box } from './primitives/Box';
 
 function Separator(): ReactElement {
-  return <View style={styles.separator} />;
+  return <Box style={styles.separator} />;
 }
 
 /** A virtualised list of cards or sections, laid out like a `ScreenBody`. */

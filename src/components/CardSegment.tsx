@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { radii } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
+import { Box } from './primitives/Box';
 
 interface CardSegmentProps {
   isFirst: boolean;
@@ -14,7 +14,7 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <Box style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>{children}</Box>
   );
 }
 

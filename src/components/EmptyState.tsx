@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import type { Tone } from '../config/palettes';
@@ -7,6 +7,7 @@ import { spacing } from '../config/tokens';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
+import { Box } from './primitives/Box';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -32,7 +33,7 @@ export function EmptyState({
   return (
     <Card style={styles.card}>
       <IconTile icon={icon} tone={tone} size={64} />
-      <View style={styles.block}>
+      <Box style={styles.block}>
         <Text headingLevel={2} variant="subheading" align="center">
           {title}
         </Text>
@@ -41,13 +42,13 @@ export function EmptyState({
             {hint}
           </Text>
         )}
-      </View>
+      </Box>
       {Boolean(action ?? secondaryAction ?? children) && (
-        <View style={styles.block}>
+        <Box style={styles.block}>
           {action && <Button {...action} />}
           {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
           {children}
-        </View>
+        </Box>
       )}
     </Card>
   );

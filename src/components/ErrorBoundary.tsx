@@ -1,7 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useTranslation } from '../i18n/useTranslation';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 

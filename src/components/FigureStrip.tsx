@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
+import { Box } from './primitives/Box';
+import { Touchable } from './primitives/Touchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export interface Figure {
   label: string;
@@ -22,9 +22,9 @@ export function FigureStrip({ figures, onHero = false }: FigureStripProps): Reac
   const styles = useStyles();
   const dividerStyle = onHero ? styles.heroDivider : styles.divider;
   return (
-    <View style={styles.strip}>
+    <Box style={styles.strip}>
       {figures.map(({ label, value, onPress, testID }) => {
-        const Cell = onPress ? Touchable : View;
+        const Cell = onPress ? Touchable : Box;
         const valueColor = onPress ? 'primary' : 'text';
         return (
           <Cell
@@ -51,7 +51,7 @@ export function FigureStrip({ figures, onHero = false }: FigureStripProps): Reac
           </Cell>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { HERO_GRADIENT } from '../config/palettes';
 import { radii, spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { FigureStrip, type Figure } from './FigureStrip';
+import { Box } from './primitives/Box';
 
 interface HeroProps {
   children?: ReactNode;
@@ -24,23 +24,23 @@ const BOTTOM_RIGHT = { x: 1, y: 1 };
 export function Hero({ children, figures, footer, stripFigures, testID }: HeroProps): ReactElement {
   const styles = useStyles();
   return (
-    <View testID={testID} style={styles.hero}>
+    <Box testID={testID} style={styles.hero}>
       <LinearGradient
         colors={HERO_GRADIENT}
         start={TOP_LEFT}
         end={BOTTOM_RIGHT}
         style={styles.gradient}
       >
-        {children && <View style={styles.content}>{children}</View>}
+        {children && <Box style={styles.content}>{children}</Box>}
         {figures && <FigureStrip figures={figures} onHero />}
         {footer}
       </LinearGradient>
       {stripFigures && (
-        <View style={styles.strip}>
+        <Box style={styles.strip}>
           <FigureStrip figures={stripFigures} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,16 +1,19 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../config/icons';
-import { layerStyles } from './layerStyles';
-import { useColorStyles, type TextColor } from './Text';
+import { memoize } from '../domain/memoize';
+import { BareText } from './primitives/BareText';
+import { useColorStyle, type TextColor } from './Text';
 
 export interface IconProps {
   name: IconName;
   size?: number;
-  /** The name of a text colour, or a colour value from the theme. */
   color?: TextColor | (string & {});
 }
+
+const getSizeStyle = memoize((fontSize: number) => ({ fontSize }));
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
 export const Icon = memo(function Icon({
@@ -18,14 +21,19 @@ export const Icon = memo(function Icon({
   size = 20,
   color = 'textSecondary',
 }: IconProps): ReactElement {
-  const namedColors: Record<string, { color: string }> = useColorStyles();
+  const colorStyle = useColorStyle(color);
+  // `useStartup` has loaded the font, which the Ionicons component would check for each icon.
   return (
-    <Ionicons
+    <BareText
       aria-hidden
-      style={layerStyles.unlayered}
-      name={name}
-      size={size}
-      color={namedColors[color]?.color ?? color}
-    />
+      allowFontScaling={false}
+      style={[styles.glyph, getSizeStyle(size), colorStyle]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </BareText>
   );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
 });

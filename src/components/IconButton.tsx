@@ -4,8 +4,8 @@ import type { IconName } from '../config/icons';
 import { radii, sizes } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { Icon, type IconProps } from './Icon';
-import { layerStyles } from './layerStyles';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './primitives/props';
+import { Touchable } from './primitives/Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'onPress' | 'children'> {
   icon: IconName;
@@ -31,13 +31,7 @@ export function IconButton({
       {...props}
       aria-label={label}
       onPress={() => void onPress()}
-      style={[
-        layerStyles.unlayered,
-        styles.button,
-        tinted && styles.tinted,
-        props.disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, tinted && styles.tinted, props.disabled && styles.disabled, style]}
     >
       <Icon name={icon} size={22} color={color} />
     </Touchable>

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useIsWide } from '../hooks/useIsWide';
 import {
@@ -8,6 +7,7 @@ import {
   type ScreenPlacement,
 } from '../hooks/useScreenContext';
 import { createStyles } from '../hooks/useTheme';
+import { Box } from './primitives/Box';
 
 interface ListDetailProps {
   list: ReactNode;
@@ -27,12 +27,12 @@ export function ListDetail({ list, detail, primary, minWidth }: ListDetailProps)
   const placement = useScreenPlacement();
   return (
     <ScreenPlacementContext value={isSplit ? WITHOUT_BACK_BUTTON : placement}>
-      <View style={styles.panes}>
+      <Box style={styles.panes}>
         {(isSplit || primary === 'list') && (
-          <View style={isSplit ? styles.sidePane : styles.mainPane}>{list}</View>
+          <Box style={isSplit ? styles.sidePane : styles.mainPane}>{list}</Box>
         )}
-        {(isSplit || primary === 'detail') && <View style={styles.mainPane}>{detail}</View>}
-      </View>
+        {(isSplit || primary === 'detail') && <Box style={styles.mainPane}>{detail}</Box>}
+      </Box>
     </ScreenPlacementContext>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import type { Tone } from '../config/palettes';
@@ -7,8 +7,9 @@ import { radii, sizes, spacing } from '../config/tokens';
 import { useAppTheme } from '../hooks/useTheme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
+import { Box } from './primitives/Box';
+import { Touchable } from './primitives/Touchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface NoticeProps {
   tone?: Tone;
@@ -39,13 +40,13 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { fill, text: color } = useAppTheme().tones[tone];
   return (
-    <View
+    <Box
       testID={testID}
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: fill }]}
     >
       <Icon name={icon} color={color} />
-      <View style={styles.content}>
+      <Box style={styles.content}>
         {Boolean(title) && (
           <Text variant="captionStrong" style={{ color }}>
             {title}
@@ -64,8 +65,8 @@ export function Notice({
             </Text>
           </Touchable>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

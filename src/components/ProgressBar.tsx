@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Tone } from '../config/palettes';
 import { radii, spacing } from '../config/tokens';
 import { createStyles, useAppTheme } from '../hooks/useTheme';
+import { Box } from './primitives/Box';
 import { Text } from './Text';
 
 interface ProgressBarProps {
@@ -24,7 +24,7 @@ export function ProgressBar({
   const backgroundColor = useAppTheme().tones[tone].solid;
   const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -38,10 +38,10 @@ export function ProgressBar({
           {label}
         </Text>
       )}
-      <View style={styles.track}>
-        <View style={[styles.fill, { backgroundColor, width: `${percent}%` }]} />
-      </View>
-    </View>
+      <Box style={styles.track}>
+        <Box style={[styles.fill, { backgroundColor, width: `${percent}%` }]} />
+      </Box>
+    </Box>
   );
 }
 

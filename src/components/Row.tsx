@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View, type AccessibilityProps } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Platform } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import type { Tone } from '../config/palettes';
 import { fonts, sizes, spacing } from '../config/tokens';
-import { createStyles, useAppTheme } from '../hooks/useTheme';
+import { createStyles } from '../hooks/useTheme';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { getSpaceKeyProps } from './keyboardActivation';
-import { layerStyles } from './layerStyles';
+import { Box } from './primitives/Box';
+import type { ElementProps } from './primitives/props';
+import { Touchable } from './primitives/Touchable';
 import { Text } from './Text';
 
-export interface RowProps extends AccessibilityProps {
+export interface RowProps extends Omit<ElementProps, 'children'> {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -30,7 +30,6 @@ export interface RowProps extends AccessibilityProps {
   dense?: boolean;
   selected?: boolean;
   disabled?: boolean;
-  testID?: string;
 }
 
 // ARIA does not allow aria-selected on a button.
@@ -51,11 +50,9 @@ export function Row({
   dense = false,
   selected = false,
   disabled = false,
-  role = 'button',
   ...props
 }: RowProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useAppTheme();
   const leadingSize = dense ? 32 : 38;
   const hasChevron = onPress !== undefined && trailing === undefined && !accessory;
   const style = [
@@ -70,14 +67,14 @@ export function Row({
       {leading}
       {icon && <IconTile icon={icon} tone={tone} size={leadingSize} />}
       {avatarName !== undefined && <Avatar name={avatarName} size={leadingSize} />}
-      <View style={[layerStyles.unlayered, styles.texts]}>
+      <Box style={styles.texts}>
         <Text style={styles.title}>{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         )}
-      </View>
+      </Box>
       {Boolean(value) && (
         <Text variant="captionStrong" color="textSecondary" style={styles.value}>
           {value}
@@ -87,31 +84,28 @@ export function Row({
     </>
   );
   const row = onPress ? (
-    <TouchableRipple
+    <Touchable
       {...props}
-      {...getSpaceKeyProps(role)}
       {...(selected && selectedProps)}
-      role={role}
       disabled={disabled}
-      rippleColor={colors.pressed}
-      underlayColor={colors.pressed}
+      feedback="highlight"
       onPress={() => void onPress()}
       onLongPress={onLongPress}
       style={style}
     >
       {content}
-    </TouchableRipple>
+    </Touchable>
   ) : (
-    <View testID={props.testID} style={style}>
+    <Box testID={props.testID} style={style}>
       {content}
-    </View>
+    </Box>
   );
   if (!accessory) return row;
   return (
-    <View style={[layerStyles.unlayered, styles.withAccessory, selected && styles.selected]}>
+    <Box style={[styles.withAccessory, selected && styles.selected]}>
       {row}
       {accessory}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentWidths, spacing } from '../config/tokens';
 import { useScreenPlacement } from '../hooks/useScreenContext';
 import { createStyles } from '../hooks/useTheme';
 import { BottomBar } from './overlays/BottomBar';
+import { Box } from './primitives/Box';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -39,7 +40,7 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <View testID={testID} style={[styles.screen, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
+    <Box testID={testID} style={[styles.screen, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, safeAreaPadding]}>
         {title !== undefined && (
           <ScreenHeader
@@ -50,15 +51,15 @@ export function Screen({
             onBack={onBack ?? goBack}
           />
         )}
-        {toolbar && <View style={columnStyle}>{toolbar}</View>}
+        {toolbar && <Box style={columnStyle}>{toolbar}</Box>}
         <ScreenBody {...body} />
         {footer && (
           <BottomBar style={styles.footer}>
-            <View style={[columnStyle, styles.footerContent]}>{footer}</View>
+            <Box style={[columnStyle, styles.footerContent]}>{footer}</Box>
           </BottomBar>
         )}
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }
 

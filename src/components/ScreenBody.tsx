@@ -9,6 +9,7 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { contentWidths, spacing, type ContentWidth } from '../config/tokens';
+import { Box } from './primitives/Box';
 
 export interface ScreenBodyProps {
   children?: ReactNode;
@@ -39,7 +40,7 @@ export function ScreenBody({
   }, []);
 
   const style = [styles.content, padded && styles.padded, { maxWidth: contentWidths[width] }];
-  if (!scroll) return <View style={[style, styles.fill]}>{children}</View>;
+  if (!scroll) return <Box style={[style, styles.fill]}>{children}</Box>;
   return (
     <ScrollView
       ref={scrollView}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScales, sizes, spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
+import { useTranslation } from '../i18n/useTranslation';
 import { IconButton } from './IconButton';
+import { Box } from './primitives/Box';
 import { Text } from './Text';
 
 export interface ScreenHeaderProps {
@@ -29,12 +30,12 @@ export function ScreenHeader({
   const [actionWidth, setActionWidth] = useState(0);
   const minWidth = Math.max(actionWidth, sizes.touchTarget);
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>
+    <Box style={styles.header}>
+      <Box style={styles.side}>
         {leading ??
           (onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />)}
-      </View>
-      <View style={styles.titles}>
+      </Box>
+      <Box style={styles.titles}>
         {title !== '' && (
           <Text
             headingLevel={1}
@@ -58,16 +59,16 @@ export function ScreenHeader({
             {subtitle}
           </Text>
         )}
-      </View>
-      <View style={[styles.side, styles.trailingSide, { minWidth }]}>
+      </Box>
+      <Box style={[styles.side, styles.trailingSide, { minWidth }]}>
         <View
           style={styles.action}
           onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
         >
           {action}
         </View>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { fonts, spacing } from '../config/tokens';
 import { Button, type Action } from './Button';
+import { Box } from './primitives/Box';
 import { Text } from './Text';
 
 interface SectionHeadingProps {
@@ -12,16 +13,16 @@ interface SectionHeadingProps {
 
 function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text headingLevel={2} variant="label" color="textSecondary" style={styles.title}>
         {title}
       </Text>
       {action && (
-        <View style={styles.action}>
+        <Box style={styles.action}>
           {isValidElement(action) ? action : <Button variant="text" compact {...action} />}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -32,10 +33,10 @@ interface SectionProps extends SectionHeadingProps {
 
 export function Section({ children, testID, ...heading }: SectionProps): ReactElement {
   return (
-    <View testID={testID} style={styles.section}>
+    <Box testID={testID} style={styles.section}>
       <SectionHeading {...heading} />
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
+import { useTranslation } from '../i18n/useTranslation';
 import { Card } from './Card';
+import { Box } from './primitives/Box';
 
 export function Skeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
@@ -12,10 +12,10 @@ export function Skeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement 
   return (
     <Card accessible role="progressbar" aria-label={t('loading')} padded={false}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <View style={[styles.block, styles.tile]} />
-          <View style={[styles.block, index % 2 === 0 ? styles.longLine : styles.shortLine]} />
-        </View>
+        <Box key={index} style={styles.row}>
+          <Box style={[styles.block, styles.tile]} />
+          <Box style={[styles.block, index % 2 === 0 ? styles.longLine : styles.shortLine]} />
+        </Box>
       ))}
     </Card>
   );

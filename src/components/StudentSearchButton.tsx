@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsWide } from '../hooks/useIsWide';
+import { useTranslation } from '../i18n/useTranslation';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { IconButton } from './IconButton';
 

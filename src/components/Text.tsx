@@ -1,18 +1,28 @@
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { maxFontScales, typography, type TextVariant } from '../config/tokens';
+import { memoize } from '../domain/memoize';
 import { createStyles } from '../hooks/useTheme';
-import { layerStyles } from './layerStyles';
+import { BareText } from './primitives/BareText';
+import type { BareTextProps } from './primitives/props';
 
 export type TextColor = keyof ReturnType<typeof useColorStyles>;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BareTextProps {
   variant?: TextVariant;
   color?: TextColor;
   align?: 'left' | 'center' | 'right';
   /** Marks the text as a heading for assistive technology. The screen's title is level 1. */
   headingLevel?: 1 | 2 | 3;
+}
+
+const getColorStyle = memoize((color: string): TextStyle => ({ color }));
+
+/** `color` is the name of a text colour, or a colour value from the theme. */
+export function useColorStyle(color: string): TextStyle {
+  const namedStyles: Record<string, TextStyle> = useColorStyles();
+  return namedStyles[color] ?? getColorStyle(color);
 }
 
 export const Text = memo(function Text({
@@ -23,20 +33,14 @@ export const Text = memo(function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colorStyles = useColorStyles();
+  const colorStyle = useColorStyle(color);
   const isHeadingSize = typography[variant].fontSize > typography.body.fontSize;
   return (
-    <NativeText
+    <BareText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       maxFontSizeMultiplier={isHeadingSize ? maxFontScales.heading : maxFontScales.body}
       {...props}
-      style={[
-        layerStyles.unlayered,
-        variantStyles[variant],
-        colorStyles[color],
-        align && alignStyles[align],
-        style,
-      ]}
+      style={[variantStyles[variant], colorStyle, align && alignStyles[align], style]}
     />
   );
 });
@@ -49,7 +53,7 @@ const alignStyles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-export const useColorStyles = createStyles(({ colors, tones }) => ({
+const useColorStyles = createStyles(({ colors, tones }) => ({
   text: { color: colors.text },
   textSecondary: { color: colors.textSecondary },
   neutral: { color: tones.neutral.text },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { radii } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
 import { Icon } from './Icon';
+import { Box } from './primitives/Box';
 import { Row, type RowProps } from './Row';
 
 interface ToggleRowProps extends Omit<RowProps, 'value' | 'onPress' | 'trailing'> {
@@ -21,9 +21,9 @@ export function SwitchRow({ value, onChange, ...props }: ToggleRowProps): ReactE
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.checkedTrack]}>
-          <View style={styles.thumb} />
-        </View>
+        <Box style={[styles.track, value && styles.checkedTrack]}>
+          <Box style={styles.thumb} />
+        </Box>
       }
     />
   );

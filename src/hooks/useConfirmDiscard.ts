@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../i18n/useTranslation';
 import { useFeedback } from './useFeedback';
 
 /** Returns a function that asks whether unsaved input may be discarded. */

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   getWeekCycle,
@@ -12,6 +11,7 @@ import { formatClassName } from '../domain/classes';
 import { addDaysToDate } from '../domain/dates';
 import type { LocalDate } from '../domain/records';
 import type { PeriodTimes } from '../domain/records/schedule';
+import { useTranslation } from '../i18n/useTranslation';
 import { useFormat } from './useFormat';
 
 export interface LessonFormat {

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import type { RecordChange } from '../domain/records/changes';
 import type { EditContext } from '../domain/records/ids';
+import { useTranslation } from '../i18n/useTranslation';
 import type { RootState } from '../store';
 import { createEditContext, saveChanges } from '../store/records/thunks';
 import { selectSessionPhase } from '../store/session/selectors';

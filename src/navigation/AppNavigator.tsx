@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from '../components';
 import { ModalHost } from '../components/overlays/ModalLayer';
 import { useIsWide } from '../hooks/useIsWide';
 import { useAppSelector } from '../hooks/useStore';
@@ -39,14 +40,14 @@ export function AppNavigator({ stateCache }: { stateCache: NavigationStateCache 
       <PageTitle />
       {/* On phones, this gives sheets the navigation context and unmounts them with the screens. */}
       <ModalHost>
-        <View style={styles.window}>
+        <Box style={styles.window}>
           {isWide && <SideRail />}
-          <View role="main" style={styles.scenes}>
+          <Box role="main" style={styles.scenes}>
             <SafeAreaInsetsContext value={sceneInsets}>
               <RootStack />
             </SafeAreaInsetsContext>
-          </View>
-        </View>
+          </Box>
+        </Box>
       </ModalHost>
     </NavigationContainer>
   );

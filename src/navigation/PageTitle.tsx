@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useTranslation } from '../i18n/useTranslation';
 import { useActiveTab } from './useActiveTab';
 
 /** Titles the page after the active tab only, as titles end up in the browser's history. */

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { ErrorBoundary, Screen, Skeleton } from '../components';
+import { Box, ErrorBoundary, Screen, Skeleton } from '../components';
 import { useIsWide } from '../hooks/useIsWide';
 import { ScreenFocusContext, ScreenPlacementContext } from '../hooks/useScreenContext';
 import { SceneStoreProvider } from './SceneStoreProvider';
@@ -29,7 +29,7 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
   const isHidden = Platform.OS === 'web' && !isFocused;
 
   return (
-    <View style={isHidden ? styles.hidden : styles.scene}>
+    <Box style={isHidden ? styles.hidden : styles.scene}>
       <ScreenPlacementContext value={placement}>
         <ScreenFocusContext value={isFocused}>
           <ErrorBoundary>
@@ -45,7 +45,7 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
           </ErrorBoundary>
         </ScreenFocusContext>
       </ScreenPlacementContext>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Logo } from '../components';
+import { Box, Logo } from '../components';
 import { StudentSearchButton } from '../components/StudentSearchButton';
 import { sizes, spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
@@ -16,20 +16,20 @@ export function SideRail(): ReactElement {
   const activeTab = useActiveTab();
   const { navigate } = useAppNavigation();
   return (
-    <View
+    <Box
       role="navigation"
       style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.logo}>
+        <Box style={styles.logo}>
           <Logo size={44} />
-        </View>
+        </Box>
         <TabButtons layout="rail" activeTab={activeTab} onSelect={(tab) => navigate(tab)} />
-        <View style={styles.search}>
+        <Box style={styles.search}>
           <StudentSearchButton />
-        </View>
+        </Box>
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { BottomBar } from '../components';
+import { BottomBar, Box } from '../components';
 import { createStyles } from '../hooks/useTheme';
 import { TabButtons } from './TabButtons';
 import { TAB_NAMES } from './tabs';
@@ -11,7 +10,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const activeTab = TAB_NAMES.find((tab) => tab === state.routes[state.index]?.name) ?? 'Today';
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <BottomBar>
         <TabButtons
           layout="bar"
@@ -19,7 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           onSelect={(tab) => navigation.navigate(tab)}
         />
       </BottomBar>
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../components';
+import { Box, Icon, Text, Touchable } from '../components';
 import { radii, sizes, spacing } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
+import { useTranslation } from '../i18n/useTranslation';
 import { TAB_NAMES, getTabIcon, type TabName } from './tabs';
 
 interface TabButtonsProps {
@@ -18,7 +17,7 @@ export function TabButtons({ activeTab, onSelect, layout }: TabButtonsProps): Re
   const styles = useStyles();
   const isRail = layout === 'rail';
   return (
-    <View role="tablist" aria-label={t('tabs.label')} style={styles[layout]}>
+    <Box role="tablist" aria-label={t('tabs.label')} style={styles[layout]}>
       {TAB_NAMES.map((tab) => {
         const isActive = tab === activeTab;
         const color = isActive ? 'primary' : 'textSecondary';
@@ -41,7 +40,7 @@ export function TabButtons({ activeTab, onSelect, layout }: TabButtonsProps): Re
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { IconName } from '../../config/icons';
 import type { Tone } from '../../config/palettes';
 import { fonts, radii, sizes, spacing } from '../../config/tokens';
 import { createStyles, useAppTheme } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
+import { Box } from '../primitives/Box';
+import type { TouchableProps } from '../primitives/props';
+import { Touchable } from '../primitives/Touchable';
 import { Text } from '../Text';
-import { Touchable, type TouchableProps } from '../Touchable';
 
 type ChipRole = 'button' | 'radio' | 'checkbox' | 'tab';
 
@@ -48,7 +50,7 @@ export function Chip({
       onPress={() => void onPress()}
       style={[styles.target, props.disabled && styles.disabled]}
     >
-      <View
+      <Box
         style={[
           styles.pill,
           role === 'tab' && styles.tab,
@@ -59,7 +61,7 @@ export function Chip({
         <Text variant="caption" style={[styles.label, { color }]}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

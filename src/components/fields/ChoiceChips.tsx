@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsWide } from '../../hooks/useIsWide';
+import { Box } from '../primitives/Box';
 import { Chip } from './Chip';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import type { ChoiceProps, Option, OptionValue } from './options';
@@ -19,13 +20,13 @@ function ChipGroup({
 }: ChipGroupProps & { role: 'radiogroup' | 'group'; children: ReactNode }): ReactElement {
   const isWide = useIsWide();
   const chips = (
-    <View
+    <Box
       role={role}
       aria-label={field.label}
       style={[styles.chips, !singleLine && styles.wrapping]}
     >
       {children}
-    </View>
+    </Box>
   );
   return (
     <FieldFrame {...field}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
 import { DateTimeInput } from './DateTimeInput';

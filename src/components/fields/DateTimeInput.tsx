@@ -2,11 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useAppTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
 import type { DateTimeInputProps } from './dateTimeInputProps';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../../config/icons';
 import { spacing } from '../../config/tokens';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Icon } from '../Icon';
+import { Touchable } from '../primitives/Touchable';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { useFieldStyles } from './FieldFrame';
 
 interface FieldButtonProps {

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, typography } from '../../config/tokens';
 import { createStyles } from '../../hooks/useTheme';
+import { Box } from '../primitives/Box';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -25,7 +26,7 @@ export function FieldFrame({
 }: FieldProps & { children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
   return (
-    <View style={[styles.frame, containerStyle]}>
+    <Box style={[styles.frame, containerStyle]}>
       {!hideLabel && (
         <Text variant="captionStrong" color="textSecondary">
           {label}
@@ -42,7 +43,7 @@ export function FieldFrame({
           {hint}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

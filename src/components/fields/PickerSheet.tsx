@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createSearchMatcher } from '../../domain/search';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Icon } from '../Icon';
 import { Sheet } from '../overlays/Sheet';
 import { Row } from '../Row';

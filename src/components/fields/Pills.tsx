@@ -50,17 +50,20 @@ export function Pills<Value extends OptionValue>({
     >
       <View role="tablist" aria-label={label} style={[styles.list, padded && styles.padded]}>
         {options.map(({ value, ...option }) => (
-          <Chip
+          <View
             key={String(value)}
-            {...option}
-            role="tab"
-            selected={value === selectedValue}
-            onPress={() => onChange(value)}
             onLayout={(event) => {
               pillLayouts.current.set(value, event.nativeEvent.layout);
               if (value === selectedValue) centerSelection(false);
             }}
-          />
+          >
+            <Chip
+              {...option}
+              role="tab"
+              selected={value === selectedValue}
+              onPress={() => onChange(value)}
+            />
+          </View>
         ))}
       </View>
     </ScrollView>

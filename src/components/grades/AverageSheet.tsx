@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listSumTerms, type Average, type GroupAverage } from '../../domain/grading/averages';
 import { useFormat } from '../../hooks/useFormat';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlays/Sheet';
 import { Row } from '../Row';

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import type { GradeEntry } from '../../domain/grading/entries';
@@ -8,6 +6,8 @@ import { isFailing } from '../../domain/grading/scales';
 import { computeDistribution } from '../../domain/grading/statistics';
 import type { GradeScale } from '../../domain/records';
 import { createStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
+import { Box } from '../primitives/Box';
 import { Text } from '../Text';
 
 interface DistributionChartProps {
@@ -28,13 +28,13 @@ export function DistributionChart({ entries, scale }: DistributionChartProps): R
   });
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart}>
+    <Box accessible role="img" aria-label={description} style={styles.chart}>
       {bins.map(({ value, count }) => (
-        <View key={value} style={styles.bin}>
+        <Box key={value} style={styles.bin}>
           <Text variant="label" maxFontSizeMultiplier={1}>
             {count > 0 ? count : ' '}
           </Text>
-          <View
+          <Box
             style={[
               styles.bar,
               isFailing(value, scale) && styles.failingBar,
@@ -45,9 +45,9 @@ export function DistributionChart({ entries, scale }: DistributionChartProps): R
           <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1}>
             {scale === 'percent' ? `${value}+` : value}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

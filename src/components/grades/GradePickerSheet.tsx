@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { parseGrade } from '../../domain/grades';
 import type { GradeScale } from '../../domain/records';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
 import { TextField } from '../fields/TextField';
 import { IconButton } from '../IconButton';

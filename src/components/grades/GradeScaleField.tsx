@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countGradesBlockingScale, GRADE_SCALES } from '../../domain/grading/scales';
 import type { GradeScale, SchoolClass } from '../../domain/records';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { loadClassRecords } from '../../store/records/thunks';
 import { ChoiceChips } from '../fields/ChoiceChips';
 

@@ -1,6 +1,4 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { IconName } from '../../config/icons';
 import { maxFontScales, radii, sizes } from '../../config/tokens';
@@ -8,10 +6,12 @@ import { KEYPAD_ROWS } from '../../domain/grading/scales';
 import type { GradeScale } from '../../domain/records';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import { createStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Icon } from '../Icon';
+import { Box } from '../primitives/Box';
+import { Touchable } from '../primitives/Touchable';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 interface KeypadKeyProps {
   label: string;
@@ -93,10 +93,10 @@ export const ScaleKeypad = memo(function ScaleKeypad({
     <KeypadFrame
       rows={rows.map((values, rowIndex) =>
         values.map((value, index) => (
-          <View key={index} style={styles.slot}>
+          <Box key={index} style={styles.slot}>
             {value !== null && renderKey(value)}
             {rowIndex === rows.length - 1 && index === values.length - 1 && lastKey}
-          </View>
+          </Box>
         )),
       )}
     />

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { radii, sizes, spacing } from '../../config/tokens';
 import { buildReportGradeChanges, findReportGrade } from '../../domain/grading/reportGrades';
@@ -9,8 +8,9 @@ import { useGradeFormat } from '../../hooks/useGradeFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { createStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
+import { Touchable } from '../primitives/Touchable';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { GradePickerSheet } from './GradePickerSheet';
 
 interface ReportGradeControlProps {

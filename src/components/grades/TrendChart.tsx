@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 
@@ -11,6 +10,7 @@ import type { GradeScale } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import { useAppTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import type { ConfirmOptions } from '../../hooks/useFeedback';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { Stack } from '../Stack';

@@ -1,6 +1,5 @@
 import { useContext, useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { WIDE_LAYOUT_MIN_WIDTH, spacing } from '../../config/tokens';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
@@ -8,9 +7,11 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useIsScreenFocused } from '../../hooks/useScreenContext';
 import { createStyles } from '../../hooks/useTheme';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { ErrorState } from '../ErrorState';
 import { IconButton } from '../IconButton';
+import { Box } from '../primitives/Box';
 import { Text } from '../Text';
 import { FeedbackOutlet } from './FeedbackOutlet';
 import { ModalFrame } from './ModalFrame';
@@ -72,8 +73,8 @@ function OpenSheet({
       onRequestClose={() => void requestClose()}
       overlay={<FeedbackOutlet sheetId={sheetId} />}
     >
-      <View style={styles.header}>
-        <View style={styles.titles}>
+      <Box style={styles.header}>
+        <Box style={styles.titles}>
           <Text headingLevel={2} variant="subheading" numberOfLines={3}>
             {title}
           </Text>
@@ -82,9 +83,9 @@ function OpenSheet({
               {subtitle}
             </Text>
           )}
-        </View>
+        </Box>
         <IconButton icon="close" label={t('close')} onPress={requestClose} />
-      </View>
+      </Box>
       {/* On a phone, a sheet renders outside the error boundary of its screen. */}
       <ErrorBoundary
         renderFallback={(onRetry) => <ErrorState message={t('error.screen')} onRetry={onRetry} />}
@@ -94,9 +95,9 @@ function OpenSheet({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.content, styles.shrinking]}>{children}</View>
+          <Box style={[styles.content, styles.shrinking]}>{children}</Box>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Box style={styles.footer}>{footer}</Box>}
       </ErrorBoundary>
     </ModalFrame>
   );

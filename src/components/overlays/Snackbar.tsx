@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentWidths, maxFontScales, radii, sizes, spacing } from '../../config/tokens';
 import type { MessageAction } from '../../hooks/useFeedback';
 import { createStyles, useAppTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { IconButton } from '../IconButton';
+import { Box } from '../primitives/Box';
+import { Touchable } from '../primitives/Touchable';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 export interface SnackbarMessage {
   text: string;
@@ -42,9 +43,9 @@ export function Snackbar({ message, edge, bottomOffset, onDismiss }: SnackbarPro
 
   // The live region stays mounted, as screen readers announce only changes within one.
   return (
-    <View aria-live="polite" style={[styles.region, position]}>
+    <Box aria-live="polite" style={[styles.region, position]}>
       {message && (
-        <View
+        <Box
           testID="snackbar"
           role={message.isError ? 'alert' : undefined}
           style={[styles.snackbar, message.isError && styles.error]}
@@ -68,9 +69,9 @@ export function Snackbar({ message, edge, bottomOffset, onDismiss }: SnackbarPro
             </Touchable>
           )}
           <IconButton icon="close" label={t('dismissMessage')} color={color} onPress={onDismiss} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { radii, sizes } from '../../config/tokens';
 import { createStyles, useAppTheme } from '../../hooks/useTheme';
-import { Touchable } from '../Touchable';
+import { useTranslation } from '../../i18n/useTranslation';
+import { Box } from '../primitives/Box';
+import { Touchable } from '../primitives/Touchable';
 import { TOOLBAR_HEIGHT } from './editorStyles';
 
 /** Ionicons has no icons for text formats. These are stroked paths on a 24 × 24 grid. */
@@ -33,7 +33,7 @@ export function FormatToolbar({ activeFormats, onToggle }: FormatToolbarProps): 
   const styles = useStyles();
   const { colors } = useAppTheme();
   return (
-    <View role="toolbar" aria-label={t('richText.toolbar')} style={styles.toolbar}>
+    <Box role="toolbar" aria-label={t('richText.toolbar')} style={styles.toolbar}>
       {TEXT_FORMATS.map((format) => {
         const isActive = activeFormats.includes(format);
         return (
@@ -58,7 +58,7 @@ export function FormatToolbar({ activeFormats, onToggle }: FormatToolbarProps): 
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

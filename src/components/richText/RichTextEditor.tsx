@@ -1,14 +1,15 @@
 import { Suspense, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAX_RICH_TEXT_LENGTH, normalizeRichText } from '../../domain/richText';
 import { useAutoSave, type SaveText } from '../../hooks/useAutoSave';
 import { useAppTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { FieldFrame, useFieldStyles } from '../fields/FieldFrame';
 import { createLazyComponent } from '../lazyComponent';
 import { Notice } from '../Notice';
+import { Box } from '../primitives/Box';
 import { DOCUMENT_HEIGHT, TOOLBAR_HEIGHT } from './editorStyles';
 
 const EditorSurface = createLazyComponent(() => import('./EditorSurface'), 'EditorSurface');
@@ -51,8 +52,8 @@ export function RichTextEditor({ label, value, onSave }: RichTextEditorProps): R
           />
         )}
       >
-        <View style={[fieldStyles.box, isTooLong && fieldStyles.invalidBox, styles.box]}>
-          <Suspense fallback={<View style={styles.placeholder} />}>
+        <Box style={[fieldStyles.box, isTooLong && fieldStyles.invalidBox, styles.box]}>
+          <Suspense fallback={<Box style={styles.placeholder} />}>
             <EditorSurface
               // A phone's web view receives its stylesheet only when it loads.
               key={`${surface.revision}-${dark}`}
@@ -63,7 +64,7 @@ export function RichTextEditor({ label, value, onSave }: RichTextEditorProps): R
               onBlur={onBlur}
             />
           </Suspense>
-        </View>
+        </Box>
       </ErrorBoundary>
     </FieldFrame>
   );

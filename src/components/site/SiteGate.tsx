@@ -5,10 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { finishLocking, selectSessionPhase } from '../../store/session';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';

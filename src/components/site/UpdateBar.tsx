@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import { usePorts } from '../../hooks/usePorts';
 import { createStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
+import { Box } from '../primitives/Box';
 import { Text } from '../Text';
 
 /** Offers a downloaded version of the site. A postponed update installs once all tabs are closed. */
@@ -19,11 +19,11 @@ export function UpdateBar({ onInstall }: { onInstall: () => void }): ReactElemen
 
   if (!isVisible) return null;
   return (
-    <View role="status" style={styles.bar}>
+    <Box role="status" style={styles.bar}>
       <Text variant="caption" style={styles.message}>
         {t('update.message')}
       </Text>
-      <View style={styles.actions}>
+      <Box style={styles.actions}>
         <Button
           compact
           variant="text"
@@ -31,8 +31,8 @@ export function UpdateBar({ onInstall }: { onInstall: () => void }): ReactElemen
           onPress={() => setIsVisible(false)}
         />
         <Button compact label={t('update.install')} onPress={onInstall} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

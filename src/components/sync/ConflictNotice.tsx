@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Notice } from '..';
 import { useAppSelector } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

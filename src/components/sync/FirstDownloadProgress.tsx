@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Card, ProgressBar, Text } from '..';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../hooks/useStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Badge, Touchable } from '..';
 import { maxFontScales, sizes } from '../../config/tokens';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips, DateField, FormTextField, MultiChoiceChips, Picker } from '../../components';
 import { listStudentOptions } from '../../components/fields/recordOptions';
@@ -15,6 +14,7 @@ import {
 import { PERIODS } from '../../domain/calendar';
 import type { Student } from '../../domain/records';
 import { formatPeriods } from '../../i18n/absenceFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { STATUS_APPEARANCES } from './AbsenceRow';
 
 interface AbsenceFieldsProps {

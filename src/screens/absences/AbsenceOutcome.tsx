@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, Text } from '../../components';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../domain/absences';
 import { useFormat } from '../../hooks/useFormat';
 import { formatMissedTime, formatPeriods } from '../../i18n/absenceFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface AbsenceOutcomeProps {
   /** Undefined while a field is invalid. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, type IconName, type Tone } from '../../components';
 import { getAbsenceStatus, type AbsenceEntry, type AbsenceStatus } from '../../domain/absences';
 import { formatEntryDetails } from '../../i18n/absenceFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface AbsenceRowProps {
   entry: AbsenceEntry;

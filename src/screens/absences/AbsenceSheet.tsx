@@ -1,5 +1,4 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
@@ -9,6 +8,7 @@ import type { ClassRecords, LocalDate } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useTeachingDays, type TeachingDays } from '../../hooks/useTeachingDays';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AbsenceFields } from './AbsenceFields';
 import { AbsenceOutcome } from './AbsenceOutcome';
 import { useAbsenceForm } from './useAbsenceForm';

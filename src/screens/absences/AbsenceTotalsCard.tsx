@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
-import { Card, Text } from '../../components';
+import { Box, Card, Text } from '../../components';
 import { maxFontScales, spacing } from '../../config/tokens';
 import type { AbsenceTotals } from '../../domain/absences';
 import { getCellText } from '../../domain/reports/document';
 import { createStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { buildAbsenceTotalsTable } from './totalsTable';
 
 /** The relative widths of the label, excused, unexcused and total columns. */
@@ -27,8 +27,8 @@ export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactE
   const { title, columns, rows, footnote } = buildAbsenceTotalsTable(t, totals);
   return (
     <Card>
-      <View role="table" aria-label={title}>
-        <View role="row" style={styles.head}>
+      <Box role="table" aria-label={title}>
+        <Box role="row" style={styles.head}>
           {columns.map(({ label, isNumeric }, index) => (
             <Text
               key={label}
@@ -42,9 +42,9 @@ export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactE
               {label}
             </Text>
           ))}
-        </View>
+        </Box>
         {rows.map((cells) => (
-          <View key={getCellText(cells[0])} role="row" style={styles.row}>
+          <Box key={getCellText(cells[0])} role="row" style={styles.row}>
             {cells.map((cell, index) => (
               <Text
                 key={index}
@@ -56,9 +56,9 @@ export function AbsenceTotalsCard({ totals }: { totals: AbsenceTotals }): ReactE
                 {getCellText(cell)}
               </Text>
             ))}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       <Text variant="label" color="textSecondary">
         {footnote}
       </Text>

@@ -1,5 +1,4 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -22,6 +21,7 @@ import { useSchoolYear } from '../../hooks/useCalendar';
 import { useFormat } from '../../hooks/useFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AbsenceSheet, type AbsenceLocation } from './AbsenceSheet';
 import { AbsenceRow } from './AbsenceRow';
 

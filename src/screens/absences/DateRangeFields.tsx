@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DateField, Stack } from '../../components';
 import type { DateRange } from '../../domain/records';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface DateRangeFieldsProps {
   range: DateRange;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, Row, RowGroup, Screen, Section, Skeleton } from '../../components';
 import { CardList } from '../../components/CardList';
@@ -9,6 +8,7 @@ import { formatStudentName } from '../../domain/students';
 import { useFormat } from '../../hooks/useFormat';
 import { formatUnexcusedTime } from '../../i18n/absenceFormat';
 import { formatDateRange } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ExcuseSheet } from './ExcuseSheet';
 import { useExcuse } from './useExcuse';
 import { useUnexcusedAbsences } from './useUnexcusedAbsences';

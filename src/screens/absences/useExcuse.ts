@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { buildExcuseChanges, type UnexcusedAbsences } from '../../domain/absences';
 import { formatStudentName } from '../../domain/students';
 import { useSave } from '../../hooks/useSave';
 import { formatUnexcusedTime } from '../../i18n/absenceFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Resolves with whether the excuse was stored. */
 type Excuse = (unexcused: UnexcusedAbsences, reason: string) => Promise<boolean>;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ProgressBar, TextField } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   verifyBackup,
   type PickedBackup,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen, Skeleton } from '../../components';
 import { formatClassName } from '../../domain/classes';
 import { useAccountRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { CreateBackupCard } from './CreateBackupCard';
 import { RestoreCard } from './RestoreCard';
 

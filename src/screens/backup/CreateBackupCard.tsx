@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, InfoCard, Notice, ProgressBar, RowGroup, SwitchRow } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createBackup, type CreatedBackup } from '../../store/backup/createBackup';
 import { SaveBackupSheet } from './SaveBackupSheet';
 import { useBackupErrorMessage } from './useBackupErrorMessage';

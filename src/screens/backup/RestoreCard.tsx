@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, InfoCard, Notice } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RestoreResult } from '../../store/backup/restoreBackup';
 import { pickBackup, type PickedBackup } from '../../store/backup/verifyBackup';
 import { RestoreSheet } from './RestoreSheet';

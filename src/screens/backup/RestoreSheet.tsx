@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FigureStrip, Notice, ProgressBar, Sheet, Text } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { restoreBackup, type RestoreResult } from '../../store/backup/restoreBackup';
 import type { PickedBackup, VerifiedBackup } from '../../store/backup/verifyBackup';
 import { BackupCodeForm } from './BackupCodeForm';

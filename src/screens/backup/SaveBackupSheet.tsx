@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Sheet, Text } from '../../components';
 import { useAction } from '../../hooks/useAction';
@@ -7,6 +6,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { usePorts } from '../../hooks/usePorts';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { CreatedBackup } from '../../store/backup/createBackup';
 import { SecretCodePanel } from '../session/forms/SecretCodePanel';
 

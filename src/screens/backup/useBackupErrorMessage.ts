@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { BackupError, MAX_BACKUP_BYTES } from '../../storage/backup';
 import { UnavailableMaterialError } from '../../store/backup/createBackup';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon, Notice, Row, RowGroup, Section } from '../../components';
 import { formatClassName, listYearsDueForErasure } from '../../domain/classes';
@@ -7,6 +6,7 @@ import { groupBy } from '../../domain/groupBy';
 import { compareText } from '../../domain/text';
 import { useAccountRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 interface ArchivedClassesProps {

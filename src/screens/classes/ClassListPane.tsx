@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, Row, RowGroup, Screen, Skeleton } from '../../components';
 import { HeaderSearchButton } from '../../components/StudentSearchButton';
@@ -7,6 +6,7 @@ import { formatClassName } from '../../domain/classes';
 import { countCurrentStudents } from '../../domain/students';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ClassTab } from '../../navigation/routes/classRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ArchivedClasses } from './ArchivedClasses';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, RowGroup, Sheet } from '../../components';
 import { formatClassName } from '../../domain/classes';
@@ -7,6 +6,7 @@ import type { SchoolClass } from '../../domain/records';
 import { buildUpdate } from '../../domain/records/changes';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function ClassMenu({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {

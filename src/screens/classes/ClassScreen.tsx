@@ -1,5 +1,4 @@
 import { Suspense, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Deferred,
@@ -17,6 +16,7 @@ import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { formatClassName } from '../../domain/classes';
 import { CLASS_TABLES } from '../../domain/records';
 import { useAccountRecords, useClassRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ClassParamList, ClassTab } from '../../navigation/routes/classRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AbsencesTab } from '../absences/AbsencesTab';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components';
+import { Box, Icon } from '../../components';
 import { radii } from '../../config/tokens';
 import type { SchoolClass } from '../../domain/records';
 import { useClassAccent } from '../../hooks/useClassAccent';
@@ -10,9 +10,9 @@ import { useClassAccent } from '../../hooks/useClassAccent';
 export function ClassTile({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const accent = useClassAccent(schoolClass.id);
   return (
-    <View style={[styles.tile, { backgroundColor: accent.fill }]}>
+    <Box style={[styles.tile, { backgroundColor: accent.fill }]}>
       <Icon name="people-outline" size={20} color={accent.text} />
-    </View>
+    </Box>
   );
 }
 

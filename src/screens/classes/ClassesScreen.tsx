@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListDetail, Screen } from '../../components';
 import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ClassListPane } from './ClassListPane';
 import { SetupActions } from './SetupActions';
 import { YearSummary } from './YearSummary';

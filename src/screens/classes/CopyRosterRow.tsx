@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerSheet, Row } from '../../components';
 import { listClassOptions } from '../../components/fields/recordOptions';
@@ -7,6 +6,7 @@ import { buildRosterCopy, ROSTER_TABLES } from '../../domain/rosterCopy';
 import { useActiveClasses } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { loadClassRecords } from '../../store/records/thunks';
 
 export function CopyRosterRow({ classId }: { classId: string }): ReactElement {

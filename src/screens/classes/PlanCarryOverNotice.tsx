@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Stack } from '../../components';
 import {
@@ -15,6 +14,7 @@ import { useSchoolYear } from '../../hooks/useCalendar';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 interface PlanCarryOverNoticeProps {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -16,6 +15,7 @@ import { formatStudentName, hasLeftBefore } from '../../domain/students';
 import { useFormat } from '../../hooks/useFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CopyRosterRow } from './CopyRosterRow';
 import { PlanCarryOverNotice } from './PlanCarryOverNotice';

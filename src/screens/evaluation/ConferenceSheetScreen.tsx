@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Screen, Skeleton, Stack, Text } from '../../components';
+import { Box, Screen, Skeleton, Stack, Text } from '../../components';
 import { getTerm } from '../../domain/calendar';
 import { formatClassName } from '../../domain/classes';
 import type { RangeSelection } from '../../domain/evaluation';
@@ -45,18 +45,18 @@ export function ConferenceSheetScreen({ classId }: { classId: string }): ReactEl
   const header = (
     <Stack>
       <Stack direction="row" align="flex-end" wrap>
-        <View style={styles.control}>
+        <Box style={styles.control}>
           <RangePicker
             year={year}
             selection={selection}
             range={range}
             onChange={setChosenSelection}
           />
-        </View>
+        </Box>
         {range.from <= range.to && (
-          <View style={styles.control}>
+          <Box style={styles.control}>
             <ExportButtons buildDocument={() => buildConferenceDocument(format, evaluation)} />
-          </View>
+          </Box>
         )}
       </Stack>
       <Text variant="caption" color="textSecondary">

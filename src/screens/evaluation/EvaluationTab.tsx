@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Deferred,
@@ -20,6 +19,7 @@ import {
   type EvaluationScope,
   type RangeSelection,
 } from '../../domain/evaluation';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AbsenceSections } from './AbsenceSections';
 import { AttentionSection } from './AttentionSection';

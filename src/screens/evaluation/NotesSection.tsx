@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Notice, PagedRows, Section, Text } from '../../components';
+import { Box, Notice, PagedRows, Section, Text } from '../../components';
 import { spacing } from '../../config/tokens';
 import type { Evaluation, EvaluationNote } from '../../domain/evaluation';
 import { joinDetails } from '../../i18n/format';
@@ -14,12 +14,12 @@ export function NotesSection({ evaluation }: { evaluation: Evaluation }): ReactE
   const renderNote = (note: EvaluationNote): ReactElement => {
     const date = note.date ? formatDate(note.date) : t('standingNote');
     return (
-      <View key={note.id} style={styles.note}>
+      <Box key={note.id} style={styles.note}>
         <Text variant="label" color="textSecondary">
           {joinDetails(date, formatNoteSubject(note, evaluation))}
         </Text>
         <Text>{note.text}</Text>
-      </View>
+      </Box>
     );
   };
 

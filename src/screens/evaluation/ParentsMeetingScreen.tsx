@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, RowGroup, Screen, Skeleton, SwitchRow } from '../../components';
 import { StudentSearchButton } from '../../components/StudentSearchButton';
 import { EVALUATION_TOPICS, FIGURES_SCOPE, type RangeSelection } from '../../domain/evaluation';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AbsenceSections } from './AbsenceSections';
 import { buildEvaluationDocument } from './documents/evaluationDocuments';
 import { EvaluationHero } from './EvaluationHero';

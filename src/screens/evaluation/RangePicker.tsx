@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Picker, Stack } from '../../components';
+import { Box, Picker, Stack } from '../../components';
 import type { SchoolCalendar } from '../../domain/calendar';
 import { listMonthStarts, type RangeSelection } from '../../domain/evaluation';
 import type { DateRange } from '../../domain/records';
@@ -48,7 +48,7 @@ export function RangePicker({
   return (
     <Stack>
       <Stack direction="row" align="flex-start" wrap>
-        {leadingField && <View style={styles.field}>{leadingField}</View>}
+        {leadingField && <Box style={styles.field}>{leadingField}</Box>}
         <Picker
           label={t('range.label')}
           options={options}

@@ -1,8 +1,8 @@
 import { Suspense, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import { createLazyComponent } from '../../components/lazyComponent';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface StudentDataProps {
   classId: string;

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   EmptyState,
@@ -15,6 +14,7 @@ import type { Student } from '../../domain/records';
 import { createSearchMatcher } from '../../domain/search';
 import { compareStudents, formatStudentName } from '../../domain/students';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 interface Candidate {

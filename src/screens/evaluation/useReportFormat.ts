@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-
+import { memoize } from '../../domain/memoize';
+import { i18n } from '../../i18n';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createReportFormat, type ReportFormat } from './documents/reportFormat';
 
+const getReportFormat = memoize((language: string) => createReportFormat(i18n, language));
+
 export function useReportFormat(): ReportFormat {
-  const { i18n } = useTranslation();
-  const { language } = i18n;
-  return useMemo(() => createReportFormat(i18n, language), [i18n, language]);
+  return getReportFormat(useTranslation().language);
 }

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AutoSaveField, Button, Notice, Sheet, TextField } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
@@ -13,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import { useSave } from '../../hooks/useSave';
 import { useSaveOnInterruption } from '../../hooks/useSaveOnInterruption';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useCellDescription } from './useCellDescription';
 
 interface GradeDetailsSheetProps {

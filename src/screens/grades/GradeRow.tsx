@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Row, Text } from '../../components';
@@ -8,6 +7,7 @@ import type { GradeCell } from '../../domain/grading/gradeTable';
 import type { Assessment } from '../../domain/records';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { CellDescription } from './useCellDescription';
 
 interface GradeRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'onPress'> {

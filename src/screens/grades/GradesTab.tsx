@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState, Notice, ScreenBody, Skeleton, Stack } from '../../components';
@@ -9,6 +8,7 @@ import type { GradeTable } from '../../domain/grading/gradeTable';
 import type { Assessment, LocalDate, Student } from '../../domain/records';
 import { formatStudentName, isEnrolledOn } from '../../domain/students';
 import { useGradeTable } from '../../hooks/useGradeTable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AssessmentSheet } from './assessment/AssessmentSheet';
 import { EntryPanel } from './entry/EntryPanel';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, Stack, Text } from '../../components';
 import { spacing } from '../../config/tokens';
 import type { SchoolClass } from '../../domain/records';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface GradesToolbarProps {
   schoolClass: SchoolClass;

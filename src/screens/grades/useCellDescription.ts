@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GradeCell } from '../../domain/grading/gradeTable';
 import { isFailing } from '../../domain/grading/scales';
 import type { GradeScale } from '../../domain/records';
 import { hasLosingValues } from '../../domain/records/conflicts';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Only primitives, so that a memoised cell can compare them. */
 export interface CellDescription {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Picker, Row, RowGroup, Sheet } from '../../components';
 import type { ClassList } from '../../domain/imports/classList';
@@ -10,6 +9,7 @@ import {
 } from '../../domain/imports/columnMapping';
 import { countColumns } from '../../domain/imports/sheet';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const EDITABLE_ROLES = ['firstName', 'lastName', 'fullName', 'className'] as const;
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Picker, Row, RowGroup, Section } from '../../components';
 import { listClassOptions } from '../../components/fields/recordOptions';
@@ -8,6 +7,7 @@ import type { CourseAssignment } from '../../domain/imports/timetableImport';
 import type { SkippedPeriod } from '../../domain/imports/untisTimetable';
 import type { SchoolClass } from '../../domain/records';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Returns a function that names a cell of the timetable: "Mon 2". */
 function useCellName(): (cell: { weekday: number; period: number }) => string {

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, PagedRows, Stack, Text, TextField, Touchable } from '../../components';
 import { sizes, spacing } from '../../config/tokens';
 import type { ClassListEntry } from '../../domain/imports/classList';
 import { isImportable } from '../../domain/imports/studentImport';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { CorrectEntry } from './useClassListDraft';
 
 const NAME_FIELDS = ['firstName', 'lastName'] as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Notice, Row, RowGroup, Screen } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ImportFile } from './useImportFile';
 
 interface FileProps {

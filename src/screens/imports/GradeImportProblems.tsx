@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, PagedRows, Picker, Row, Section } from '../../components';
 import type { ClassListEntry } from '../../domain/imports/classList';
@@ -10,6 +9,7 @@ import {
   type StudentMatch,
 } from '../../domain/imports/gradeImport';
 import { formatStudentName } from '../../domain/students';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface RejectedCellsProps {
   cells: readonly RejectedCell[];

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Picker } from '../../components';
 import type { Sheet } from '../../domain/imports/sheet';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface SheetPickerProps {
   sheets: readonly Sheet[];

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import type { LocalDate } from '../../domain/records';
 import { useAgendaSources } from '../../hooks/useCalendar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ExtraLessonSheet } from './ExtraLessonSheet';
 
 /** `date` and `classId` are the initial values of the form. */

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 
 import { EmptyState, Pills, Screen, Skeleton } from '../../components';
@@ -8,6 +7,7 @@ import { getBlockKey, type AgendaEntry } from '../../domain/calendar';
 import { formatClassName } from '../../domain/classes';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AddExtraLessonButton } from './AddExtraLessonButton';
 import { TopicCard } from './TopicCard';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, PagedRows, Picker, Row, Section, Sheet, Skeleton } from '../../components';
 import { listClassOptions } from '../../components/fields/recordOptions';
@@ -13,6 +12,7 @@ import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useClassAgenda } from './useClassAgenda';
 
 interface CopyPlanSheetProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Section, Stack, Text } from '../../components';
 import { getPlan, type LessonBlock } from '../../domain/calendar';
 import { formatStudentName } from '../../domain/students';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from './lessonParams';
 import { useLessonAttendance } from './useLessonAttendance';

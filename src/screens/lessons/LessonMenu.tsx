@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Sheet } from '../../components';
 import {
@@ -14,6 +13,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useActiveClasses, useClassRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { LessonTab } from '../../navigation/routes/lessonRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CopyPlanSheet } from './CopyPlanSheet';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AutoSaveField, Card } from '../../components';
 import { FieldFrame } from '../../components/fields/FieldFrame';
@@ -12,6 +11,7 @@ import {
   type ScheduledLesson,
 } from '../../domain/calendar';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LessonMaterials } from '../library/LessonMaterials';
 import { TopicField } from './TopicField';
 

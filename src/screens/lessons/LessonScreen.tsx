@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { EmptyState, IconButton, Pills, Screen, ScreenBody, Skeleton } from '../../components';
+import { Box, EmptyState, IconButton, Pills, Screen, ScreenBody, Skeleton } from '../../components';
 import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import { getBlockKey } from '../../domain/calendar';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,6 +9,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { formatLessonName, useLessonFormat } from '../../hooks/useLessonFormat';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { LessonParamList, LessonTab } from '../../navigation/routes/lessonRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AttendanceBar } from './attendance/AttendanceBar';
@@ -92,9 +92,9 @@ function LessonView({ lesson, requestedTab }: LessonViewProps): ReactElement {
       padded={false}
       width={hasTwoColumns ? 'full' : 'readable'}
     >
-      <View style={styles.columns}>
+      <Box style={styles.columns}>
         {tab !== 'plan' && (
-          <View style={styles.column}>
+          <Box style={styles.column}>
             <ScreenBody>
               {hasTwoColumns && pills}
               {!hasTwoColumns && tab === 'attendance' && (
@@ -103,7 +103,7 @@ function LessonView({ lesson, requestedTab }: LessonViewProps): ReactElement {
               <StudentsPanel lesson={lesson} mode={tab} />
             </ScreenBody>
             {tab === 'attendance' && <AttendanceBar entry={entry} />}
-          </View>
+          </Box>
         )}
         {(hasTwoColumns || tab === 'plan') && (
           <ScreenBody>
@@ -111,7 +111,7 @@ function LessonView({ lesson, requestedTab }: LessonViewProps): ReactElement {
             <PlanPanel lesson={lesson} />
           </ScreenBody>
         )}
-      </View>
+      </Box>
       {isMenuOpen && <LessonMenu lesson={lesson} tab={tab} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );

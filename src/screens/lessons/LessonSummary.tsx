@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, ChoiceChips, Notice, Stack, Text } from '../../components';
@@ -8,6 +7,7 @@ import { getBlockOrigin } from '../../domain/calendar';
 import { lessonStatusSchema } from '../../domain/records/schedule';
 import { formatTimes, useLessonFormat } from '../../hooks/useLessonFormat';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { STATUS_APPEARANCE } from './StatusBadge';
 import { useLessonStatus } from './useLessonStatus';
 import type { OpenLesson } from './useOpenLesson';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LastLessonCard } from './LastLessonCard';
 import { LessonPlanCard } from './LessonPlanCard';
 import type { OpenLesson } from './useOpenLesson';

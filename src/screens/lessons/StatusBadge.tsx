@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge, type IconName, type Tone } from '../../components';
 import type { LessonStatus } from '../../domain/records/schedule';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export const STATUS_APPEARANCE: Record<LessonStatus, { tone: Tone; icon?: IconName }> = {
   planned: { tone: 'primary' },

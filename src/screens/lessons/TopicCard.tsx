@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Card, Icon, Text, Touchable } from '../../components';
+import { Box, Card, Icon, Text, Touchable } from '../../components';
 import { sizes, spacing } from '../../config/tokens';
 import { getBlockOrigin, type AgendaEntry } from '../../domain/calendar';
 import { useClassAccent } from '../../hooks/useClassAccent';
 import { useFormat } from '../../hooks/useFormat';
 import { formatLessonName, useLessonFormat } from '../../hooks/useLessonFormat';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from './lessonParams';
 import { StatusBadge } from './StatusBadge';
@@ -44,15 +44,15 @@ export const TopicCard = memo(function TopicCard({ entry, heading }: TopicCardPr
         onPress={() => push('Lesson', getLessonParams(entry, 'plan'))}
         style={styles.link}
       >
-        <View style={styles.summary}>
-          <View style={styles.texts}>
+        <Box style={styles.summary}>
+          <Box style={styles.texts}>
             <Text variant="bodyStrong">{heading === 'class' ? name : date}</Text>
             <Text variant="label" color="textSecondary">
               {details}
             </Text>
-          </View>
+          </Box>
           {entry.status !== 'planned' && <StatusBadge status={entry.status} />}
-        </View>
+        </Box>
         <Icon name="chevron-forward" size={18} />
       </Touchable>
       <TopicField

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Stack, Text } from '../../components';
@@ -10,6 +9,7 @@ import { addDaysToDate, getMonday, getWeekday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface WeekNavigatorProps {
   year: SchoolCalendar;

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Notice, Screen, Section, Skeleton, Stack } from '../../components';
 import { MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
@@ -10,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { LessonParamList } from '../../navigation/routes/lessonRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AddExtraLessonButton } from './AddExtraLessonButton';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { buildStatusChanges, type LessonBlock } from '../../domain/calendar';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useSave, type Save } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 
 type CompleteAttendance = (
   missingCount: number,

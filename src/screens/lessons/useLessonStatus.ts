@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { buildPostponeChanges, buildStatusChanges, listPostponeMoves } from '../../domain/calendar';
@@ -7,6 +6,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { OpenLesson } from './useOpenLesson';
 
 interface LessonStatusActions {

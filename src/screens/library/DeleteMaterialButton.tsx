@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import type { Material } from '../../domain/records';
@@ -7,6 +6,7 @@ import { buildDelete } from '../../domain/records/changes';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { countMaterialUses } from '../../store/materials';
 
 interface DeleteMaterialButtonProps {

@@ -1,11 +1,11 @@
 import { encode } from 'base64-arraybuffer';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions } from 'react-native';
 
 import { Button, Sheet } from '../../components';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePorts } from '../../hooks/usePorts';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { OpenedImage } from './useOpenMaterial';
 
 /** Shows a photo from memory, so that no decrypted copy is written to the device. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { usePorts } from '../../hooks/usePorts';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ImportState } from './useFileImport';
 
 export function ImportNotices({ state }: { state: ImportState }): ReactNode {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, RowGroup, Skeleton, Stack } from '../../components';
 import { useAccountRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ImageSheet } from './ImageSheet';
 import { MaterialPickerSheet } from './MaterialPickerSheet';
 import { MaterialRow } from './MaterialRow';

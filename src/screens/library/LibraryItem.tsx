@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardSegment } from '../../components';
 import type { Material } from '../../domain/records';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MaterialRow } from './MaterialRow';
 
 interface LibraryItemProps {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -17,6 +16,7 @@ import { spacing } from '../../config/tokens';
 import { EMPTY_FILTER } from '../../domain/materials';
 import type { Material } from '../../domain/records';
 import { useAccountRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { EditMaterialSheet } from './EditMaterialSheet';
 import { ImageSheet } from './ImageSheet';
 import { LibraryItem } from './LibraryItem';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Hero } from '../../components';
 import { hasFile } from '../../domain/materials';
 import type { Material } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function LibrarySummary({ materials }: { materials: readonly Material[] }): ReactElement {
   const { t } = useTranslation('library');

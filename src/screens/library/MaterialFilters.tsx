@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChoiceChips, MultiChoiceChips, type Option } from '../../components';
+import { Box, ChoiceChips, MultiChoiceChips, type Option } from '../../components';
 import { MATERIAL_TYPES, type MaterialType } from '../../domain/records/material';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { MaterialSearch } from './useMaterialSearch';
 
 export function MaterialFilters({ filter, updateFilter, knownTags }: MaterialSearch): ReactElement {
@@ -13,7 +12,7 @@ export function MaterialFilters({ filter, updateFilter, knownTags }: MaterialSea
     ...MATERIAL_TYPES.map((type) => ({ value: type, label: t(`types.${type}`) })),
   ];
   return (
-    <View>
+    <Box>
       <ChoiceChips
         hideLabel
         singleLine
@@ -32,6 +31,6 @@ export function MaterialFilters({ filter, updateFilter, knownTags }: MaterialSea
           onChange={(tags) => updateFilter({ tags })}
         />
       )}
-    </View>
+    </Box>
   );
 }

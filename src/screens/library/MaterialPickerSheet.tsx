@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import {
@@ -15,6 +14,7 @@ import { spacing } from '../../config/tokens';
 import { EMPTY_FILTER } from '../../domain/materials';
 import type { Material } from '../../domain/records';
 import { useAccountRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MaterialFilters } from './MaterialFilters';
 import { MaterialThumbnail } from './MaterialThumbnail';
 import { useAddMaterial } from './useAddMaterial';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconButton, ProgressBar, Row, type Action } from '../../components';
+import { Box, IconButton, ProgressBar, Row, type Action } from '../../components';
 import { spacing } from '../../config/tokens';
 import type { Material } from '../../domain/records';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MaterialThumbnail } from './MaterialThumbnail';
 import { useMaterialDetails } from './useMaterialDetails';
 import { useFileStatus } from './useMaterialFiles';
@@ -22,7 +22,7 @@ export function MaterialRow({ material, onOpen, action }: MaterialRowProps): Rea
   const isWaiting = state !== 'stored' && progress === null;
   const direction = state === 'notDownloaded' ? 'downloading' : 'uploading';
   return (
-    <View testID="material-row">
+    <Box testID="material-row">
       <Row
         title={material.title}
         subtitle={isWaiting ? `${details}\n${t(`status.${state}`)}` : details}
@@ -31,14 +31,14 @@ export function MaterialRow({ material, onOpen, action }: MaterialRowProps): Rea
         accessory={<IconButton {...action} color="textSecondary" />}
       />
       {progress !== null && (
-        <View style={styles.progress}>
+        <Box style={styles.progress}>
           <ProgressBar
             label={t(`status.${direction}`, { percent: Math.round(progress * 100) })}
             progress={progress}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { EmptyState, ProgressBar, Row, RowGroup, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePorts } from '../../hooks/usePorts';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { PickedFile } from '../../ports/device';
 import { ImportNotices } from './ImportNotices';
 import type { FileImport } from './useFileImport';

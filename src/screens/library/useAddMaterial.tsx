@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { LinkForm } from './LinkForm';
 import { MaterialSources } from './MaterialSources';
 import { useFileImport } from './useFileImport';

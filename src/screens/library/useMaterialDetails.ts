@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { getHostName } from '../../domain/materials';
 import type { Material } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Returns a line such as "PDF · 1.2 MB", and the tags on a second line. */
 export function useMaterialDetails({ type, url, sizeBytes, tags }: Material): string {

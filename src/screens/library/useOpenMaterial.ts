@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { getFileName, parseWebUrl } from '../../domain/materials';
@@ -7,6 +6,7 @@ import type { Material } from '../../domain/records';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePorts } from '../../hooks/usePorts';
 import { useIsScreenFocused } from '../../hooks/useScreenContext';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { OutputFile } from '../../ports/device';
 import { RemoteError } from '../../ports/remote';
 import { CorruptFileError } from '../../storage/files';

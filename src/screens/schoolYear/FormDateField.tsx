@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateField } from '../../components';
 import type { CalendarFormError } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface FormDateFieldProps<Values extends FieldValues> {
   control: Control<Values>;

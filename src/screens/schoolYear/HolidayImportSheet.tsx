@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, CheckboxRow, Notice, RowGroup, Sheet } from '../../components';
 import { hasSameDates, mergeHolidays } from '../../domain/calendar';
@@ -7,6 +6,7 @@ import type { HolidayFile } from '../../domain/calendar/holidayFile';
 import type { Holiday } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
 import { formatDateRange, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 
 /** Previews the holidays of a file, and adds those that stay ticked. */

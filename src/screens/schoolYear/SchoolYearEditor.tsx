@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Row, RowGroup, Section } from '../../components';
 import {
@@ -16,6 +15,7 @@ import type { Holiday } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { HolidayImportSheet } from './HolidayImportSheet';
 import { HolidaySheet } from './HolidaySheet';
 import { TermDatesSheet } from './TermDatesSheet';

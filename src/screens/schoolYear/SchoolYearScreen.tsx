@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Screen, Skeleton } from '../../components';
 import { useClassSchedules, useCurrentYear, useSchoolYear } from '../../hooks/useCalendar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { YearPills } from '../timetable/YearPills';
 import { SchoolYearEditor } from './SchoolYearEditor';

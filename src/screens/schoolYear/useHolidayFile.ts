@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SchoolCalendar } from '../../domain/calendar';
 import type { HolidayFile, HolidayFileError } from '../../domain/calendar/holidayFile';
 import { usePorts } from '../../hooks/usePorts';
+import { useTranslation } from '../../i18n/useTranslation';
 
 type PickError = HolidayFileError | 'tooLarge' | 'unreadable';
 

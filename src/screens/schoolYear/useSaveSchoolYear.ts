@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   buildSchoolYearChanges,
   listChangedPastDates,
@@ -10,6 +8,7 @@ import {
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSaveSchedule } from '../timetable/useSaveSchedule';
 
 /** Resolves with false if the teacher declined or the write failed. */

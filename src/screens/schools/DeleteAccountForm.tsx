@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, CheckboxRow, Row, RowGroup } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { deleteAccount } from '../../store/schools/accountDeletion';
 import { selectAccount } from '../../store/session';
 import { SchoolErrorNotice } from './SchoolErrorNotice';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DeleteAccountForm } from './DeleteAccountForm';
 
 interface DeleteAccountSheetProps {

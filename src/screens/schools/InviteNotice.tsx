@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, Skeleton } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectPendingInvite, type PendingInvite } from '../../store/schools/slice';
 import { completeSignIn } from '../../store/session';
 import { SchoolErrorNotice } from './SchoolErrorNotice';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup, Sheet, Skeleton, Stack, Text } from '../../components';
 import { useAccountName } from '../../hooks/useAccountName';
 import { useAction } from '../../hooks/useAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { answerInvite, discardPendingInvite } from '../../store/schools/pendingInvite';
 import { SchoolErrorNotice } from './SchoolErrorNotice';
 import { isInvalidInviteError } from './schoolErrors';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PrivacyNotice } from './PrivacyNotice';
 
 /** Opens the privacy notice on the screens outside the navigator. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { InfoCard, Stack } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const TOPICS = [
   { key: 'access', icon: 'lock-closed-outline' },

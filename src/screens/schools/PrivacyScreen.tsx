@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PrivacyNotice } from './PrivacyNotice';
 
 export function PrivacyScreen(): ReactElement {

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Text } from '../../components';
 import type { SsoProviderSummary } from '../../domain/schools/contract';
 import { useAction } from '../../hooks/useAction';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { AuthorizationRequest } from '../../ports/schoolPorts';
 import { prepareSchoolSignIn, signInWithSchool } from '../../store/schools/singleSignOn';
 import { SchoolErrorNotice } from './SchoolErrorNotice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, type Action } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { getErrorCode } from './schoolErrors';
 
 interface SchoolErrorNoticeProps {

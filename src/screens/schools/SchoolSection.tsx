@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup, Section } from '../../components';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { callFunction } from '../../store/schools/callFunction';
 import { selectPendingInvite } from '../../store/schools/slice';

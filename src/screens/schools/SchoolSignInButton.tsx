@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SchoolSignInSheet } from './SchoolSignInSheet';
 
 export function SchoolSignInButton({ onSignedIn }: { onSignedIn?: () => void }): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, Picker, Sheet, Skeleton } from '../../components';
 import { useRequest } from '../../hooks/useRequest';
+import { useTranslation } from '../../i18n/useTranslation';
 import { callFunction } from '../../store/schools/callFunction';
 import { ProviderSignIn } from './ProviderSignIn';
 import { SchoolErrorNotice } from './SchoolErrorNotice';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 /** Lets a teacher who has lost the recovery code and every device delete the unreadable account. */

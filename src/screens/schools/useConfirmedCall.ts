@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFeedback, type ConfirmOptions } from '../../hooks/useFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { AppThunk } from '../../store/thunk';
 import { getErrorCode } from './schoolErrors';
 

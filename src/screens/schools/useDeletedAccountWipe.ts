@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectAuthorizedUid, wipeDeletedAccounts } from '../../store/schools/accountDeletion';
 import { selectSessionPhase } from '../../store/session';
 

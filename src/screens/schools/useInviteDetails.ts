@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Action } from '../../components';
 import type { InviteDetails } from '../../domain/schools/contract';
 import { useRequest, type RequestState } from '../../hooks/useRequest';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { callFunction } from '../../store/schools/callFunction';
 import { discardPendingInvite } from '../../store/schools/pendingInvite';
 import { isInvalidInviteError } from './schoolErrors';

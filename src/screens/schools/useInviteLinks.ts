@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { handleInviteLink, restorePendingInvite } from '../../store/schools/pendingInvite';
 
 /** Keeps the pending invite in the store, from an opened link or from an earlier app start. */

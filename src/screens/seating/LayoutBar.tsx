@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, ChoiceChips, IconButton, Stack } from '../../components';
@@ -7,6 +6,7 @@ import type { SeatingPlan } from '../../domain/records';
 import { buildPlanActivation, getActivePlan } from '../../domain/seating/plans';
 import { compareText } from '../../domain/text';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface LayoutBarProps {
   plans: readonly SeatingPlan[];

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Section, Skeleton, Stack } from '../../components';
+import { Box, Section, Skeleton, Stack } from '../../components';
 import type { Student } from '../../domain/records';
 import type { Desk } from '../../domain/records/seatingPlan';
 import { getActivePlan } from '../../domain/seating/plans';
@@ -13,6 +11,7 @@ import {
   resolveSeats,
 } from '../../domain/seating/seats';
 import { useClassRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDeskStyles } from './deskStyles';
 import { NoSeatingPlan } from './NoSeatingPlan';
@@ -48,7 +47,7 @@ export function LessonSeatingPlan({
   const renderDesk = (desk: Desk): ReactNode => {
     const student = findOccupant(seats, students, desk);
     if (student) return renderSeat(student);
-    return hasDesk(plan, desk) && <View style={[deskStyles.desk, deskStyles.empty]} />;
+    return hasDesk(plan, desk) && <Box style={[deskStyles.desk, deskStyles.empty]} />;
   };
 
   return (
@@ -58,9 +57,9 @@ export function LessonSeatingPlan({
         <Section title={t('tray.title')}>
           <Stack direction="row" gap="xs" wrap>
             {unseatedStudents.map((student) => (
-              <View key={student.id} style={deskStyles.token}>
+              <Box key={student.id} style={deskStyles.token}>
                 {renderSeat(student)}
-              </View>
+              </Box>
             ))}
           </Stack>
         </Section>

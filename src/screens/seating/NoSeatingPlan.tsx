@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function NoSeatingPlan({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation('seating');

@@ -7,7 +7,6 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components';
@@ -22,6 +21,7 @@ import {
 } from '../../domain/seating/geometry';
 import { getSceneWidth } from '../../hooks/useIsWide';
 import { createStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export interface PlanCanvasHandle {
   /** `point` is in window coordinates. */

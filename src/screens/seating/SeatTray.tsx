@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { BottomBar, IconButton, Stack, Text } from '../../components';
@@ -7,6 +6,7 @@ import { sizes, spacing, WIDE_LAYOUT_MIN_WIDTH } from '../../config/tokens';
 import type { Student } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
 import { createStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useDeskStyles } from './deskStyles';
 import type { SeatEditor } from './useSeatEditor';
 

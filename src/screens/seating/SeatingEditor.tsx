@@ -1,5 +1,4 @@
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ScreenBody, Stack } from '../../components';
@@ -8,6 +7,7 @@ import type { Desk } from '../../domain/records/seatingPlan';
 import type { Point } from '../../domain/seating/geometry';
 import { findOccupant, hasDesk, listUnseatedStudents } from '../../domain/seating/seats';
 import { formatStudentName } from '../../domain/students';
+import { useTranslation } from '../../i18n/useTranslation';
 import { StudentQuickCard } from '../student/StudentQuickCard';
 import { DragPreview } from './DragPreview';
 import { PlanCanvas, type PlanCanvasHandle } from './PlanCanvas';

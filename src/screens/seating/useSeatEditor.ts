@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import type { SeatingPlan, Student } from '../../domain/records';
@@ -14,6 +13,7 @@ import {
 } from '../../domain/seating/seats';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useSave, type SaveOptions } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SeatHandlers } from './SeatButton';
 
 export interface SeatEditor {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Stack, Text } from '../../components';
 import { useAccountName } from '../../hooks/useAccountName';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { signOut } from '../../store/session';
 
 /** Names the account that is being set up and offers a way out of it. */

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Stack } from '../../components';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { lockApp, selectLockSettings } from '../../store/session';
@@ -33,8 +32,12 @@ export function AutoLock({ children }: { children: ReactNode }): ReactElement {
   usePageInput(recordActivity);
 
   return (
-    <Stack testID="session-unlocked" grow gap={0} onTouchStart={recordActivity}>
+    <View testID="session-unlocked" style={styles.fill} onTouchStart={recordActivity}>
       {children}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../components';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { completeSignIn, sessionActions, type SignInLinkState } from '../../store/session';
 import { EmailForm } from './forms/EmailForm';
 import { SessionLayout } from './SessionLayout';

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { checkServerKey, restoreAccount, selectAccount } from '../../store/session';
 import { AccountFooter } from './AccountFooter';
 import { SessionLayout } from './SessionLayout';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Screen, Stack, Text } from '../../components';
 import { useAppTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function ProgressScreen({ message }: { message?: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, Text } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { parseSecretCode } from '../../storage/keys';
 import { recoverAccount, selectHasSetUpConflict, verifyRecoveryCode } from '../../store/session';
 import { NewPinForm } from './forms/NewPinForm';

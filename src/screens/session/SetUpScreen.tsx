@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createSecretCode } from '../../storage/keys';
 import { setUpAccount } from '../../store/session';
 import { AccountFooter } from './AccountFooter';

@@ -1,9 +1,9 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Stack } from '../../components';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { preferencesChanged } from '../../store/preferences';
 import { InviteNotice } from '../schools/InviteNotice';
 import { PrivacyButton } from '../schools/PrivacyButton';
@@ -13,11 +13,11 @@ import { LabelledDivider } from './LabelledDivider';
 import { SessionLayout } from './SessionLayout';
 
 export function SignInScreen(): ReactElement {
-  const { t, i18n } = useTranslation('session');
+  const { t, language } = useTranslation('session');
   const dispatch = useAppDispatch();
   const { network } = usePorts();
   const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
-  const otherLanguage = i18n.language === 'de' ? 'en' : 'de';
+  const otherLanguage = language === 'de' ? 'en' : 'de';
 
   return (
     <SessionLayout

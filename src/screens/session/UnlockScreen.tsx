@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Stack } from '../../components';
 import { useAccountName } from '../../hooks/useAccountName';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   selectIsLockedByUser,
   selectLockSettings,

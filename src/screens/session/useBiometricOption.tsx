@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SwitchRow } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useBiometricSetting } from './useBiometricSetting';
 
 interface BiometricOption {

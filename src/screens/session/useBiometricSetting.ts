@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { setBiometricUnlock } from '../../store/session';
 import { useErrorMessage } from './forms/useErrorMessage';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Section } from '../../components';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectAccount, signOut, wipeLocalAccount } from '../../store/session';
 import { selectPendingCount } from '../../store/sync/selectors';

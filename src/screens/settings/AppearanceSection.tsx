@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ChoiceChips, Section } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { preferencesChanged, selectPreferences } from '../../store/preferences';
 
 const LANGUAGES = ['system', 'en', 'de'] as const;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { changePin } from '../../store/session';
 import { NewPinForm } from '../session/forms/NewPinForm';
 import { PinProtectedSheet } from './PinProtectedSheet';

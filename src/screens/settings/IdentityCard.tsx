@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar, Hero, Stack, Text } from '../../components';
 import { useAccountName } from '../../hooks/useAccountName';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectAccount } from '../../store/session';
 
 /** Lets a long e-mail address wrap before its domain instead of inside it. */

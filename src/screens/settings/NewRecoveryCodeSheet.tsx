@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../components';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createSecretCode } from '../../storage/keys';
 import { activateRecoveryCode } from '../../store/session';
 import { RecoveryCodeCheck } from '../session/forms/RecoveryCodeCheck';

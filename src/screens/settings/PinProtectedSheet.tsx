@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectLockSettings, verifyBiometrics, verifyPin } from '../../store/session';
 import type { AppThunk } from '../../store/thunk';
 import { BiometricButton } from '../session/forms/BiometricButton';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerSheet, Row, RowGroup, Section, SwitchRow } from '../../components';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { lockApp, selectLockSettings, setAutoLockMinutes } from '../../store/session';
 import { useBiometricSetting } from '../session/useBiometricSetting';
 import { ChangePinSheet } from './ChangePinSheet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Screen, Section } from '../../components';
 import { HeaderSearchButton } from '../../components/StudentSearchButton';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SchoolSection } from '../schools/SchoolSection';
 import { AccountSection } from './AccountSection';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Section } from '../../components';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { useSyncSummary } from '../../components/sync/useSyncSummary';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SyncNowButton } from '../sync/SyncNowButton';
 import { useSyncExplanation } from '../sync/useSyncExplanation';

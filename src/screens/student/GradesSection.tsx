@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RowGroup, Section } from '../../components';
+import { Box, RowGroup, Section } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import { spacing } from '../../config/tokens';
 import type { Assessment } from '../../domain/records';
@@ -10,6 +9,7 @@ import { hasLosingValues } from '../../domain/records/conflicts';
 import { useFormat } from '../../hooks/useFormat';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { GradeDetailsSheet } from '../grades/GradeDetailsSheet';
 import { GradeRow } from '../grades/GradeRow';
 import { useCellDescription } from '../grades/useCellDescription';
@@ -50,7 +50,7 @@ export function GradesSection({
     <Section title={t('grades')} action={showAllAction}>
       <RowGroup>
         {visibleItems.map(({ assessment, cell }) => (
-          <View key={assessment.id}>
+          <Box key={assessment.id}>
             <GradeRow
               title={assessment.title}
               subtitle={formatDetails(assessment)}
@@ -60,11 +60,11 @@ export function GradesSection({
               onPress={() => setEditedAssessment(assessment)}
             />
             {hasLosingValues(cell.grade) && (
-              <View style={styles.conflicts}>
+              <Box style={styles.conflicts}>
                 <ConflictEntries table="grades" record={cell.grade} />
-              </View>
+              </Box>
             )}
-          </View>
+          </Box>
         ))}
       </RowGroup>
       {editedAssessment && (

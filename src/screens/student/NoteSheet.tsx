@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, DateField, FormTextField, Sheet } from '../../components';
 import type { Note, Student } from '../../domain/records';
@@ -12,6 +11,7 @@ import { formatStudentName } from '../../domain/students';
 import { useSave } from '../../hooks/useSave';
 import { useSaveOnInterruption } from '../../hooks/useSaveOnInterruption';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface NoteSheetProps {
   student: Student;

@@ -1,11 +1,11 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Section } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
 import type { Note } from '../../domain/records';
 import { hasLosingValues } from '../../domain/records/conflicts';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { NoteCard } from './NoteCard';
 import { NoteSheet } from './NoteSheet';
 import { useRecentItems } from './useRecentItems';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Section } from '../../components';
 import { AverageSheet } from '../../components/grades/AverageSheet';
@@ -7,6 +6,7 @@ import { ReportGradeControl } from '../../components/grades/ReportGradeControl';
 import { getTerm, TERMS, type Term } from '../../domain/calendar';
 import { computeAverage, type Average } from '../../domain/grading/averages';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { StudentProgress } from './useStudentProgress';
 
 /** Each half-year's computed average, beside the report grade that the teacher sets. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FigureStrip, Sheet, Skeleton } from '../../components';
 import { TrendChart } from '../../components/grades/TrendChart';
 import type { Student } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { NotesSection } from './NotesSection';
 import { useProgressFigures } from './useProgressFigures';

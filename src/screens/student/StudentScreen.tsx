@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -12,6 +11,7 @@ import {
   Skeleton,
 } from '../../components';
 import { TrendChart } from '../../components/grades/TrendChart';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { GradeParamList } from '../../navigation/routes/gradeRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AbsenceTotalsCard } from '../absences/AbsenceTotalsCard';

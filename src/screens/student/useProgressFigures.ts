@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Figure } from '../../components';
 import { countMissedLessons } from '../../domain/absences';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { StudentProgress } from './useStudentProgress';
 
 export function useProgressFigures(

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Action } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface RecentItems<Item> {
   visibleItems: readonly Item[];

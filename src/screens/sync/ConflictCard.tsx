@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, Row, Stack, Text, type Tone } from '../../components';
+import { Box, Button, Card, Row, Stack, Text, type Tone } from '../../components';
 import { getFieldLabel } from '../../components/sync/fieldLabel';
 import { useFormatContext } from '../../components/sync/useFormatContext';
 import { formatFieldValue } from '../../components/sync/valueFormat';
@@ -95,14 +95,14 @@ interface ValueBoxProps {
 function ValueBox({ tone, label, value, testID }: ValueBoxProps): ReactElement {
   const { fill, text } = useAppTheme().tones[tone];
   return (
-    <View style={[styles.valueBox, { backgroundColor: fill }]}>
+    <Box style={[styles.valueBox, { backgroundColor: fill }]}>
       <Text variant="label" style={{ color: text }}>
         {label}
       </Text>
       <Text testID={testID} selectable variant="bodyStrong" style={{ color: text }}>
         {value}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen, Skeleton, Text } from '../../components';
 import { useStorageAction } from '../../hooks/useStorageAction';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectConflictNotices } from '../../store/sync/selectors';
 import { dismissConflictNotices } from '../../store/sync/thunks';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { useRequest } from '../../hooks/useRequest';
 import { useStorageAction } from '../../hooks/useStorageAction';
+import { useTranslation } from '../../i18n/useTranslation';
 import { dismissQuarantinedDownloads, listQuarantinedDownloads } from '../../store/sync/thunks';
 
 const LIST_DOWNLOADS = listQuarantinedDownloads();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Section } from '../../components';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectAccount } from '../../store/session';
 import { SchoolSignInButton } from '../schools/SchoolSignInButton';
 import { EmailLinkForm } from '../session/forms/EmailLinkForm';

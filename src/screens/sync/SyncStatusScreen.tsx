@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, IconTile, Notice, Screen, Stack, Text } from '../../components';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { FirstDownloadProgress } from '../../components/sync/FirstDownloadProgress';
 import { useSyncSummary } from '../../components/sync/useSyncSummary';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectIsSignInExpired } from '../../store/session';
 import { selectSyncStatus } from '../../store/sync/selectors';
 import { QuarantineNotice } from './QuarantineNotice';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { selectSyncReason, selectSyncStatus } from '../../store/sync/selectors';
 
 interface SyncExplanation {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, Row, RowGroup, Screen, Skeleton } from '../../components';
 import { buildBellTimeChanges, parseMinutes, type BellTimes } from '../../domain/calendar';
@@ -8,6 +7,7 @@ import { formatTimes, useLessonFormat } from '../../hooks/useLessonFormat';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PeriodTimesSheet } from './PeriodTimesSheet';
 
 export function BellTimesScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup, Sheet } from '../../components';
 import type { Timetable } from '../../domain/calendar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { isInCell, type Cell } from './cell';
 import { SlotSheet } from './SlotSheet';
 import { useSlotFormat } from './useSlotFormat';

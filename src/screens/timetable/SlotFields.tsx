@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceChips, FormTextField, Picker, RowGroup, Stack, SwitchRow } from '../../components';
@@ -14,6 +13,7 @@ import {
 } from '../../domain/calendar';
 import { weekPatternSchema } from '../../domain/records/schedule';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSlotFormat } from './useSlotFormat';
 
 interface SlotFieldsProps {

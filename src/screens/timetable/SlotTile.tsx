@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, Text } from '../../components';
+import { Box, Icon, Text } from '../../components';
 import { maxFontScales, radii, spacing } from '../../config/tokens';
 import { useClassAccent } from '../../hooks/useClassAccent';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -28,19 +28,19 @@ export function SlotTile({ view, isMuted }: SlotTileProps): ReactElement {
     : [schoolClass.name, slot.subject ?? schoolClass.subject, shortWeekPattern || slot.room];
 
   return (
-    <View style={[styles.tile, { backgroundColor: fill }]}>
-      <View style={styles.heading}>
+    <Box style={[styles.tile, { backgroundColor: fill }]}>
+      <Box style={styles.heading}>
         {isOverlapping && <Icon name="warning" size={14} color={color} />}
         <Text {...LINE_PROPS} variant="captionStrong" style={[styles.name, { color }]}>
           {heading}
         </Text>
-      </View>
+      </Box>
       {lines.filter(Boolean).map((line, index) => (
         <Text key={index} {...LINE_PROPS} variant="label" style={{ color }}>
           {line}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }
 

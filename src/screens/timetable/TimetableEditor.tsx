@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Row, RowGroup, Skeleton, Text } from '../../components';
 import { clampToYear, getFirstOpenDate, type Timetable } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import { useBellTimes, useClassSchedules, useSchoolYear } from '../../hooks/useCalendar';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Cell } from './cell';
 import { CellSheet } from './CellSheet';

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card, Text, Touchable } from '../../components';
+import { Box, Card, Text, Touchable } from '../../components';
 import { radii, sizes, spacing } from '../../config/tokens';
 import { getPeriodTimes, PERIODS, WEEKDAYS, type Timetable } from '../../domain/calendar';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { isInCell, type Cell } from './cell';
 import { SlotTile } from './SlotTile';
 import { useSlotFormat } from './useSlotFormat';
@@ -57,24 +56,24 @@ export function TimetableGrid({
 
   return (
     <Card padded={false} style={styles.grid} testID="timetable-grid">
-      <View style={styles.row}>
-        <View style={styles.periodColumn} />
+      <Box style={styles.row}>
+        <Box style={styles.periodColumn} />
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="captionStrong" align="center" style={styles.weekday}>
             {formatWeekday(weekday, isWide ? 'weekday' : 'weekdayShort')}
           </Text>
         ))}
-      </View>
+      </Box>
       {PERIODS.map((period) => (
-        <View key={period} style={styles.row}>
-          <View style={styles.periodColumn}>
+        <Box key={period} style={styles.row}>
+          <Box style={styles.periodColumn}>
             <Text variant="captionStrong">{period}</Text>
             <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.1}>
               {getPeriodTimes(timetable.bellTimes, period).startTime}
             </Text>
-          </View>
+          </Box>
           {WEEKDAYS.map((weekday) => renderCell({ weekday, period }))}
-        </View>
+        </Box>
       ))}
     </Card>
   );

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '../../components';
 import { useCurrentYear } from '../../hooks/useCalendar';
 import { useActiveClasses } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { TimetableEditor } from './TimetableEditor';
 import { YearPills } from './YearPills';

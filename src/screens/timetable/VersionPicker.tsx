@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Pills, Stack } from '../../components';
 import { DateSheet } from '../../components/fields/DateSheet';
@@ -13,6 +12,7 @@ import {
 import { addDaysToDate, getMonday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface VersionPickerProps {
   timetable: Timetable;

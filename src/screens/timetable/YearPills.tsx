@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Pills } from '../../components';
 import { listYearsOfClasses } from '../../domain/calendar';
 import { useActiveClasses } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface YearPillsProps {
   value: string | undefined;

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { RecordChange } from '../../domain/records/changes';
 import type { EditContext } from '../../domain/records/ids';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createEditContext } from '../../store/records/thunks';
 
 type SaveSchedule = (

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { getWeekCycle, type Timetable } from '../../domain/calendar';
 import type { WeekPattern } from '../../domain/records/schedule';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Cell } from './cell';
 
 interface SlotFormat {

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   findOverlap,
   getSlotGroup,
@@ -12,6 +10,7 @@ import type { SchoolClass, TimetableSlot } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSlotFormat } from './useSlotFormat';
 
 /** A slot with what the editor shows of it. */

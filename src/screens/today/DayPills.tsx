@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Text, Touchable } from '../../components';
+import { Box, Text, Touchable } from '../../components';
 import { radii, spacing } from '../../config/tokens';
 import { getBlockKey, type AgendaDay } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface DayPillsProps {
   days: readonly AgendaDay[];
@@ -26,7 +25,7 @@ export function DayPills({ days, selectedDate, today, onSelect }: DayPillsProps)
   const styles = useStyles();
 
   return (
-    <View
+    <Box
       role="tablist"
       aria-label={t('days.label')}
       style={[styles.list, days.length === 7 && styles.fullWeek]}
@@ -65,18 +64,18 @@ export function DayPills({ days, selectedDate, today, onSelect }: DayPillsProps)
             >
               {Number(date.slice(8))}
             </Text>
-            <View style={styles.dots}>
+            <Box style={styles.dots}>
               {entries.slice(0, MAX_DOT_COUNT).map((entry) => (
-                <View
+                <Box
                   key={getBlockKey(entry)}
                   style={[styles.dot, isSelected && styles.selectedDot]}
                 />
               ))}
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

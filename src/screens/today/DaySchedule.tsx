@@ -1,5 +1,4 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, Row, RowGroup, Section, Stack } from '../../components';
 import {
@@ -12,6 +11,7 @@ import { isInRange } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { formatDateRange } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AddExtraLessonButton } from '../lessons/AddExtraLessonButton';
 import { WeekNavigator } from '../lessons/WeekNavigator';

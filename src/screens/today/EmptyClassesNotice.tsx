@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 /** The step after a timetable import, which creates classes without students. */

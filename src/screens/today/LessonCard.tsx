@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Icon, IconButton, Text, Touchable } from '../../components';
+import { Badge, Box, Card, Icon, IconButton, Text, Touchable } from '../../components';
 import { radii, spacing } from '../../config/tokens';
 import { getBlockOrigin, type AgendaEntry } from '../../domain/calendar';
 import { useClassAccent } from '../../hooks/useClassAccent';
@@ -14,6 +13,7 @@ import {
 } from '../../hooks/useLessonFormat';
 import { useAppTheme } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from '../lessons/lessonParams';
 import { StatusBadge } from '../lessons/StatusBadge';
@@ -68,20 +68,20 @@ export const LessonCard = memo(function LessonCard({
         onPress={() => navigate('Lesson', getLessonParams(entry))}
         style={styles.link}
       >
-        <View style={[styles.periodTile, { backgroundColor: fill }]}>
+        <Box style={[styles.periodTile, { backgroundColor: fill }]}>
           <Text variant="bodyStrong" style={{ color }}>
             {formatPeriodRange(entry.periods)}
           </Text>
-        </View>
-        <View style={styles.texts}>
-          <View style={styles.titleLine}>
+        </Box>
+        <Box style={styles.texts}>
+          <Box style={styles.titleLine}>
             <Text variant="bodyStrong" style={[styles.title, isCancelled && styles.cancelled]}>
               {formatLessonName(entry)}
             </Text>
             <StatusBadge status={entry.status} />
             {absentLabel && <Badge tone="error" label={absentLabel} />}
             {lateLabel && <Badge tone="warning" label={lateLabel} />}
-          </View>
+          </Box>
           {!!topic && (
             <Text variant="caption" numberOfLines={2}>
               {topic}
@@ -90,7 +90,7 @@ export const LessonCard = memo(function LessonCard({
           <Text variant="caption" color="textSecondary">
             {details}
           </Text>
-        </View>
+        </Box>
         {!hasQuickMark && <Icon name="chevron-forward" size={18} />}
       </Touchable>
       {hasQuickMark && (

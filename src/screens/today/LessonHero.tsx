@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Hero, Icon, Text, Touchable, type Action } from '../../components';
+import { Box, Button, Hero, Icon, Text, Touchable, type Action } from '../../components';
 import { spacing } from '../../config/tokens';
 import { parseMinutes, type AgendaEntry } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { formatLessonName, formatPeriodRange } from '../../hooks/useLessonFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getLessonParams } from '../lessons/lessonParams';
 import { useCompleteAttendance } from '../lessons/useCompleteAttendance';
@@ -74,7 +74,7 @@ export function LessonHero({ entry, today, time }: LessonHeroProps): ReactElemen
       footer={<Button variant="onHero" {...action} />}
     >
       <Touchable onPress={openLesson} style={styles.link}>
-        <View style={styles.texts}>
+        <Box style={styles.texts}>
           <Text variant="label" color="onHeroSecondary" style={styles.overline}>
             {isToday
               ? formatCountdown(t, entry, time)
@@ -91,7 +91,7 @@ export function LessonHero({ entry, today, time }: LessonHeroProps): ReactElemen
               {entry.room}
             </Text>
           )}
-        </View>
+        </Box>
         <Icon name="chevron-forward-circle" size={32} color="onHeroSecondary" />
       </Touchable>
     </Hero>

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Section } from '../../components';
 import { useCurrentYear } from '../../hooks/useCalendar';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export const PlanningLinks = memo(function PlanningLinks(): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Screen, Skeleton, Stack } from '../../components';
@@ -15,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { LessonParamList } from '../../navigation/routes/lessonRoutes';
 import { selectFirstDownload } from '../../store/sync/selectors';
 import { parseDateParam } from '../lessons/lessonParams';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { Card, Text } from '../../../components';
+import { Box, Card, Text } from '../../../components';
 import { ReportGradeControl } from '../../../components/grades/ReportGradeControl';
 import { spacing } from '../../../config/tokens';
 import { FIGURES_SCOPE, type StudentFigures } from '../../../domain/evaluation';
@@ -49,7 +49,7 @@ export function ConferenceTable({
         padded={false}
         style={styles.table}
       >
-        <View role="row" style={[styles.row, styles.head]}>
+        <Box role="row" style={[styles.row, styles.head]}>
           <Text role="columnheader" variant="label" style={styles.name}>
             {format.t('columns.student')}
           </Text>
@@ -64,19 +64,19 @@ export function ConferenceTable({
               {label}
             </Text>
           ))}
-        </View>
+        </Box>
         <ScrollView role="rowgroup">
           {evaluation.rows.map((row) => (
-            <View key={row.student.id} role="row" style={styles.row}>
+            <Box key={row.student.id} role="row" style={styles.row}>
               <Text role="rowheader" variant="captionStrong" align="left" style={styles.name}>
                 {formatStudentName(row.student)}
               </Text>
               {columns.map((column) => (
-                <View key={column.label} role="cell" style={styles.cell}>
+                <Box key={column.label} role="cell" style={styles.cell}>
                   {renderCell(row, column)}
-                </View>
+                </Box>
               ))}
-            </View>
+            </Box>
           ))}
         </ScrollView>
       </Card>

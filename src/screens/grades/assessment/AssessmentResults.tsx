@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, RowGroup, Section } from '../../../components';
 import type { GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { GradeDetailsSheet } from '../GradeDetailsSheet';
 import { GradeRow } from '../GradeRow';
 import { useCellDescription } from '../useCellDescription';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   AutoSaveField,
@@ -26,6 +25,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useGradeTable } from '../../../hooks/useGradeTable';
 import { useSave } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { GradeParamList } from '../../../navigation/routes/gradeRoutes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AssessmentResults } from './AssessmentResults';

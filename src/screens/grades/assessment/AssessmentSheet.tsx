@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -15,6 +14,7 @@ import {
 } from '../../../components';
 import { ASSESSMENT_TYPES } from '../../../domain/grading/scales';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useAssessmentForm, type AssessmentFormOptions } from './useAssessmentForm';
 
 /** Creates or edits an assessment. Every field has a default, so one tap can create it. */

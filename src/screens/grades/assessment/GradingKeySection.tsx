@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Section, Stack, Text } from '../../../components';
 import { computeMinPoints, getGradingKey } from '../../../domain/grading/gradingKeys';
 import type { Assessment, GradeScale } from '../../../domain/records';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { GradingKeySheet } from './GradingKeySheet';
 
 interface GradingKeySectionProps {

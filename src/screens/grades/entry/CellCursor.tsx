@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '../../../components';
+import { Box, Text } from '../../../components';
 import { createStyles } from '../../../hooks/useTheme';
 import { MAX_FONT_SCALE } from '../table/tableMetrics';
 import type { TableEditor } from './useTableEditor';
@@ -11,7 +10,7 @@ export function CellCursor({ editor }: { editor: TableEditor }): ReactElement | 
   const styles = useStyles();
   if (!editor.selection) return null;
   return (
-    <View
+    <Box
       style={[
         styles.cursor,
         editor.draft !== '' && styles.editing,
@@ -26,7 +25,7 @@ export function CellCursor({ editor }: { editor: TableEditor }): ReactElement | 
       >
         {editor.draft}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useEffect, useRef, type KeyboardEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { typography } from '../../../config/tokens';
 import { formatStudentName } from '../../../domain/students';
 import { useAppTheme } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { hasTouchInput } from './hasTouchInput';
 import type { TableEditor } from './useTableEditor';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { KeypadFrame, KeypadKey } from '../../../components/grades/Keypad';
 import { getDecimalSeparator } from '../../../domain/grading/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface DigitKeypadProps {
   text: string;
@@ -12,7 +12,7 @@ interface DigitKeypadProps {
 
 /** Types points and percentages, which have too many values for one key each. */
 export function DigitKeypad({ text, onChangeText, submitKey }: DigitKeypadProps): ReactElement {
-  const { t, i18n } = useTranslation('grades');
+  const { t, language } = useTranslation('grades');
   const renderKeys = (characters: string): ReactElement[] =>
     [...characters].map((character) => (
       <KeypadKey key={character} label={character} onPress={() => onChangeText(text + character)} />
@@ -32,7 +32,7 @@ export function DigitKeypad({ text, onChangeText, submitKey }: DigitKeypadProps)
       rows={[
         renderKeys('12345'),
         renderKeys('67890'),
-        [...renderKeys(getDecimalSeparator(i18n.language)), backspaceKey, submitKey],
+        [...renderKeys(getDecimalSeparator(language)), backspaceKey, submitKey],
       ]}
     />
   );

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { TableEditor } from './useTableEditor';
 
 interface EntryActionsProps extends Pick<

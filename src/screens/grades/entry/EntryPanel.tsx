@@ -1,14 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { BottomBar, Stack, Text } from '../../../components';
+import { BottomBar, Box, Stack, Text } from '../../../components';
 import { KeypadKey, ScaleKeypad } from '../../../components/grades/Keypad';
 import { contentWidths, spacing } from '../../../config/tokens';
 import type { GradeScale } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { createStyles } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MAX_FONT_SCALE } from '../table/tableMetrics';
 import { DigitKeypad } from './DigitKeypad';
 import { EntryActions } from './EntryActions';
@@ -54,7 +53,7 @@ export function EntryPanel({
     <BottomBar style={styles.panel}>
       <Stack gap="xs" style={hasKeypad && styles.keypadColumn}>
         <Stack direction="row" gap={0}>
-          <View aria-live="polite" style={styles.texts}>
+          <Box aria-live="polite" style={styles.texts}>
             <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {formatStudentName(student)}
             </Text>
@@ -66,7 +65,7 @@ export function EntryPanel({
             >
               {hasKeypad ? assessment.title : `${assessment.title} · ${t('entry.keyboardHint')}`}
             </Text>
-          </View>
+          </Box>
           <EntryActions
             canUndo={editor.canUndo}
             clearCell={editor.clearCell}

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -13,6 +12,7 @@ import { parsePastedGrades } from '../../../domain/grading/paste';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { hasTouchInput } from './hasTouchInput';
 import { getKeyAt, getNextStudentKey, resolveSelection, type CellSelection } from './selection';
 import { useGradeWriter } from './useGradeWriter';

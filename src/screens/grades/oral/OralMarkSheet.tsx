@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GradePickerSheet } from '../../../components/grades/GradePickerSheet';
 import { buildOralMarkChanges, findOralMark } from '../../../domain/grading/oralMarks';
@@ -9,6 +8,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { useSave } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface OralMarkSheetProps {
   student: Student;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, Text } from '../../../components';
+import { Box, Chip, Text } from '../../../components';
 import { spacing } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OralMarks } from '../../../hooks/useOralMarks';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface OverdueOralMarksProps {
   oralMarks: OralMarks;
@@ -34,7 +34,7 @@ export function OverdueOralMarks({
 
   // The chips scroll instead of wrapping, so that the students below stay in place after a mark.
   return (
-    <View role="group" aria-label={t('oral.overdue')}>
+    <Box role="group" aria-label={t('oral.overdue')}>
       <Text variant="label" color="textSecondary">
         {t('oral.overdue')}
       </Text>
@@ -52,7 +52,7 @@ export function OverdueOralMarks({
           />
         ))}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

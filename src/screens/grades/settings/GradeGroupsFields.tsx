@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 
@@ -16,6 +15,7 @@ import {
 import type { gradeGroupsFormSchema } from '../../../domain/grading/forms';
 import { ASSESSMENT_TYPES } from '../../../domain/grading/scales';
 import type { AssessmentType } from '../../../domain/records';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 type Schema = typeof gradeGroupsFormSchema;
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Row, RowGroup, Screen, Skeleton, Text } from '../../../components';
 import { formatClassName } from '../../../domain/classes';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useActiveClasses } from '../../../hooks/useRecords';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { GradingSettingsSheet } from './GradingSettingsSheet';
 

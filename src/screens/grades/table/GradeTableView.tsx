@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { Box } from '../../../components';
 import type { GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useHasPainted } from '../../../hooks/useHasPainted';
 import { createStyles } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CellCursor } from '../entry/CellCursor';
 import type { TableEditor } from '../entry/useTableEditor';
 import { TableBody } from './TableBody';
@@ -73,7 +74,7 @@ export function GradeTableView({
   };
 
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <TableViewport
         rowHeaderWidth={widths.name + widths.average}
         bodyWidth={columnCount * widths.assessment}
@@ -81,7 +82,7 @@ export function GradeTableView({
         onHorizontalScroll={onHorizontalScroll}
         corner={<TableCorner widths={widths} />}
         columnHeaders={
-          <View style={[styles.columnHeaders, visibleColumnsStyle]}>
+          <Box style={[styles.columnHeaders, visibleColumnsStyle]}>
             {table.assessments.slice(startIndex, endIndex).map((assessment) => (
               <ColumnHeader
                 key={assessment.id}
@@ -90,7 +91,7 @@ export function GradeTableView({
                 onOpen={onOpenAssessment}
               />
             ))}
-          </View>
+          </Box>
         }
         rowHeaders={
           <>
@@ -112,7 +113,7 @@ export function GradeTableView({
           </>
         }
       >
-        <View style={visibleColumnsStyle}>
+        <Box style={visibleColumnsStyle}>
           <TableBody
             table={table}
             rowCount={rowCount}
@@ -120,12 +121,12 @@ export function GradeTableView({
             endIndex={endIndex}
             onSelect={editor.selectCell}
           />
-        </View>
-        <View style={[styles.cursor, { left: cursorX, top: cursorY, width: widths.assessment }]}>
+        </Box>
+        <Box style={[styles.cursor, { left: cursorX, top: cursorY, width: widths.assessment }]}>
           <CellCursor editor={editor} />
-        </View>
+        </Box>
       </TableViewport>
-    </View>
+    </Box>
   );
 }
 

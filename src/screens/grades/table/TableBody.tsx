@@ -1,13 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '../../../components';
 import type { GradeKey } from '../../../domain/grading/gradeChanges';
 import type { GradeCell, GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useCellDescription, type CellDescription } from '../useCellDescription';
 import { MeanCell, TableCell } from './TableCell';
 
@@ -35,7 +36,7 @@ const StudentRow = memo(function StudentRow({
   onSelect,
 }: StudentRowProps): ReactElement {
   return (
-    <View role="row" style={styles.row}>
+    <Box role="row" style={styles.row}>
       {columns.map(({ assessment, cell }) => {
         const description = describeCell(cell);
         const details = [
@@ -54,7 +55,7 @@ const StudentRow = memo(function StudentRow({
           />
         );
       })}
-    </View>
+    </Box>
   );
 }, isEqual);
 
@@ -87,7 +88,7 @@ export const TableBody = memo(function TableBody({
   };
 
   return (
-    <View role="table" aria-label={t('table.label')}>
+    <Box role="table" aria-label={t('table.label')}>
       {table.students.slice(0, rowCount).map((student) => (
         <StudentRow
           key={student.id}
@@ -101,10 +102,10 @@ export const TableBody = memo(function TableBody({
           onSelect={onSelect}
         />
       ))}
-      <View role="row" style={styles.row}>
+      <Box role="row" style={styles.row}>
         {assessments.map(renderMean)}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

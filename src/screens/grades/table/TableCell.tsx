@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native';
 
+import { BareText } from '../../../components';
 import { fonts, typography } from '../../../config/tokens';
 import type { GradeKey } from '../../../domain/grading/gradeChanges';
 import { createStyles } from '../../../hooks/useTheme';
@@ -24,7 +24,7 @@ export const TableCell = memo(function TableCell({
 }: TableCellProps): ReactElement {
   const styles = useStyles();
   return (
-    <Text
+    <BareText
       role="cell"
       aria-label={label}
       allowFontScaling={false}
@@ -32,10 +32,10 @@ export const TableCell = memo(function TableCell({
       onPress={() => onSelect({ assessmentId, studentId })}
       style={[styles.cell, styles[appearance]]}
     >
-      {pointsText !== '' && <Text style={styles.points}>{pointsText} · </Text>}
+      {pointsText !== '' && <BareText style={styles.points}>{pointsText} · </BareText>}
       {text || ' '}
-      {hasComment && <Text style={styles.commentMarker}> •</Text>}
-    </Text>
+      {hasComment && <BareText style={styles.commentMarker}> •</BareText>}
+    </BareText>
   );
 });
 
@@ -45,14 +45,14 @@ export const MeanCell = memo(function MeanCell({
 }: Pick<CellDescription, 'text' | 'label'>): ReactElement {
   const styles = useStyles();
   return (
-    <Text
+    <BareText
       role="cell"
       aria-label={label}
       allowFontScaling={false}
       style={[styles.cell, styles.mean]}
     >
       {text}
-    </Text>
+    </BareText>
   );
 });
 
@@ -67,6 +67,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     fontSize: typography.body.fontSize * FONT_SCALE,
     textAlign: 'center',
     userSelect: 'none',
+    cursor: 'pointer',
     borderRightWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
@@ -80,6 +81,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   muted: { backgroundColor: tones.neutral.fill },
   mean: {
+    cursor: 'auto',
     color: colors.textSecondary,
     backgroundColor: colors.inputFill,
     fontSize: typography.caption.fontSize * FONT_SCALE,

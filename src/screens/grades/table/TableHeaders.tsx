@@ -1,8 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Text, Touchable } from '../../../components';
+import { Box, Text, Touchable } from '../../../components';
 import { fonts, spacing } from '../../../config/tokens';
 import { isFailing } from '../../../domain/grading/scales';
 import type { Assessment, GradeScale, Student } from '../../../domain/records';
@@ -10,6 +8,7 @@ import { formatStudentName } from '../../../domain/students';
 import { useFormat } from '../../../hooks/useFormat';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { createStyles } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { HEADER_HEIGHT, MAX_FONT_SCALE, ROW_HEIGHT, type ColumnWidths } from './tableMetrics';
 
 interface RowHeaderProps {
@@ -41,7 +40,7 @@ export const TableCorner = memo(function TableCorner({
   const { t } = useTranslation('grades');
   const styles = useStyles();
   return (
-    <View style={[styles.rowHeader, styles.corner]}>
+    <Box style={[styles.rowHeader, styles.corner]}>
       <Text {...LINE_PROPS} variant="label" color="textSecondary" style={styles.name}>
         {t('table.student')}
       </Text>
@@ -55,7 +54,7 @@ export const TableCorner = memo(function TableCorner({
       >
         Ø
       </Text>
-    </View>
+    </Box>
   );
 });
 
@@ -63,11 +62,11 @@ export const MeanRowHeader = memo(function MeanRowHeader(): ReactElement {
   const { t } = useTranslation('grades');
   const styles = useStyles();
   return (
-    <View style={[styles.rowHeader, styles.meanRowHeader]}>
+    <Box style={[styles.rowHeader, styles.meanRowHeader]}>
       <Text {...LINE_PROPS} variant="label" color="textSecondary" style={styles.name}>
         {t('table.mean')}
       </Text>
-    </View>
+    </Box>
   );
 });
 
@@ -85,7 +84,7 @@ export const RowHeader = memo(function RowHeader({
   const styles = useStyles();
   const name = formatStudentName(student);
   return (
-    <View style={[styles.rowHeader, isSelected && styles.selected]}>
+    <Box style={[styles.rowHeader, isSelected && styles.selected]}>
       <Touchable
         aria-label={name}
         onPress={() => onOpenStudent(student)}
@@ -114,7 +113,7 @@ export const RowHeader = memo(function RowHeader({
           {averageText}
         </Text>
       </Touchable>
-    </View>
+    </Box>
   );
 });
 

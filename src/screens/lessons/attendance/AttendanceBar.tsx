@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button } from '../../../components';
 import { spacing } from '../../../config/tokens';
@@ -11,6 +10,7 @@ import {
 } from '../../../domain/lessonAttendance';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { createStyles } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useCompleteAttendance } from '../useCompleteAttendance';
 
 /** The actions that end the roll call. Renders nothing if none of them would change anything. */

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips, Row, RowGroup, Sheet } from '../../../components';
 import type { AbsenceState, AttendanceMark } from '../../../domain/absences';
 import type { LessonBlock } from '../../../domain/calendar';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AbsenceSheet } from '../../absences/AbsenceSheet';
 import type { MarkStudent } from './useMarkStudent';

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Skeleton } from '../../../components';
 import type { LessonBlock } from '../../../domain/calendar';
 import type { LessonAttendance } from '../../../domain/lessonAttendance';
 import type { Student } from '../../../domain/records';
 import { useOralMarks } from '../../../hooks/useOralMarks';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { OralMarkSheet } from '../../grades/oral/OralMarkSheet';
 import { OverdueOralMarks } from '../../grades/oral/OverdueOralMarks';
 import type { StudentStatus } from './StudentControls';

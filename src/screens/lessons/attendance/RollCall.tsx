@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { coversPeriod, type AbsenceState } from '../../../domain/absences';
@@ -13,6 +12,7 @@ import {
 import type { Student } from '../../../domain/records';
 import { useLessonFormat } from '../../../hooks/useLessonFormat';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { OpenLesson } from '../useOpenLesson';
 import { AttendanceSheet } from './AttendanceSheet';
 import type { StudentStatus } from './StudentControls';

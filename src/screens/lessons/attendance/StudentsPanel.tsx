@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Skeleton } from '../../../components';
 import { NoStudents } from '../../../components/NoStudents';
 import { getLessonAttendance } from '../../../domain/lessonAttendance';
 import { useClassRecords } from '../../../hooks/useRecords';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { OpenLesson } from '../useOpenLesson';
 import { OralMarking } from './OralMarking';
 import { RollCall } from './RollCall';

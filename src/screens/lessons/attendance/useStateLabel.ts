@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { IconName, Tone } from '../../../components';
 import type { AbsenceState, AttendanceMark } from '../../../domain/absences';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { StudentStatus } from './StudentControls';
 
 type StateName = 'present' | 'absent' | 'excused' | 'schoolEvent' | 'late';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Section } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectAccount, signOut } from '../../../store/session';
 import { DeleteAccountSheet } from '../DeleteAccountSheet';
 import { PrivacyButton } from '../PrivacyButton';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, RowGroup, Section } from '../../../components';
 import type { InviteSummary } from '../../../domain/schools/contract';
 import { compareText } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { callFunction } from '../../../store/schools/callFunction';
 import { useConfirmedCall } from '../useConfirmedCall';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorState, IconButton, Screen, Skeleton } from '../../../components';
 import { useRequest } from '../../../hooks/useRequest';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { callFunction } from '../../../store/schools/callFunction';
 import { getErrorCode } from '../schoolErrors';
 import { SchoolSignInButton } from '../SchoolSignInButton';

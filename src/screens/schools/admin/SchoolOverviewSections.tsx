@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Hero, IconButton, Notice, Stack, Text } from '../../../components';
 import type { SchoolOverview } from '../../../domain/schools/contract';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { InviteList } from './InviteList';
 import { InviteTeachersSheet } from './InviteTeachersSheet';
 import { SchoolNameSheet } from './SchoolNameSheet';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, Row, RowGroup, Section } from '../../../components';
 import type { TeacherSummary } from '../../../domain/schools/contract';
 import { compareText } from '../../../domain/text';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { callFunction } from '../../../store/schools/callFunction';
 import { useConfirmedCall } from '../useConfirmedCall';
 

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { KeyError } from '../../../storage/keys';
 import { useErrorMessage } from './useErrorMessage';
 

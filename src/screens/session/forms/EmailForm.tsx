@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, FormTextField } from '../../../components';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useCredentialForm } from './useCredentialForm';
 
 interface EmailFormProps {

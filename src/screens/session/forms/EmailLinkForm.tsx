@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Stack } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectSignInLink, sendSignInLink } from '../../../store/session';
 import { EmailForm } from './EmailForm';
 
@@ -13,14 +13,14 @@ interface EmailLinkFormProps {
 
 /** Requests a sign-in link, and reports the failure of a link that was opened. */
 export function EmailLinkForm({ defaultEmail = '', hint }: EmailLinkFormProps): ReactElement {
-  const { t, i18n } = useTranslation('session');
+  const { t, language } = useTranslation('session');
   const dispatch = useAppDispatch();
   const linkError = useAppSelector(selectSignInLink)?.error;
   const [email, setEmail] = useState(defaultEmail);
   const [isSent, setIsSent] = useState(false);
 
   async function sendLink(recipient: string): Promise<void> {
-    await dispatch(sendSignInLink(recipient, i18n.language));
+    await dispatch(sendSignInLink(recipient, language));
     setEmail(recipient);
     setIsSent(true);
   }

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '../../../components';
 import { usePorts } from '../../../hooks/usePorts';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { findPinProblem, getPinPolicy } from '../../../storage/keys';
 import { PinField } from './PinField';
 import { useCredentialForm } from './useCredentialForm';

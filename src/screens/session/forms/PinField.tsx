@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormTextField, IconButton } from '../../../components';
 import { usePorts } from '../../../hooks/usePorts';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { getPinPolicy } from '../../../storage/keys';
 
 interface PinFieldProps<Values extends FieldValues> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { normalizeSecretCode } from '../../../storage/keys';
 import { RecoveryCodeForm } from './RecoveryCodeForm';
 

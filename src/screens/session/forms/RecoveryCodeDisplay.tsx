@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../../components';
 import { useAccountName } from '../../../hooks/useAccountName';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SecretCodePanel } from './SecretCodePanel';
 
 interface RecoveryCodeDisplayProps {

@@ -1,13 +1,12 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Stack, Text } from '../../../components';
+import { Box, Button, Stack, Text } from '../../../components';
 import { radii, spacing } from '../../../config/tokens';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { usePorts } from '../../../hooks/usePorts';
 import { createStyles } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface SecretCodePanelProps {
   code: string;
@@ -38,11 +37,11 @@ export function SecretCodePanel({
 
   return (
     <>
-      <View style={styles.frame}>
+      <Box style={styles.frame}>
         <Text testID={testID} selectable variant="subheading" style={styles.code}>
           {code.replaceAll('-', ' ')}
         </Text>
-      </View>
+      </Box>
       <Stack direction="row" gap="sm" wrap>
         <Button
           compact

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, RowGroup, Section, Text } from '../../../components';
 import { formatClassName } from '../../../domain/classes';
 import type { SchoolClass } from '../../../domain/records';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useErase } from './useErase';
 
 export function ArchivedClassesSection({

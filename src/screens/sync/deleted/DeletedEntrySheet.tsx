@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, Stack, Text } from '../../../components';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RecordDescription } from '../describeRecord';
 
 interface DeletedEntrySheetProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ProgressBar } from '../../../components';
 import { getPartitionKey, type Partition } from '../../../domain/records';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Deletions are encrypted like any other field, so finding them requires reading every record. */
 export function LoadingProgress({

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Picker, Screen, Skeleton } from '../../../components';
 import { formatClassName } from '../../../domain/classes';
 import { CLASS_TABLES, type Partition, type SchoolClass } from '../../../domain/records';
 import { useAccountRecords } from '../../../hooks/useRecords';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { listRequiredPartitions } from '../../../store/records/selectors';
 import { ArchivedClassesSection } from './ArchivedClassesSection';
 import { DeletedList } from './DeletedList';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { TableRecord } from '../../../domain/records';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useStorageAction } from '../../../hooks/useStorageAction';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { selectFirstDownload } from '../../../store/sync/selectors';
 import { eraseWithChildren } from '../../../store/sync/thunks';
 

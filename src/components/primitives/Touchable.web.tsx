@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { startLongPress } from './longPress';
+import type { TouchableProps } from './props';
+import { resolveWebStyle } from './webStyle';
+
+/** The browser handles the keyboard and the pressed state, so a press renders nothing. */
+export function Touchable({
+  accessible,
+  role = 'button',
+  feedback = 'fade',
+  // Safari tabs to a button only if it has this attribute.
+  tabIndex = 0,
+  onPress,
+  onLongPress,
+  style,
+  testID,
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <button
+      {...props}
+      {...resolveWebStyle(feedback === 'fade' ? 'box fading' : 'box highlighting', style)}
+      type="button"
+      role={role}
+      tabIndex={tabIndex}
+      data-testid={testID}
+      onClick={() => onPress?.()}
+      onPointerDown={onLongPress && ((event) => startLongPress(event, onLongPress))}
+    />
+  );
+}

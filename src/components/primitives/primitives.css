@@ -1,0 +1,70 @@
+/* React Native's defaults. `:where` has no specificity, so every style prop overrides them. */
+
+/* Unlike a View, these are not positioned, so the browser needs no paint layer for them. */
+:where(.box, .text) {
+  box-sizing: border-box;
+  border: 0 solid;
+}
+
+:where(.box) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(button.box) {
+  margin: 0;
+  padding: 0;
+  background: none;
+  text-align: inherit;
+  touch-action: manipulation;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+:where(button.box:enabled) {
+  cursor: pointer;
+}
+
+.fading:enabled:active {
+  opacity: 0.6;
+}
+
+@media (hover: hover) {
+  .highlighting:enabled:hover {
+    box-shadow: inset 0 0 0 100vmax color-mix(in srgb, CanvasText 4%, transparent);
+  }
+}
+
+.highlighting:enabled:active {
+  box-shadow: inset 0 0 0 100vmax color-mix(in srgb, CanvasText 10%, transparent);
+}
+
+:where(.text) {
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.text > .text) {
+  white-space: inherit;
+}
+
+:where(.single-line) {
+  max-width: 100%;
+  overflow: clip;
+  min-width: 0;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+:where(.clamped) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  max-width: 100%;
+  overflow: clip;
+}
