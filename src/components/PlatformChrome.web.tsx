@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppTheme } from '../hooks/useTheme';
+import { useTranslation } from '../i18n/useTranslation';
 
 /** Matches the parts that the browser draws to the theme and the language. */
 export function PlatformChrome(): ReactElement {
   const { colors, dark } = useAppTheme();
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
 
   useEffect(() => {
     document.documentElement.lang = language;
@@ -21,7 +21,7 @@ export function PlatformChrome(): ReactElement {
       :where(:focus-visible), input:focus-visible { outline: 2px solid ${colors.primary}; }
       textarea { field-sizing: content; }
       @media (hover: hover) {
-        :is([role='button'], [role='tab'], [role='radio'], [role='checkbox']):not([aria-disabled]):hover {
+        :is([role='button'], [role='tab'], [role='radio'], [role='checkbox']):enabled:hover {
           filter: brightness(${dark ? 1.1 : 0.97});
         }
       }

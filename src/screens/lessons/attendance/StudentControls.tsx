@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Avatar,
   Badge,
+  Box,
   Icon,
   IconButton,
   Text,
@@ -12,13 +11,13 @@ import {
   type IconName,
   type Tone,
 } from '../../../components';
-import { getTabStopProps } from '../../../components/keyboardActivation';
-import { layerStyles } from '../../../components/layerStyles';
+import { getTabStopProps } from '../../../components/tabStop';
 import { fonts, radii, sizes, spacing } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { createStyles, useAppTheme } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** What the list and the seating plan show of a student. The fields are primitives, for `memo`. */
 export interface StudentStatus {
@@ -49,23 +48,23 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
   const styles = useStyles();
   const name = formatStudentName(student);
   return (
-    <View style={[layerStyles.unlayered, styles.row]}>
+    <Box style={styles.row}>
       <Touchable
         {...getTabStopProps(props.isTabStop)}
         aria-label={getAccessibleName(props)}
         onPress={() => onPress(student)}
         onLongPress={onOpenOptions && (() => onOpenOptions(student))}
-        style={[layerStyles.unlayered, styles.rowButton]}
+        style={styles.rowButton}
       >
         <Avatar name={name} size={32} />
-        <View style={[layerStyles.unlayered, styles.texts]}>
+        <Box style={styles.texts}>
           <Text style={styles.name}>{name}</Text>
           {!!details && (
             <Text variant="label" color="textSecondary">
               {details}
             </Text>
           )}
-        </View>
+        </Box>
         {tone ? <Badge label={label} tone={tone} /> : icon && <Icon name={icon} />}
       </Touchable>
       {onOpenOptions && (
@@ -77,7 +76,7 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
           onPress={() => onOpenOptions(student)}
         />
       )}
-    </View>
+    </Box>
   );
 });
 

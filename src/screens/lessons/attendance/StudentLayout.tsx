@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Section, Skeleton } from '../../../components';
 import { ArrowKeyGroup } from '../../../components/ArrowKeyGroup';
 import type { Student } from '../../../domain/records';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { preferencesChanged, selectPreferences } from '../../../store/preferences';
 import { LessonSeatingPlan } from '../../seating/LessonSeatingPlan';
 import {
