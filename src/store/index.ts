@@ -8,6 +8,7 @@ import {
 
 import type { Ports } from '../ports';
 import { DataSessionHolder } from './dataSession';
+import { DraftStore } from './drafts';
 import { pendingFilesReducer } from './pendingFiles';
 import { preferencesReducer } from './preferences';
 import { recordsReducer } from './records/reducer';
@@ -30,7 +31,11 @@ export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createStore(ports: Ports): AppStore {
-  const extraArgument: ThunkExtra = { ports, dataSession: new DataSessionHolder() };
+  const extraArgument: ThunkExtra = {
+    ports,
+    dataSession: new DataSessionHolder(),
+    drafts: new DraftStore(ports.crypto),
+  };
   return configureStore({
     reducer: rootReducer,
     // The state holds decrypted records, which a browser extension must not receive.

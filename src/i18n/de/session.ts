@@ -33,6 +33,7 @@ export const session: Translation<'session'> = {
     subtitle:
       'Prüfen Sie, ob das Gerät freien Speicher hat, ob Kladde Daten speichern darf und ob Kladde aktuell ist. Ein Browserprofil fasst die Daten von höchstens fünf Lehrkräften.',
   },
+  draftsKept: 'Ihre Eingaben sind noch da. Sie finden sie im selben Formular.',
   step: 'Schritt {{step}} von {{stepCount}}',
   signedInAs: 'Angemeldet als {{name}}',
   schoolAccount: 'Schulkonto',

@@ -31,6 +31,7 @@ export const session = {
     subtitle:
       'Check that the device has free space, that it lets Kladde store data, and that Kladde is up to date. One browser profile holds the data of at most five teachers.',
   },
+  draftsKept: 'What you were entering was kept. You will find it in the same form.',
   step: 'Step {{step}} of {{stepCount}}',
   signedInAs: 'Signed in as {{name}}',
   schoolAccount: 'School account',

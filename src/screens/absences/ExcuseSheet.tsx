@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, RowGroup, Sheet, TextField } from '../../components';
 import { listUnexcusedAbsences } from '../../domain/absences';
 import type { DateRange, Student } from '../../domain/records';
 import { formatStudentName } from '../../domain/students';
+import { useDraftState } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useTeachingDays } from '../../hooks/useTeachingDays';
@@ -30,8 +31,8 @@ export function ExcuseSheet({
   const excuseAbsences = useExcuse();
   const absences = useClassRecords(student.classId, ['absences'])?.absences;
   const teachingDays = useTeachingDays(student.classId);
-  const [range, setRange] = useState(initialRange);
-  const [reason, setReason] = useState('');
+  const [range, setRange] = useDraftState(['excuseRange', student.id], initialRange);
+  const [reason, setReason] = useDraftState(['excuseReason', student.id], '');
   if (!absences || !teachingDays) return null;
 
   const [unexcused] = listUnexcusedAbsences(

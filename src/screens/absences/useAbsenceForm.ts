@@ -13,6 +13,7 @@ import {
 } from '../../domain/absences';
 import type { ClassRecords, Student } from '../../domain/records';
 import { buildDelete } from '../../domain/records/changes';
+import { useFormDraft } from '../../hooks/useDraft';
 import { useSave } from '../../hooks/useSave';
 import type { TeachingDays } from '../../hooks/useTeachingDays';
 
@@ -36,7 +37,7 @@ interface AbsenceForm {
 }
 
 export function useAbsenceForm({
-  records: { students, absences },
+  records: { schoolClass, students, absences },
   teachingDays,
   editedEntry,
   initialValues,
@@ -48,6 +49,7 @@ export function useAbsenceForm({
     resolver: zodResolver(absenceDraftSchema),
     defaultValues: createAbsenceDraft(editedEntry ?? initialValues),
   });
+  useFormDraft(['absence', schoolClass.id, editedEntry?.id ?? initialValues], form);
   const values = useWatch({ control: form.control });
   const draft = absenceDraftSchema.safeParse(values).data;
   const student = students.find(({ id }) => id === values.studentId);

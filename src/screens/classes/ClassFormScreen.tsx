@@ -12,6 +12,7 @@ import type { SchoolClass } from '../../domain/records';
 import { buildInsert, buildUpdate } from '../../domain/records/changes';
 import { pickDirtyFields } from '../../domain/records/editedFields';
 import { classSchema, MAX_CLASS_NAME_LENGTH } from '../../domain/records/roster';
+import { useFormDraft } from '../../hooks/useDraft';
 import { usePorts } from '../../hooks/usePorts';
 import { useAccountRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -58,11 +59,13 @@ function ClassForm({
   const save = useSave();
   const { name, subject, schoolYear, gradeScale } =
     schoolClass ?? createClassFields({ name: '', subject: '' }, defaultYear);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     values: { name, subject, schoolYear, gradeScale },
     resetOptions: { keepDirtyValues: true },
   });
+  useFormDraft(['class', schoolClass?.id], form);
+  const { control, handleSubmit, formState } = form;
   const { dirtyFields, isDirty, isSubmitting } = formState;
   const disableDiscardGuard = useDiscardGuard(isDirty);
   const years = [-1, 0, 1].map((offset) => shiftSchoolYearName(schoolYear, offset));

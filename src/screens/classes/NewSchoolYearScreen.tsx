@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,6 +17,7 @@ import { shiftSchoolYearName } from '../../domain/dates';
 import { buildPromotion, suggestNextClassName, type Promotion } from '../../domain/promotion';
 import { classSchema, MAX_CLASS_NAME_LENGTH } from '../../domain/records/roster';
 import { ROSTER_TABLES } from '../../domain/rosterCopy';
+import { useDraftState } from '../../hooks/useDraft';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { usePendingSave } from '../../hooks/usePendingSave';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -30,7 +31,10 @@ export function NewSchoolYearScreen(): ReactElement {
   const { navigate, replace } = useAppNavigation();
   const { save, isSaving } = usePendingSave();
   const classes = useRecordsOfClasses(useActiveClasses(), ROSTER_TABLES);
-  const [nextNames, setNextNames] = useState<Record<string, Promotion['nextName']>>({});
+  const [nextNames, setNextNames] = useDraftState<Record<string, Promotion['nextName']>>(
+    ['nextClassNames'],
+    {},
+  );
   const [endingYear] = classes?.map(({ schoolClass }) => schoolClass.schoolYear).sort() ?? [];
 
   if (!classes || !endingYear) {

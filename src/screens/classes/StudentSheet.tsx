@@ -12,6 +12,7 @@ import { pickDirtyFields } from '../../domain/records/editedFields';
 import { studentSchema } from '../../domain/records/roster';
 import { formatStudentName } from '../../domain/students';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
+import { useFormDraft } from '../../hooks/useDraft';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSave } from '../../hooks/useSave';
 import { useSaveOnInterruption } from '../../hooks/useSaveOnInterruption';
@@ -48,11 +49,12 @@ export function StudentSheet({
     joinedOn = null,
     leftOn = null,
   } = student ?? {};
-  const { control, handleSubmit, formState, getValues, reset, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     values: { firstName, lastName, notes, joinedOn, leftOn },
     resetOptions: { keepDirtyValues: true },
   });
+  const { control, handleSubmit, formState, getValues, reset, setFocus } = form;
   const { dirtyFields, isDirty, isSubmitting } = formState;
 
   const saveValues = (values: z.infer<typeof formSchema>, onSaved?: () => void): Promise<boolean> =>
@@ -68,9 +70,12 @@ export function StudentSheet({
   const submitForm = (onSaved: () => void): Promise<unknown> =>
     handleSubmit((values) => saveValues(values, onSaved))();
 
+  const getValuesWithEditedNotes = (): z.infer<typeof formSchema> | undefined =>
+    dirtyFields.notes ? formSchema.safeParse(getValues()).data : undefined;
+  useFormDraft(['student', student?.id ?? classId], form, () => !!getValuesWithEditedNotes());
   const closeSheet = useSaveOnInterruption(() => {
-    const { data } = formSchema.safeParse(getValues());
-    if (data && dirtyFields.notes && !isSubmitting) void saveValues(data);
+    const values = getValuesWithEditedNotes();
+    if (values && !isSubmitting) void saveValues(values);
   }, onClose);
 
   const startNextStudent = (): void => {

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { ASSESSMENT_TYPES } from '../../domain/grading/scales';
 import { parseWeight, type GradeColumn } from '../../domain/imports/gradeSheet';
+import { useDraftState } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 
 interface GradeColumnProps {
@@ -65,8 +66,11 @@ function GradeColumnSheet({
 }: GradeColumnProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['imports', 'grades', 'common']);
   const { formatNumber } = useFormat();
-  const [edits, setEdits] = useState<Partial<GradeColumn>>({});
-  const [weightText, setWeightText] = useState(formatNumber(column.weight));
+  const [edits, setEdits] = useDraftState<Partial<GradeColumn>>(['gradeColumn', column], {});
+  const [weightText, setWeightText] = useDraftState(
+    ['gradeColumnWeight', column],
+    formatNumber(column.weight),
+  );
   const draft = { ...column, ...edits };
   const title = draft.title.trim();
   const weight = parseWeight(weightText);

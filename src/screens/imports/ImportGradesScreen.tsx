@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, PagedRows, Screen, Section } from '../../components';
@@ -14,6 +14,7 @@ import {
   type GradeColumn,
 } from '../../domain/imports/gradeSheet';
 import type { Sheet } from '../../domain/imports/sheet';
+import { useDraftState } from '../../hooks/useDraft';
 import { usePendingSave } from '../../hooks/usePendingSave';
 import { useClassRecords } from '../../hooks/useRecords';
 import type { ClassParamList } from '../../navigation/routes/classRoutes';
@@ -26,16 +27,16 @@ import { useImportFile } from './useImportFile';
 
 export function ImportGradesScreen({ classId }: ClassParamList['ImportGrades']): ReactElement {
   const records = useClassRecords(classId, ['students', 'assessments', 'grades']);
-  const file = useImportFile(listGradeSheets);
-  const [chosenSheet, setChosenSheet] = useState<Sheet>();
+  const file = useImportFile(['gradeFile', classId], listGradeSheets);
+  const [sheetName, setSheetName] = useDraftState(['gradeSheetName', classId], '');
   if (!file.loaded || !records) return <FilePrompt file={file} kind="grades" />;
 
   const sheets = file.loaded.content;
-  const sheet = sheets.find((candidate) => candidate === chosenSheet) ?? sheets[0];
+  const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
   return (
     <GradePreview key={`${file.loaded.key}/${sheet.name}`} sheet={sheet} records={records}>
       <ChosenFile file={file} />
-      <SheetPicker sheets={sheets} value={sheet} onChange={setChosenSheet} />
+      <SheetPicker sheets={sheets} value={sheet} onChange={({ name }) => setSheetName(name)} />
     </GradePreview>
   );
 }
@@ -50,8 +51,12 @@ function GradePreview({ sheet, records, children }: GradePreviewProps): ReactEle
   const { t } = useTranslation('imports');
   const { popTo } = useAppNavigation();
   const { save, isSaving } = usePendingSave();
-  const [gradeSheet, setGradeSheet] = useState(() => parseGradeSheet(sheet, records.schoolClass));
-  const [matches, setMatches] = useState(() => matchStudents(gradeSheet.studentRows, records));
+  const [gradeSheet, setGradeSheet] = useDraftState(['gradeSheet', records.schoolClass.id], () =>
+    parseGradeSheet(sheet, records.schoolClass),
+  );
+  const [matches, setMatches] = useDraftState(['gradeMatches', records.schoolClass.id], () =>
+    matchStudents(gradeSheet.studentRows, records),
+  );
   const plan = useMemo(
     () => planGradeImport(gradeSheet, matches, records),
     [gradeSheet, matches, records],

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findClassListSheet } from '../../domain/imports/classList';
-import type { Sheet } from '../../domain/imports/sheet';
+import { useDraftState } from '../../hooks/useDraft';
 import type { ClassParamList } from '../../navigation/routes/classRoutes';
 import { ChosenFile, FilePrompt } from './FileChooser';
 import { SheetPicker } from './SheetPicker';
@@ -11,12 +11,12 @@ import { useImportFile } from './useImportFile';
 
 export function ImportStudentsScreen({ classId }: ClassParamList['ImportStudents']): ReactElement {
   const { t } = useTranslation('imports');
-  const file = useImportFile((sheets) => sheets);
-  const [chosenSheet, setChosenSheet] = useState<Sheet>();
+  const file = useImportFile(['listFile', classId], (sheets) => sheets);
+  const [sheetName, setSheetName] = useDraftState(['listSheetName', classId], '');
   if (!file.loaded) return <FilePrompt file={file} kind="students" />;
 
   const sheets = file.loaded.content;
-  const sheet = sheets.find((candidate) => candidate === chosenSheet) ?? findClassListSheet(sheets);
+  const sheet = sheets.find(({ name }) => name === sheetName) ?? findClassListSheet(sheets);
   return (
     <StudentPreview
       key={`${file.loaded.key}/${sheet.name}`}
@@ -25,7 +25,7 @@ export function ImportStudentsScreen({ classId }: ClassParamList['ImportStudents
       classId={classId}
     >
       <ChosenFile file={file} />
-      <SheetPicker sheets={sheets} value={sheet} onChange={setChosenSheet} />
+      <SheetPicker sheets={sheets} value={sheet} onChange={({ name }) => setSheetName(name)} />
     </StudentPreview>
   );
 }

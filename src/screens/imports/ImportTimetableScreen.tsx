@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, DateField, Notice, Picker, Screen, Section } from '../../components';
@@ -9,6 +9,7 @@ import {
   listCourses,
   parseUntisTimetable,
 } from '../../domain/imports/untisTimetable';
+import { useDraftState } from '../../hooks/useDraft';
 import { usePendingSave } from '../../hooks/usePendingSave';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CourseCard, SkippedPeriods } from './CourseCard';
@@ -20,8 +21,8 @@ export function ImportTimetableScreen(): ReactElement {
   const { t } = useTranslation('imports');
   const { navigate } = useAppNavigation();
   const { save, isSaving } = usePendingSave();
-  const file = useImportFile(([sheet]) => parseUntisTimetable(sheet));
-  const [chosenCode, setChosenCode] = useState('');
+  const file = useImportFile(['timetableFile'], ([sheet]) => parseUntisTimetable(sheet));
+  const [chosenCode, setChosenCode] = useDraftState(['timetableTeacher'], '');
   const { rows = [], teacherCodes = [], unreadableRowNumbers = [] } = file.loaded?.content ?? {};
   const teacherCode =
     teacherCodes.length === 1 ? teacherCodes[0] : teacherCodes.find((code) => code === chosenCode);

@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, TextField } from '../../components';
 import { parseDelimitedText } from '../../domain/imports/delimitedText';
 import { ImportError, type Sheet } from '../../domain/imports/sheet';
+import { useDraftState } from '../../hooks/useDraft';
 import type { ClassParamList } from '../../navigation/routes/classRoutes';
 import { StudentPreview } from './StudentPreview';
 
@@ -18,7 +19,7 @@ function parsePastedText(text: string): { sheet: Sheet; error?: ImportError } {
 
 export function PasteStudentsScreen({ classId }: ClassParamList['PasteStudents']): ReactElement {
   const { t } = useTranslation('imports');
-  const [text, setText] = useState('');
+  const [text, setText] = useDraftState(['pastedList', classId], '');
   const deferredText = useDeferredValue(text);
   const { sheet, error } = useMemo(() => parsePastedText(deferredText), [deferredText]);
 

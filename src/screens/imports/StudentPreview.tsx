@@ -44,7 +44,7 @@ export function StudentPreview({
   const { t } = useTranslation('imports');
   const { navigate, popTo } = useAppNavigation();
   const { save, isSaving } = usePendingSave();
-  const { classList, entries, setMapping, correctEntry } = useClassListDraft(sheet);
+  const { classList, entries, setMapping, correctEntry } = useClassListDraft(sheet, classId);
   const plan = useStudentImport(entries, classId);
   const [previewName, setPreviewName] = useState<string>();
   const disableDiscardGuard = useDiscardGuard(entries.length > 0);

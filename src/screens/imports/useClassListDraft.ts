@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import {
   detectClassList,
@@ -8,6 +8,7 @@ import {
 } from '../../domain/imports/classList';
 import type { ColumnMapping } from '../../domain/imports/columnMapping';
 import { countColumns, type Sheet } from '../../domain/imports/sheet';
+import { useDraftState } from '../../hooks/useDraft';
 
 export type CorrectEntry = (rowIndex: number, correction: Partial<ClassListEntry>) => void;
 
@@ -30,12 +31,17 @@ function listRowKeys(rows: readonly string[][]): string[] {
 }
 
 /** The entries of `sourceSheet`, with the user's corrections to its columns and rows. */
-export function useClassListDraft(sourceSheet: Sheet): ClassListDraft {
+export function useClassListDraft(sourceSheet: Sheet, classId: string | undefined): ClassListDraft {
   const detected = useMemo(() => detectClassList(sourceSheet), [sourceSheet]);
   const { sheet } = detected;
   const rowKeys = useMemo(() => listRowKeys(sheet.rows), [sheet]);
-  const [override, setOverride] = useState<{ mapping: ColumnMapping; columnCount: number }>();
-  const [corrections, setCorrections] = useState<Record<string, Partial<ClassListEntry>>>({});
+  const [override, setOverride] = useDraftState<
+    { mapping: ColumnMapping; columnCount: number } | undefined
+  >(['listColumns', classId], undefined);
+  const [corrections, setCorrections] = useDraftState<Record<string, Partial<ClassListEntry>>>(
+    ['listCorrections', classId],
+    {},
+  );
 
   const columnCount = countColumns(sheet.rows);
   const overrideApplies =
@@ -49,7 +55,7 @@ export function useClassListDraft(sourceSheet: Sheet): ClassListDraft {
       const key = rowKeys[rowIndex] ?? '';
       setCorrections((current) => ({ ...current, [key]: { ...current[key], ...correction } }));
     },
-    [rowKeys],
+    [rowKeys, setCorrections],
   );
 
   return {

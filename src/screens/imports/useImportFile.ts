@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportError, type Sheet } from '../../domain/imports/sheet';
+import { useDraftState, type DraftKey } from '../../hooks/useDraft';
 import { usePorts } from '../../hooks/usePorts';
 
 export interface ImportFile<Content> {
@@ -14,11 +15,12 @@ export interface ImportFile<Content> {
 
 /** Lets the user pick a CSV, text or .xlsx file. `parseSheets` may throw an `ImportError`. */
 export function useImportFile<Content>(
+  draftKey: DraftKey,
   parseSheets: (sheets: [Sheet, ...Sheet[]]) => Content,
 ): ImportFile<Content> {
   const { t } = useTranslation('imports');
   const { filePicker, share } = usePorts();
-  const [loaded, setLoaded] = useState<ImportFile<Content>['loaded']>(null);
+  const [loaded, setLoaded] = useDraftState<ImportFile<Content>['loaded']>(draftKey, null);
   const [isReading, setIsReading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 

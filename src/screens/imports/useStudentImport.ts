@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { getWorkingSchoolYear } from '../../domain/classes';
 import type { ClassListEntry } from '../../domain/imports/classList';
 import {
@@ -11,6 +9,7 @@ import {
   type EntryGroup,
   type StudentAddition,
 } from '../../domain/imports/studentImport';
+import { useDraftState } from '../../hooks/useDraft';
 import { useAccountRecords, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
@@ -41,8 +40,11 @@ export function useStudentImport(
       : !schoolClass.archived && schoolClass.schoolYear === schoolYear,
   );
   const targets = useRecordsOfClasses(targetClasses, ['students']);
-  const [selectedNames, selectGroups] = useState<string[]>();
-  const [className, setClassName] = useState('');
+  const [selectedNames, selectGroups] = useDraftState<string[] | undefined>(
+    ['listGroups', classId],
+    undefined,
+  );
+  const [className, setClassName] = useDraftState(['listClassName', classId], '');
 
   const groups = groupEntries(entries);
   const selectedGroups =

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { clampToYear, getDefaultEditStart } from '../../domain/calendar';
 import { getWorkingSchoolYear } from '../../domain/classes';
 import { addDaysToDate, getMonday } from '../../domain/dates';
@@ -11,6 +9,7 @@ import {
 import { getCourseKey, type Course } from '../../domain/imports/untisTimetable';
 import type { LocalDate } from '../../domain/records';
 import { useBellTimes, useSchoolYear } from '../../hooks/useCalendar';
+import { useDraftState } from '../../hooks/useDraft';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
@@ -28,8 +27,14 @@ export function useTimetableImport(courses: readonly Course[]): TimetableImportD
   const yearClasses = year && activeClasses?.filter(({ schoolYear }) => schoolYear === year.name);
   const classes = useRecordsOfClasses(yearClasses, [...TIMETABLE_IMPORT_TABLES, 'absences']);
   const bellTimes = useBellTimes();
-  const [overrides, setOverrides] = useState<Record<string, { classId: string | null }>>({});
-  const [fromDate, setFromDate] = useState<LocalDate>();
+  const [overrides, setOverrides] = useDraftState<Record<string, { classId: string | null }>>(
+    ['timetableClasses'],
+    {},
+  );
+  const [fromDate, setFromDate] = useDraftState<LocalDate | undefined>(
+    ['timetableStart'],
+    undefined,
+  );
 
   const assignClass = (course: Course, classId: string | null): void =>
     setOverrides({ ...overrides, [getCourseKey(course)]: { classId } });

@@ -24,6 +24,7 @@ import {
 } from '../../domain/calendar';
 import { isInRange } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
+import { useFormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { formatLessonName, useLessonFormat } from '../../hooks/useLessonFormat';
 import { useSave } from '../../hooks/useSave';
@@ -46,7 +47,7 @@ export function ExtraLessonSheet({
   const save = useSave();
   const classes = sources.classes.map(({ schoolClass }) => schoolClass);
   const onlyClassId = classes.length === 1 ? classes[0]?.id : undefined;
-  const { control, handleSubmit, setError, formState } = useForm<ExtraLessonDraft>({
+  const form = useForm<ExtraLessonDraft>({
     resolver: zodResolver(extraLessonSchema),
     defaultValues: {
       date: initial.date,
@@ -55,6 +56,8 @@ export function ExtraLessonSheet({
       room: '',
     },
   });
+  useFormDraft(['extraLesson', initial.classId, initial.date], form);
+  const { control, handleSubmit, setError, formState } = form;
   const { errors, isDirty, isSubmitting } = formState;
   const { field: classId } = useController({ control, name: 'classId' });
   const { field: date } = useController({ control, name: 'date' });

@@ -22,6 +22,7 @@ import {
   MAX_TITLE_LENGTH,
   materialSchema,
 } from '../../domain/records/material';
+import { useFormDraft } from '../../hooks/useDraft';
 import { useSave } from '../../hooks/useSave';
 import { DeleteMaterialButton } from './DeleteMaterialButton';
 
@@ -45,10 +46,12 @@ export function EditMaterialSheet({
 }: EditMaterialSheetProps): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const save = useSave();
-  const { control, handleSubmit, formState, getValues, resetField } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { title: material.title, type: material.type, tags: material.tags, newTag: '' },
   });
+  useFormDraft(['material', material.id], form);
+  const { control, handleSubmit, formState, getValues, resetField } = form;
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
   const { value: tags, onChange: setTags } = useController({ control, name: 'tags' }).field;
   const tagOptions = [...new Set([...knownTags, ...tags])].map((tag) => ({

@@ -8,6 +8,7 @@ import { Button, FormTextField } from '../../components';
 import { buildLinkFields, parseWebUrl } from '../../domain/materials';
 import { buildInsert } from '../../domain/records/changes';
 import { MAX_TITLE_LENGTH, webUrlSchema } from '../../domain/records/material';
+import { useFormDraft } from '../../hooks/useDraft';
 import { usePorts } from '../../hooks/usePorts';
 import { useSave } from '../../hooks/useSave';
 
@@ -28,10 +29,12 @@ export function LinkForm({ onSaved, onDirtyChange }: LinkFormProps): ReactElemen
   const { t } = useTranslation('library');
   const { crypto } = usePorts();
   const save = useSave();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(linkFormSchema),
     defaultValues: { url: '', title: '' },
   });
+  useFormDraft(['link'], form);
+  const { control, handleSubmit, formState } = form;
   const { isDirty, isSubmitting } = formState;
 
   useEffect(() => {

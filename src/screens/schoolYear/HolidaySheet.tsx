@@ -7,6 +7,7 @@ import { Button, FormTextField, Sheet } from '../../components';
 import { createHolidaySchema, hasSameDates, mergeHolidays } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import type { Holiday } from '../../domain/records/schedule';
+import { useFormDraft } from '../../hooks/useDraft';
 import { FormDateField } from './FormDateField';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 
@@ -17,10 +18,12 @@ interface HolidaySheetProps extends SchoolYearSheetProps {
 
 export function HolidaySheet({ year, edited, onSave, onClose }: HolidaySheetProps): ReactElement {
   const { t } = useTranslation(['timetable', 'common']);
-  const { control, handleSubmit, getValues, setValue, formState } = useForm<Holiday>({
+  const form = useForm<Holiday>({
     resolver: zodResolver(createHolidaySchema(year)),
     defaultValues: edited ?? { name: '', from: '', to: '' },
   });
+  useFormDraft(['holiday', year.name, edited], form);
+  const { control, handleSubmit, getValues, setValue, formState } = form;
   const others = year.holidays.filter((holiday) => !edited || !hasSameDates(holiday, edited));
   const saveHoliday = handleSubmit((holiday) =>
     onSave({ holidays: mergeHolidays(others, [holiday]) }),

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '../../components';
 import { createTermDatesSchema, type TermDates } from '../../domain/calendar';
 import { pickEditedFields } from '../../domain/records/editedFields';
+import { useFormDraft } from '../../hooks/useDraft';
 import { FormDateField } from './FormDateField';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 
@@ -14,10 +15,12 @@ const FIELD_NAMES = ['startDate', 'secondTermStartDate', 'endDate'] as const;
 export function TermDatesSheet({ year, onSave, onClose }: SchoolYearSheetProps): ReactElement {
   const { t } = useTranslation(['timetable', 'common']);
   const { startDate, secondTermStartDate, endDate } = year;
-  const { control, handleSubmit, formState } = useForm<TermDates>({
+  const form = useForm<TermDates>({
     resolver: zodResolver(createTermDatesSchema(year.name)),
     defaultValues: { startDate, secondTermStartDate, endDate },
   });
+  useFormDraft(['termDates', year.name], form);
+  const { control, handleSubmit, formState } = form;
   const saveDates = handleSubmit((dates) => onSave(pickEditedFields(year, dates)));
 
   return (

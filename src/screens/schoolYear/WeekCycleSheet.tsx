@@ -16,6 +16,7 @@ import { appendWeekCycle, clampToYear, getWeekCycle, listSchoolDays } from '../.
 import { getMonday } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import type { WeekCycle } from '../../domain/records/schedule';
+import { useFormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { useToday } from '../../hooks/useToday';
@@ -37,12 +38,14 @@ export function WeekCycleSheet({
   const { formatDate } = useFormat();
   const { formatWeek } = useLessonFormat();
   const currentDate = clampToYear(year, useToday());
-  const { control, formState } = useForm<WeekCycle>({
+  const form = useForm<WeekCycle>({
     defaultValues: {
       ...getWeekCycle(year, year.endDate),
       validFrom: initialStartDate,
     },
   });
+  useFormDraft(['weekCycle', year.name], form);
+  const { control, formState } = form;
   const { field: validFrom } = useController({ control, name: 'validFrom' });
   const { field: anchorDate } = useController({ control, name: 'anchorDate' });
   const { field: skipsHolidays } = useController({ control, name: 'skipsHolidays' });

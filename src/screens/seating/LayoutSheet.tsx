@@ -17,8 +17,11 @@ import {
 import type { SeatingPlan } from '../../domain/records';
 import { MAX_GRID_SIZE, seatingPlanSchema } from '../../domain/records/seatingPlan';
 import type { LayoutFields } from '../../domain/seating/plans';
+import { useFormDraft } from '../../hooks/useDraft';
 
 interface LayoutSheetProps {
+  /** The id of the edited plan, or of the class that gets a new one. */
+  subjectId: string;
   initialFields: LayoutFields;
   /** The plan whose seats a new layout may start with. */
   sourcePlan?: SeatingPlan;
@@ -34,6 +37,7 @@ const formSchema = seatingPlanSchema
   .extend({ rows: sizeField, cols: sizeField });
 
 export function LayoutSheet({
+  subjectId,
   initialFields,
   sourcePlan,
   onSubmit,
@@ -43,10 +47,12 @@ export function LayoutSheet({
   const { t } = useTranslation(['seating', 'common']);
   const [copiesSeats, setCopiesSeats] = useState(true);
   const { name, rows, cols, aisles } = initialFields;
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name, rows: String(rows), cols: String(cols), aisles },
   });
+  useFormDraft(['seatingLayout', subjectId], form);
+  const { control, formState, handleSubmit } = form;
   const columnCount = Math.min(Number(useWatch({ control, name: 'cols' })), MAX_GRID_SIZE);
   const aisleOptions = Array.from({ length: columnCount - 1 }, (_, col) => ({
     value: col,

@@ -92,6 +92,7 @@ function SeatingContent({
       )}
       {isCreating && (
         <LayoutSheet
+          subjectId={records.schoolClass.id}
           initialFields={{
             ...(shownPlan ?? createDefaultGrid(students.length)),
             name: t('form.defaultName', { number: plans.length + 1 }),
@@ -103,6 +104,7 @@ function SeatingContent({
       )}
       {editedPlan && (
         <LayoutSheet
+          subjectId={editedPlan.id}
           initialFields={editedPlan}
           onSubmit={(fields) => updatePlan(editedPlan, fields)}
           onDelete={() => deletePlan(editedPlan)}

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { getDrafts } from '../../store/drafts';
 import {
   finishLocking,
   selectAccount,
@@ -31,7 +32,7 @@ interface SessionGateProps {
 export function SessionGate({ children }: SessionGateProps): ReactElement {
   const { t } = useTranslation('session');
   const dispatch = useAppDispatch();
-  const { dismissAll } = useFeedback();
+  const { dismissAll, showMessage } = useFeedback();
   const phase = useAppSelector(selectSessionPhase);
   const uid = useAppSelector(selectAccount)?.uid;
   const link = useAppSelector(selectSignInLink);
@@ -41,6 +42,13 @@ export function SessionGate({ children }: SessionGateProps): ReactElement {
 
   // A snackbar or dialog may show a student's name, and both live outside this component.
   useEffect(() => (isUnlocked ? dismissAll : undefined), [dismissAll, isUnlocked]);
+
+  const announceDrafts = useEffectEvent(() => {
+    if (dispatch(getDrafts()).size > 0) showMessage(t('draftsKept'));
+  });
+  useEffect(() => {
+    if (isUnlocked) announceDrafts();
+  }, [isUnlocked]);
 
   // This runs after the unmount cleanups of `children`, which save pending text.
   useEffect(() => {

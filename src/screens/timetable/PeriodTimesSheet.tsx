@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, TimeField } from '../../components';
@@ -11,6 +11,7 @@ import {
   shiftPeriodTimes,
   type BellTimes,
 } from '../../domain/calendar';
+import { useDraftState } from '../../hooks/useDraft';
 import { formatTimes, useLessonFormat } from '../../hooks/useLessonFormat';
 
 interface PeriodTimesSheetProps {
@@ -29,8 +30,11 @@ export function PeriodTimesSheet({
   const { t } = useTranslation(['timetable', 'common']);
   const { formatPeriods } = useLessonFormat();
   const stored = getPeriodTimes(bellTimes, period);
-  const [startTime, setStartTime] = useState(stored.startTime);
-  const [editedEndTime, setEditedEndTime] = useState<string>();
+  const [startTime, setStartTime] = useDraftState(['periodStart', period], stored.startTime);
+  const [editedEndTime, setEditedEndTime] = useDraftState<string | undefined>(
+    ['periodEnd', period],
+    undefined,
+  );
 
   // Until the end is edited, it follows the start, so that the period keeps its length.
   const shifted = shiftPeriodTimes(

@@ -14,6 +14,7 @@ import {
   type SlotFormValues,
   type Timetable,
 } from '../../domain/calendar';
+import { useFormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { useHaptics } from '../../hooks/useHaptics';
 import { joinDetails } from '../../i18n/format';
@@ -55,6 +56,7 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
   const saveSchedule = useSaveSchedule();
   const initialValues = getInitialValues(props);
   const form = useForm({ resolver: zodResolver(slotFormSchema), defaultValues: initialValues });
+  useFormDraft(['slot', timetable.year.name, cell, edited?.slot.id], form);
   const { isDirty, isSubmitted, isSubmitting } = form.formState;
   const replaced = edited?.group ?? [];
 

@@ -16,7 +16,7 @@ export function openLocalData(
   keys: UnlockedKeys,
   databaseFile?: Promise<SqlDatabase>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { ports }) => {
+  return async (dispatch, _getState, { ports, drafts }) => {
     const session = await openDataSession(ports, keys, databaseFile).catch((error: unknown) => {
       dispatch(sessionActions.phaseChanged('storageFailed'));
       throw error;
@@ -25,6 +25,8 @@ export function openLocalData(
     dispatch(mirrorSyncStatus());
     dispatch(mirrorPendingFiles());
     session.sync.addRestoreHandler(() => reconcileServerKey(ports, keys));
+    // Drafts are unreadable if the account was removed from this device since the lock.
+    await Promise.allSettled([drafts.decryptDrafts(keys)]);
     // Avoids Today's loading states. After a failure, Today repeats the read and reports it.
     await Promise.allSettled([dispatch(loadAgendaRecords())]);
     dispatch(sessionActions.phaseChanged('unlocked'));
@@ -35,9 +37,11 @@ export function openLocalData(
   };
 }
 
-/** Drops the keys and records from memory and deletes decrypted temporary files. */
+/** Drops the keys and records from memory, encrypts drafts and deletes temporary files. */
 export function closeLocalData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { ports }) => {
+  return async (dispatch, _getState, { ports, dataSession, drafts }) => {
+    const keys = dataSession.current?.keys;
+    if (keys) await Promise.allSettled([drafts.encryptDrafts(keys)]);
     await dispatch(detachDataSession());
     // A file that cannot be deleted now must not block the app. The next start or lock retries.
     await Promise.allSettled([ports.share.removeTemporaryFiles()]);

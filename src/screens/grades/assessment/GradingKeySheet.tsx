@@ -10,6 +10,7 @@ import { gradingKeyFormSchema } from '../../../domain/grading/forms';
 import type { Assessment } from '../../../domain/records';
 import { buildUpdate } from '../../../domain/records/changes';
 import type { GradingKey } from '../../../domain/records/grading';
+import { useFormDraft } from '../../../hooks/useDraft';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useSave } from '../../../hooks/useSave';
 
@@ -34,10 +35,12 @@ export function GradingKeySheet({
       value,
       minPercent: formatDecimal(minPercent),
     }));
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(gradingKeyFormSchema),
     defaultValues: { thresholds: formatThresholds(gradingKey) },
   });
+  useFormDraft(['gradingKey', assessment.id, scale], form);
+  const { control, formState, handleSubmit } = form;
   const { fields, replace } = useFieldArray({ control, name: 'thresholds' });
 
   const submitForm = handleSubmit(({ thresholds }) =>

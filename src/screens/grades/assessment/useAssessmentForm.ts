@@ -14,6 +14,7 @@ import type { GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, LocalDate } from '../../../domain/records';
 import { buildInsert } from '../../../domain/records/changes';
 import { pickEditedFields } from '../../../domain/records/editedFields';
+import { useFormDraft } from '../../../hooks/useDraft';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { usePorts } from '../../../hooks/usePorts';
 import { useSave } from '../../../hooks/useSave';
@@ -91,9 +92,18 @@ export function useAssessmentForm({
       : createAssessment(fields);
   };
 
-  const closeSheet = useSaveOnInterruption(() => {
+  const getValuesWithEditedNote = (): AssessmentFields | undefined => {
     const { data } = createAssessmentFormSchema(highestPoints).safeParse(form.getValues());
-    if (data && data.note !== note && !form.formState.isSubmitting) void saveFields(data);
+    return data?.note === note ? undefined : data;
+  };
+  useFormDraft(
+    ['assessment', assessment?.id ?? table.schoolClass.id],
+    form,
+    () => !!getValuesWithEditedNote(),
+  );
+  const closeSheet = useSaveOnInterruption(() => {
+    const values = getValuesWithEditedNote();
+    if (values && !form.formState.isSubmitting) void saveFields(values);
   }, onClose);
 
   const submitForm = form.handleSubmit(async (values) => {

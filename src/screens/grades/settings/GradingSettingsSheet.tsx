@@ -10,6 +10,7 @@ import { gradeGroupsFormSchema } from '../../../domain/grading/forms';
 import type { AssessmentType, GradeGroup, SchoolClass } from '../../../domain/records';
 import { buildUpdate } from '../../../domain/records/changes';
 import { pickEditedFields } from '../../../domain/records/editedFields';
+import { useDraftState, useFormDraft } from '../../../hooks/useDraft';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useSave } from '../../../hooks/useSave';
 import { formatClassName } from '../../../domain/classes';
@@ -31,7 +32,10 @@ export function GradingSettingsSheet({
   const { formatDecimal } = useGradeFormat();
   const save = useSave();
   const [initialClass] = useState(schoolClass);
-  const [gradeScale, setGradeScale] = useState(schoolClass.gradeScale);
+  const [gradeScale, setGradeScale] = useDraftState(
+    ['gradeScale', schoolClass.id],
+    schoolClass.gradeScale,
+  );
 
   const formatGroups = (
     groups: readonly GradeGroup[],
@@ -41,6 +45,7 @@ export function GradingSettingsSheet({
     resolver: zodResolver(gradeGroupsFormSchema),
     defaultValues: { groups: formatGroups(schoolClass.gradeGroups ?? []) },
   });
+  useFormDraft(['gradeGroups', schoolClass.id], form);
   const method =
     useWatch({ control: form.control, name: 'groups' }).length > 0 ? 'groups' : 'weighted';
 

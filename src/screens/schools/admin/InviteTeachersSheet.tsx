@@ -5,6 +5,7 @@ import { Button, ProgressBar, Sheet, TextField } from '../../../components';
 import { INVITE_VALIDITY_DAYS, MAX_INVITES_PER_REQUEST } from '../../../domain/schools/contract';
 import { parseEmailList } from '../../../domain/schools/emailList';
 import { useAction } from '../../../hooks/useAction';
+import { useDraftState } from '../../../hooks/useDraft';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { sendInvites } from '../../../store/schools/sendInvites';
@@ -24,7 +25,7 @@ export function InviteTeachersSheet({
   const { t, i18n } = useTranslation('schools');
   const dispatch = useAppDispatch();
   const { showMessage } = useFeedback();
-  const [text, setText] = useState(initialText);
+  const [text, setText] = useDraftState(['invitees', initialText], initialText);
   const [fieldError, setFieldError] = useState<string>();
   const [progress, setProgress] = useState(0);
   const { emails, invalidEntries } = parseEmailList(text);

@@ -10,6 +10,7 @@ import {
   type RequestOf,
 } from '../../../domain/schools/contract';
 import { useAction } from '../../../hooks/useAction';
+import { useFormDraft } from '../../../hooks/useDraft';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { callFunction } from '../../../store/schools/callFunction';
 import { SchoolErrorNotice } from '../SchoolErrorNotice';
@@ -28,10 +29,12 @@ export function SchoolNameSheet({
 }: SchoolNameSheetProps): ReactElement {
   const { t } = useTranslation(['schools', 'common']);
   const dispatch = useAppDispatch();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(requestSchemas.saveSchool),
     defaultValues: { name: schoolName ?? '' },
   });
+  useFormDraft(['schoolName'], form);
+  const { control, handleSubmit, formState } = form;
   const saving = useAction(async (request: RequestOf<'saveSchool'>) => {
     await dispatch(callFunction('saveSchool', request));
     onChanged();

@@ -1,0 +1,150 @@
+import { act, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { Button } from '../../src/components';
+import { buildInsert, buildUpdate } from '../../src/domain/records/changes';
+import { AbsenceSheet } from '../../src/screens/absences/AbsenceSheet';
+import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
+import { StudentSheet } from '../../src/screens/classes/StudentSheet';
+import { GradingSettingsSheet } from '../../src/screens/grades/settings/GradingSettingsSheet';
+import { ImportStudentsScreen } from '../../src/screens/imports/ImportStudentsScreen';
+import { PasteStudentsScreen } from '../../src/screens/imports/PasteStudentsScreen';
+import { SessionGate } from '../../src/screens/session/SessionGate';
+import { getActiveAccountItem } from '../../src/storage/keys';
+import { getDrafts } from '../../src/store/drafts';
+import { loadClassRecords, saveChanges } from '../../src/store/records/thunks';
+import { openDataSession } from '../../src/sync/dataSession';
+import { createPickedFile } from '../support/devicePorts';
+import { PIN, setUpDevice, UID } from '../support/keyDevice';
+import { CLASS_ID, createRecord } from '../support/records';
+import { fillField, pressButton, pressControl, renderScreen } from '../support/render';
+import { buildAuthUser } from '../support/sessionPorts';
+
+const schoolClass = createRecord('classes');
+
+function FormOpener({ Form }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const props = { classId: CLASS_ID, schoolClass, date: '2027-01-08' };
+  if (isOpen) return <Form {...props} onClose={() => setIsOpen(false)} />;
+  return <Button label="Open form" onPress={() => setIsOpen(true)} />;
+}
+
+async function unlockApp() {
+  await fillField('PIN', PIN);
+  await pressButton('Unlock');
+  await screen.findByText('Open form');
+}
+
+async function renderForm(Form) {
+  const { ports: devicePorts, keys } = await setUpDevice();
+  const user = buildAuthUser(`${UID}@example.org`);
+  devicePorts.auth.setUser(user);
+  await getActiveAccountItem(devicePorts).write({ ...user, role: 'teacher' });
+  const { ports, store } = await renderScreen(
+    <SessionGate>
+      <FormOpener Form={Form} />
+    </SessionGate>,
+    { isLocked: true, ports: devicePorts },
+  );
+  await unlockApp();
+  await act(() => store.dispatch(saveChanges([buildInsert('classes', CLASS_ID, schoolClass)])));
+  await pressButton('Open form');
+
+  const triggerAutoLock = async () => {
+    await act(async () => ports.clock.advance(5 * 60_000));
+    await screen.findByLabelText('PIN');
+  };
+  const loadClass = () => act(() => store.dispatch(loadClassRecords(CLASS_ID, ['students'])));
+  return { ports, keys, store, triggerAutoLock, loadClass };
+}
+
+async function reopenForm() {
+  await unlockApp();
+  await pressButton('Open form');
+}
+
+describe('unsubmitted input across the auto-lock', () => {
+  it.each([
+    ['the absence form', AbsenceSheet, /^Reason/],
+    ['a pasted class list', PasteStudentsScreen, 'Names, one per line'],
+    ['a new student', StudentSheet, 'First name'],
+    ['the class form', ClassFormScreen, 'Subject'],
+  ])('is restored in %s', async (_, Form, label) => {
+    const { triggerAutoLock } = await renderForm(Form);
+    await fillField(label, 'Typed text');
+    await triggerAutoLock();
+    await reopenForm();
+    expect(await screen.findByLabelText(label)).toHaveDisplayValue('Typed text');
+  });
+
+  it('is restored in an import preview, together with its file', async () => {
+    const { ports, triggerAutoLock } = await renderForm(ImportStudentsScreen);
+    ports.filePicker.queuedFiles.push(createPickedFile('7b.csv', 'Vorname;Nachname\nMia;Roth'));
+    await pressButton(/^Choose/);
+    await fillField(/^First name.*2/, 'Mia Lena');
+    await triggerAutoLock();
+    await reopenForm();
+    expect(await screen.findByLabelText(/^First name.*2/)).toHaveDisplayValue('Mia Lena');
+  });
+
+  it('is saved by the next submit', async () => {
+    const { triggerAutoLock, loadClass } = await renderForm(GradingSettingsSheet);
+    await pressControl('radio', 'Groups with shares');
+    await triggerAutoLock();
+    await reopenForm();
+    expect(await screen.findAllByDisplayValue('50')).toHaveLength(2);
+    await pressButton('Save');
+    expect((await loadClass()).schoolClass.gradeGroups).toHaveLength(2);
+  });
+
+  it('does not overwrite a field that changed during the lock', async () => {
+    const { ports, keys, triggerAutoLock, loadClass } = await renderForm(ClassFormScreen);
+    await fillField('Subject', 'Physics');
+    await triggerAutoLock();
+    const session = await openDataSession(ports, keys);
+    await session.records.saveChanges([buildUpdate('classes', schoolClass, { name: '8b' })]);
+    await session.close();
+    await reopenForm();
+    await pressButton('Save');
+    expect((await loadClass()).schoolClass).toMatchObject({ name: '8b', subject: 'Physics' });
+  });
+
+  it('is not held as plain text while the app is locked', async () => {
+    const { store, triggerAutoLock } = await renderForm(StudentSheet);
+    await fillField('First name', 'Jörg');
+    await triggerAutoLock();
+    expect(store.dispatch(getDrafts()).size).toBe(0);
+  });
+
+  it('is announced, and survives another lock, while its form is closed', async () => {
+    const { triggerAutoLock } = await renderForm(StudentSheet);
+    await fillField('First name', 'Jörg');
+    await triggerAutoLock();
+    await unlockApp();
+    expect(await screen.findByText(/^What you were entering was kept/)).toBeOnTheScreen();
+    await triggerAutoLock();
+    await reopenForm();
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Jörg');
+  });
+
+  it('is not restored again after it was discarded', async () => {
+    const { triggerAutoLock } = await renderForm(StudentSheet);
+    await fillField('First name', 'Jörg');
+    await triggerAutoLock();
+    await reopenForm();
+    await pressButton('Close');
+    await pressButton('Discard');
+    await pressButton('Open form');
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
+  });
+
+  it('is not restored if the lock saved it', async () => {
+    const { triggerAutoLock, loadClass } = await renderForm(StudentSheet);
+    await fillField('First name', 'Jörg');
+    await fillField('Remark', 'Sits in front');
+    await triggerAutoLock();
+    await reopenForm();
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
+    expect((await loadClass()).students).toHaveLength(1);
+  });
+});
