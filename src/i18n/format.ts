@@ -1,5 +1,4 @@
-import { parseISO } from 'date-fns/parseISO';
-
+import { parseLocalDate } from '../domain/dates';
 import { memoize } from '../domain/memoize';
 import type { DateRange } from '../domain/records';
 
@@ -55,7 +54,9 @@ function createFormat(language: string): Format {
       }),
   );
   const formatDate: Format['formatDate'] = (isoDate, style = 'medium') =>
-    getDateFormat(style).format(parseISO(isoDate));
+    getDateFormat(style).format(
+      isoDate.includes('T') ? new Date(isoDate) : parseLocalDate(isoDate),
+    );
   const formatNumber: Format['formatNumber'] = (value, fractionDigits) =>
     getNumberFormat(fractionDigits).format(value);
 

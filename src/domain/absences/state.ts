@@ -32,20 +32,18 @@ export function joinReasons(reasons: readonly string[]): string {
  */
 export function mergeAbsenceFields(
   records: readonly AbsenceFields[],
-): Omit<AbsenceState, 'records'> {
-  const lateMinutes = Math.max(0, ...records.map((record) => record.lateMinutes));
-  const state = {
-    excused: records.some((record) => record.excused),
-    reason: joinReasons(records.map((record) => record.reason)),
-  };
+): Omit<AbsenceState, 'records' | 'reason'> {
+  const excused = records.some((record) => record.excused);
   if (records.some((record) => record.schoolEvent)) {
-    return { ...state, kind: 'schoolEvent', lateMinutes: 0 };
+    return { kind: 'schoolEvent', excused, lateMinutes: 0 };
   }
-  return { ...state, kind: lateMinutes > 0 ? 'late' : 'absent', lateMinutes };
+  const lateMinutes = Math.max(0, ...records.map((record) => record.lateMinutes));
+  return { kind: lateMinutes > 0 ? 'late' : 'absent', excused, lateMinutes };
 }
 
 export function mergeAbsences(records: readonly Absence[]): AbsenceState {
-  return { ...mergeAbsenceFields(records), records };
+  const reason = joinReasons(records.map((record) => record.reason));
+  return { ...mergeAbsenceFields(records), reason, records };
 }
 
 export function findOverlappingAbsences(

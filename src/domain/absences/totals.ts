@@ -53,6 +53,15 @@ export function countAbsences(
   return totals;
 }
 
+/** Adds up the totals of different students. */
+export function sumAbsenceTotals(studentTotals: readonly AbsenceTotals[]): AbsenceTotals {
+  const sum = createEmptyTotals();
+  for (const field of Object.keys(sum) as (keyof AbsenceTotals)[]) {
+    for (const totals of studentTotals) sum[field] += totals[field];
+  }
+  return sum;
+}
+
 export function countMissedLessons(totals: AbsenceTotals): number {
   return totals.excusedLessons + totals.unexcusedLessons;
 }

@@ -1,4 +1,10 @@
-import { countAbsences, indexTeachingDays, isCounted, listAbsenceEntries } from '../absences';
+import {
+  countAbsences,
+  indexTeachingDays,
+  isCounted,
+  listAbsenceEntries,
+  sumAbsenceTotals,
+} from '../absences';
 import { listLessons, type SchoolCalendar } from '../calendar';
 import { isInRange } from '../dates';
 import { computeAverage } from '../grading/averages';
@@ -7,7 +13,7 @@ import { buildGradeTable } from '../grading/gradeTable';
 import { findReportGrade } from '../grading/reportGrades';
 import { ASSESSMENT_TYPES } from '../grading/scales';
 import { groupBy } from '../groupBy';
-import type { Absence, Assessment, DateRange, Student } from '../records';
+import type { Assessment, DateRange, Student } from '../records';
 import { isEnrolledDuring, isEnrolledOn } from '../students';
 import { listAttentionReasons } from './attention';
 import type {
@@ -66,14 +72,13 @@ export function computeEvaluation(
 
   const lessons = listLessons(records, year, range);
   const getTeachingDay = indexTeachingDays(lessons, year);
-  const computeFigures = (grades: GradeEntry[] = [], missed: Absence[] = []): Figures => ({
+  const computeGradeFigures = (grades: GradeEntry[] = []): Omit<Figures, 'absences'> => ({
     entries: grades,
     average: computeAverage(grades, schoolClass),
     typeAverages: ASSESSMENT_TYPES.map((type) => {
       const typeEntries = grades.filter((entry) => entry.assessment.type === type);
       return { type, average: computeAverage(typeEntries, { gradeGroups: null }) };
     }),
-    absences: countAbsences(missed, getTeachingDay),
   });
 
   const terms = listTermsInRange(year, range);
@@ -85,10 +90,10 @@ export function computeEvaluation(
 
   const rows = students.map((student): StudentFigures => {
     const { id: studentId } = student;
-    const figures = computeFigures(
-      entriesByStudentId.get(studentId),
-      absencesByStudentId.get(studentId),
-    );
+    const figures = {
+      ...computeGradeFigures(entriesByStudentId.get(studentId)),
+      absences: countAbsences(absencesByStudentId.get(studentId) ?? [], getTeachingDay),
+    };
     const reportGrades = terms.map((term) => ({
       term,
       value: findReportGrade(records, { studentId, term })?.value ?? null,
@@ -108,7 +113,8 @@ export function computeEvaluation(
 
   return {
     ...query,
-    ...computeFigures(entries, absences),
+    ...computeGradeFigures(entries),
+    absences: sumAbsenceTotals(rows.map((row) => row.absences)),
     schoolClass,
     terms,
     rows,

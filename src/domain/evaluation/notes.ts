@@ -27,20 +27,24 @@ export function listEvaluationNotes(
   const studentsById = new Map(students.map((student) => [student.id, student]));
   const assessmentsById = new Map(assessments.map((assessment) => [assessment.id, assessment]));
   // Both records of a double period hold the same note.
-  const lessonsByNote = groupBy(lessons, ({ date, note }) => date + note);
+  const lessonsByNote = groupBy(
+    lessons.filter((lesson) => lesson.note),
+    ({ date, note }) => date + note,
+  );
 
   const allNotes: EvaluationNote[] = [
     ...students.map((student) => ({ id: student.id, date: null, student, text: student.notes })),
-    ...notes.map(({ id, date, text, ...note }) => ({
-      id,
-      date,
-      text,
+    ...notes.map((note) => ({
+      id: note.id,
+      date: note.date,
+      text: note.text,
       student: studentsById.get(note.studentId ?? ''),
       topic: assessmentsById.get(note.assessmentId ?? '')?.title,
     })),
     ...grades
       .filter((grade) => grade.comment)
-      .flatMap(({ id, comment: text, ...grade }) => {
+      .flatMap((grade) => {
+        const { id, comment: text } = grade;
         const assessment = assessmentsById.get(grade.assessmentId);
         const student = studentsById.get(grade.studentId);
         return assessment
