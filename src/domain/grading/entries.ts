@@ -30,6 +30,16 @@ export function resolveGradeValue(
   return wasEnteredOnScale(grade, scale) ? grade.value : null;
 }
 
+/** Returns null for a grade that does not count on `scale`. */
+export function toGradeEntry(
+  grade: Grade,
+  assessment: Assessment,
+  scale: GradeScale,
+): GradeEntry | null {
+  const value = resolveGradeValue(grade, assessment, scale);
+  return value === null ? null : { grade, assessment, value, weight: assessment.weight };
+}
+
 /** Sorts by date, then by creation time. The order is the same on every device. */
 export function sortAssessments(assessments: readonly Assessment[]): Assessment[] {
   const getSortKey = ({ date, createdAt, id }: Assessment): string => date + createdAt + id;
@@ -46,8 +56,8 @@ export function listGradeEntries(
   for (const assessment of sortAssessments(assessments)) {
     if (range && !isInRange(assessment.date, range)) continue;
     for (const grade of gradesByAssessment.get(assessment.id) ?? []) {
-      const value = resolveGradeValue(grade, assessment, schoolClass.gradeScale);
-      if (value !== null) entries.push({ grade, assessment, value, weight: assessment.weight });
+      const entry = toGradeEntry(grade, assessment, schoolClass.gradeScale);
+      if (entry) entries.push(entry);
     }
   }
   return entries;

@@ -1,32 +1,24 @@
-import { listAbsenceEntries } from '../absences';
 import { weightedAverage } from '../grades';
 import { groupBy } from '../groupBy';
+import { memoize, memoizeWeakly } from '../memoize';
 import type { Assessment, ClassRecords, Grade, SchoolClass, Student } from '../records';
-import { isEnrolledOn } from '../students';
-import { computeAverage, type Average } from './averages';
-import {
-  groupEntriesByAssessment,
-  groupEntriesByStudent,
-  listGradeEntries,
-  resolveGradeValue,
-  sortAssessments,
-  type GradeEntry,
-} from './entries';
+import type { Average } from './averages';
+import { sortAssessments, type GradeEntry } from './entries';
+import { getGradeTableRow, type GradeCell, type GradeTableRow } from './gradeTableRow';
+
+export type { GradeCell, GradeTableRow };
 
 export const GRADE_TABLE_SOURCES = ['students', 'assessments', 'grades', 'absences'] as const;
 export type GradeTableRecords = ClassRecords<(typeof GRADE_TABLE_SOURCES)[number]>;
 
-export type GradeCell =
-  | { status: 'graded'; grade: Grade; value: number; points: number | null }
-  | { status: 'otherScale'; grade: Grade }
-  | { status: 'empty' | 'stillToWrite' | 'notEnrolled'; grade?: undefined };
-
-/** Cells and means are computed on request, since only a few columns are visible at a time. */
+/** Rows and means are computed on request. */
 export interface GradeTable {
   schoolClass: SchoolClass;
   students: readonly Student[];
   assessments: readonly Assessment[];
   grades: readonly Grade[];
+  /** A row keeps its identity from one table to the next until its content may have changed. */
+  getRow: (student: Student) => GradeTableRow;
   getStudentEntries: (student: Student) => GradeEntry[];
   getAssessmentEntries: (assessment: Assessment) => GradeEntry[];
   getCell: (student: Student, assessment: Assessment) => GradeCell;
@@ -34,56 +26,36 @@ export interface GradeTable {
   getMean: (assessment: Assessment) => number | null;
 }
 
-/** Returns "studentId/date" for each student who missed lessons on the day of an exam. */
-function collectMissedExamDays({ assessments, absences }: GradeTableRecords): Set<string> {
-  const examDates = new Set(
-    assessments.filter(({ type }) => type === 'exam').map(({ date }) => date),
-  );
-  return new Set(
-    listAbsenceEntries(absences.filter(({ date }) => examDates.has(date)))
-      .filter(({ kind }) => kind !== 'late')
-      .map(({ studentId, date }) => `${studentId}/${date}`),
-  );
-}
+const getSortedAssessments = memoizeWeakly(sortAssessments);
 
 export function buildGradeTable(records: GradeTableRecords): GradeTable {
-  const { schoolClass, students, grades } = records;
-  const entries = listGradeEntries(records);
-  const entriesByStudent = groupEntriesByStudent(entries);
-  const entriesByAssessment = groupEntriesByAssessment(entries);
-  const gradesByAssessment = groupBy(grades, (grade) => grade.assessmentId);
-  const missedExamDays = collectMissedExamDays(records);
+  const { schoolClass, students, grades, absences } = records;
+  const assessments = getSortedAssessments(records.assessments);
+  const gradesByStudentId = groupBy(grades, (grade) => grade.studentId);
 
-  const getStudentEntries = ({ id }: Student): GradeEntry[] => entriesByStudent.get(id) ?? [];
-  const getAssessmentEntries = ({ id }: Assessment): GradeEntry[] =>
-    entriesByAssessment.get(id) ?? [];
-
-  function getCell(student: Student, assessment: Assessment): GradeCell {
-    const grade = gradesByAssessment
-      .get(assessment.id)
-      ?.find(({ studentId }) => studentId === student.id);
-    if (grade) {
-      const value = resolveGradeValue(grade, assessment, schoolClass.gradeScale);
-      const points = assessment.maxPoints ? (grade.points ?? null) : null;
-      return value === null
-        ? { status: 'otherScale', grade }
-        : { status: 'graded', grade, value, points };
-    }
-    if (!isEnrolledOn(student, assessment.date)) return { status: 'notEnrolled' };
-    const hasMissedExam =
-      assessment.type === 'exam' && missedExamDays.has(`${student.id}/${assessment.date}`);
-    return { status: hasMissedExam ? 'stillToWrite' : 'empty' };
-  }
+  const getRow = memoize((student: Student) =>
+    getGradeTableRow(student, {
+      schoolClass,
+      assessments,
+      absences,
+      grades: gradesByStudentId.get(student.id) ?? [],
+    }),
+  );
+  const getAssessmentEntries = (assessment: Assessment): GradeEntry[] =>
+    students
+      .map((student) => getRow(student).getEntry(assessment))
+      .filter((entry) => entry !== undefined);
 
   return {
     schoolClass,
     students,
-    assessments: sortAssessments(records.assessments),
+    assessments,
     grades,
-    getStudentEntries,
+    getRow,
+    getStudentEntries: (student) => getRow(student).entries,
     getAssessmentEntries,
-    getCell,
-    getAverage: (student) => computeAverage(getStudentEntries(student), schoolClass),
+    getCell: (student, assessment) => getRow(student).getCell(assessment),
+    getAverage: (student) => getRow(student).average,
     getMean: (assessment) => weightedAverage(getAssessmentEntries(assessment)),
   };
 }

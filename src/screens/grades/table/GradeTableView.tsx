@@ -4,10 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { Box } from '../../../components';
 import type { GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
-import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useHasPainted } from '../../../hooks/useHasPainted';
 import { createStyles } from '../../../hooks/useTheme';
-import { useTranslation } from '../../../i18n/useTranslation';
 import { CellCursor } from '../entry/CellCursor';
 import type { TableEditor } from '../entry/useTableEditor';
 import { TableBody } from './TableBody';
@@ -35,9 +33,7 @@ export function GradeTableView({
   onOpenAverage,
   onOpenAssessment,
 }: GradeTableViewProps): ReactElement {
-  const { t } = useTranslation('grades');
   const styles = useStyles();
-  const { formatAverage } = useGradeFormat();
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const widths = useMemo(() => computeColumnWidths(windowWidth), [windowWidth]);
   const columnCount = table.assessments.length;
@@ -47,11 +43,12 @@ export function GradeTableView({
     ? Infinity
     : Math.ceil((windowHeight - MIN_BODY_OFFSET) / ROW_HEIGHT);
   const rows = useMemo(
-    () =>
-      table.students
-        .slice(0, rowCount)
-        .map((student) => ({ student, average: table.getAverage(student).value })),
+    () => table.students.slice(0, rowCount).map(table.getRow),
     [table, rowCount],
+  );
+  const assessments = useMemo(
+    () => table.assessments.slice(startIndex, endIndex),
+    [table.assessments, startIndex, endIndex],
   );
 
   const { selection } = editor;
@@ -67,7 +64,6 @@ export function GradeTableView({
     [hasSelection, cursorX, cursorY, widths],
   );
 
-  const averageLabel = t('average.label');
   const visibleColumnsStyle = {
     marginLeft: startIndex * widths.assessment,
     width: (endIndex - startIndex) * widths.assessment,
@@ -83,7 +79,7 @@ export function GradeTableView({
         corner={<TableCorner widths={widths} />}
         columnHeaders={
           <Box style={[styles.columnHeaders, visibleColumnsStyle]}>
-            {table.assessments.slice(startIndex, endIndex).map((assessment) => (
+            {assessments.map((assessment) => (
               <ColumnHeader
                 key={assessment.id}
                 assessment={assessment}
@@ -99,9 +95,7 @@ export function GradeTableView({
               <RowHeader
                 key={student.id}
                 student={student}
-                average={average}
-                averageText={formatAverage(average)}
-                averageLabel={averageLabel}
+                average={average.value}
                 scale={table.schoolClass.gradeScale}
                 widths={widths}
                 isSelected={student === selection?.student}
@@ -116,9 +110,8 @@ export function GradeTableView({
         <Box style={visibleColumnsStyle}>
           <TableBody
             table={table}
-            rowCount={rowCount}
-            startIndex={startIndex}
-            endIndex={endIndex}
+            rows={rows}
+            assessments={assessments}
             onSelect={editor.selectCell}
           />
         </Box>

@@ -1,11 +1,10 @@
-import isEqual from 'fast-deep-equal';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box } from '../../../components';
 import type { GradeKey } from '../../../domain/grading/gradeChanges';
-import type { GradeCell, GradeTable } from '../../../domain/grading/gradeTable';
-import type { Assessment, Student } from '../../../domain/records';
+import type { GradeCell, GradeTable, GradeTableRow } from '../../../domain/grading/gradeTable';
+import type { Assessment } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -14,31 +13,28 @@ import { MeanCell, TableCell } from './TableCell';
 
 interface TableBodyProps {
   table: GradeTable;
-  rowCount: number;
-  startIndex: number;
-  endIndex: number;
+  rows: readonly GradeTableRow[];
+  assessments: readonly Assessment[];
   onSelect: (key: GradeKey) => void;
 }
 
-interface StudentRowProps extends Pick<TableBodyProps, 'onSelect'> {
-  student: Student;
-  columns: { assessment: Assessment; cell: GradeCell }[];
+interface StudentRowProps extends Pick<TableBodyProps, 'assessments' | 'onSelect'> {
+  row: GradeTableRow;
   describeCell: (cell: GradeCell) => CellDescription;
   labels: { points: string; hasComment: string };
 }
 
-// Each save builds a new table, so rows are compared by content.
 const StudentRow = memo(function StudentRow({
-  student,
-  columns,
+  row: { student, getCell },
+  assessments,
   describeCell,
   labels,
   onSelect,
 }: StudentRowProps): ReactElement {
   return (
     <Box role="row" style={styles.row}>
-      {columns.map(({ assessment, cell }) => {
-        const description = describeCell(cell);
+      {assessments.map((assessment) => {
+        const description = describeCell(getCell(assessment));
         const details = [
           description.label,
           description.pointsText && `${labels.points} ${description.pointsText}`,
@@ -57,20 +53,18 @@ const StudentRow = memo(function StudentRow({
       })}
     </Box>
   );
-}, isEqual);
+});
 
-/** The cells of the columns from `startIndex` up to `endIndex`, with a last row of means. */
+/** The cells of `rows` in the columns of `assessments`, with a last row of means. */
 export const TableBody = memo(function TableBody({
   table,
-  rowCount,
-  startIndex,
-  endIndex,
+  rows,
+  assessments,
   onSelect,
 }: TableBodyProps): ReactElement {
   const { t } = useTranslation('grades');
   const { formatAverage } = useGradeFormat();
   const describeCell = useCellDescription(table.schoolClass.gradeScale);
-  const assessments = table.assessments.slice(startIndex, endIndex);
   const labels = useMemo(
     () => ({ points: t('points'), hasComment: t('table.hasComment'), mean: t('table.mean') }),
     [t],
@@ -89,14 +83,11 @@ export const TableBody = memo(function TableBody({
 
   return (
     <Box role="table" aria-label={t('table.label')}>
-      {table.students.slice(0, rowCount).map((student) => (
+      {rows.map((row) => (
         <StudentRow
-          key={student.id}
-          student={student}
-          columns={assessments.map((assessment) => ({
-            assessment,
-            cell: table.getCell(student, assessment),
-          }))}
+          key={row.student.id}
+          row={row}
+          assessments={assessments}
           describeCell={describeCell}
           labels={labels}
           onSelect={onSelect}

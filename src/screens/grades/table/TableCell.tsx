@@ -11,6 +11,9 @@ interface TableCellProps extends CellDescription, GradeKey {
   onSelect: (key: GradeKey) => void;
 }
 
+/** Text up to this length fits every cell. Each clipped cell slows down every frame. */
+const MAX_UNCLIPPED_LENGTH = 4;
+
 // A cell is a single text node, because hundreds are mounted while scrolling.
 export const TableCell = memo(function TableCell({
   assessmentId,
@@ -28,7 +31,7 @@ export const TableCell = memo(function TableCell({
       role="cell"
       aria-label={label}
       allowFontScaling={false}
-      numberOfLines={1}
+      numberOfLines={text.length + pointsText.length > MAX_UNCLIPPED_LENGTH ? 1 : undefined}
       onPress={() => onSelect({ assessmentId, studentId })}
       style={[styles.cell, styles[appearance]]}
     >

@@ -14,9 +14,6 @@ import { HEADER_HEIGHT, MAX_FONT_SCALE, ROW_HEIGHT, type ColumnWidths } from './
 interface RowHeaderProps {
   student: Student;
   average: number | null;
-  averageText: string;
-  /** The translated word "Average". */
-  averageLabel: string;
   scale: GradeScale;
   widths: ColumnWidths;
   isSelected: boolean;
@@ -73,8 +70,6 @@ export const MeanRowHeader = memo(function MeanRowHeader(): ReactElement {
 export const RowHeader = memo(function RowHeader({
   student,
   average,
-  averageText,
-  averageLabel,
   scale,
   widths,
   isSelected,
@@ -82,6 +77,8 @@ export const RowHeader = memo(function RowHeader({
   onOpenAverage,
 }: RowHeaderProps): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation('grades');
+  const averageText = useGradeFormat().formatAverage(average);
   const name = formatStudentName(student);
   return (
     <Box style={[styles.rowHeader, isSelected && styles.selected]}>
@@ -100,12 +97,12 @@ export const RowHeader = memo(function RowHeader({
         )}
       </Touchable>
       <Touchable
-        aria-label={`${averageLabel}, ${name}: ${averageText}`}
+        aria-label={`${t('average.label')}, ${name}: ${averageText}`}
         onPress={() => onOpenAverage(student)}
         style={[styles.target, { width: widths.average }]}
       >
         <Text
-          {...LINE_PROPS}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           variant="captionStrong"
           align="center"
           color={average !== null && isFailing(average, scale) ? 'error' : 'primary'}

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useHasPainted } from '../../../hooks/useHasPainted';
 import type { ColumnWidths } from './tableMetrics';
 
 interface VisibleColumns {
@@ -17,11 +18,13 @@ export function useVisibleColumns(columnCount: number, widths: ColumnWidths): Vi
   const { width: windowWidth } = useWindowDimensions();
   const [scrolledIndex, setScrolledIndex] = useState(Infinity);
 
+  // The columns beside the viewport must not delay the first paint.
+  const overscanCount = useHasPainted() ? OVERSCAN_COLUMN_COUNT : 0;
   const visibleCount = Math.ceil((windowWidth - widths.name - widths.average) / widths.assessment);
   const firstIndex = Math.max(0, Math.min(scrolledIndex, columnCount - visibleCount));
   return {
-    startIndex: Math.max(0, firstIndex - OVERSCAN_COLUMN_COUNT),
-    endIndex: Math.min(columnCount, firstIndex + visibleCount + OVERSCAN_COLUMN_COUNT),
+    startIndex: Math.max(0, firstIndex - overscanCount),
+    endIndex: Math.min(columnCount, firstIndex + visibleCount + overscanCount),
     onHorizontalScroll: useCallback(
       (offset) => setScrolledIndex(Math.floor(offset / widths.assessment)),
       [widths],
