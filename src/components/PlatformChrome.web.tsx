@@ -14,17 +14,12 @@ export function PlatformChrome(): ReactElement {
 
   return (
     <style>{`
-      :root { color-scheme: ${dark ? 'dark' : 'light'}; }
+      :root { color-scheme: ${dark ? 'dark' : 'light'}; --state-layer: ${colors.controlBorder}; }
       :root:lang(de) { hyphens: auto; hyphenate-limit-chars: 12 4 4; }
       textarea, [contenteditable] { hyphens: manual; }
       * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
       :where(:focus-visible), input:focus-visible { outline: 2px solid ${colors.primary}; }
       textarea { field-sizing: content; }
-      @media (hover: hover) {
-        :is([role='button'], [role='tab'], [role='radio'], [role='checkbox']):enabled:hover {
-          filter: brightness(${dark ? 1.1 : 0.97});
-        }
-      }
     `}</style>
   );
 }

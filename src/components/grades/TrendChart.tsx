@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Polyline, Text as SvgText } from 'react-native-svg';
 
 import { contentWidths, maxFontScales, spacing, typography } from '../../config/tokens';
 import type { GradeEntry } from '../../domain/grading/entries';
 import { isFailing, normalizeGrade } from '../../domain/grading/scales';
 import { buildTrendSeries, type TrendPoint } from '../../domain/grading/statistics';
+import { groupBy } from '../../domain/groupBy';
 import type { GradeScale } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useGradeFormat } from '../../hooks/useGradeFormat';
@@ -28,12 +29,20 @@ interface TrendPlotProps {
 const PLOT_HEIGHT = 160;
 const AXIS_WIDTH = 30;
 const PLOT_INSET = 10;
+/** The screen's padding, and the card's border and padding. */
+const CARD_INSET = spacing.lg + 1 + spacing.lg;
 const AXIS_TICKS: Record<GradeScale, number[]> = {
   '1-6': [1, 2, 3, 4, 5, 6],
   '15-0': [15, 10, 5, 0],
   percent: [100, 75, 50, 25, 0],
 };
 
+function buildCirclePath(x: number, y: number, radius: number): string {
+  const halfCircle = `a${radius},${radius} 0 1,0`;
+  return `M${x - radius},${y}${halfCircle} ${2 * radius},0${halfCircle} ${-2 * radius},0`;
+}
+
+// Shapes of one colour share a path, because each SVG element is a native view on a phone.
 function TrendPlot({ series, scale, width }: TrendPlotProps): ReactElement {
   const { colors, tones } = useAppTheme();
   const getY = (value: number): number =>
@@ -42,40 +51,45 @@ function TrendPlot({ series, scale, width }: TrendPlotProps): ReactElement {
     const fraction = series.length > 1 ? index / (series.length - 1) : 0.5;
     return AXIS_WIDTH + PLOT_INSET + fraction * (width - AXIS_WIDTH - 2 * PLOT_INSET);
   };
+  const points = series.map(({ assessment, value }, index) => ({
+    x: Math.round(getX(index)),
+    y: Math.round(getY(value)),
+    radius: assessment.type === 'exam' ? 5 : 3,
+    color: isFailing(value, scale) ? tones.error.solid : colors.primary,
+  }));
+  const ticks = AXIS_TICKS[scale];
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      {AXIS_TICKS[scale].map((tick) => (
-        <G key={tick}>
-          <Line x1={AXIS_WIDTH} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
-          <SvgText
-            x={AXIS_WIDTH - 7}
-            y={getY(tick) + 4}
-            textAnchor="end"
-            fill={colors.textSecondary}
-            fontFamily={typography.label.fontFamily}
-            fontSize={typography.label.fontSize}
-          >
-            {tick}
-          </SvgText>
-        </G>
+      <Path
+        d={ticks.map((tick) => `M${AXIS_WIDTH},${getY(tick)}H${width}`).join('')}
+        stroke={colors.border}
+      />
+      {ticks.map((tick) => (
+        <SvgText
+          key={tick}
+          x={AXIS_WIDTH - 7}
+          y={getY(tick) + 4}
+          textAnchor="end"
+          fill={colors.textSecondary}
+          fontFamily={typography.label.fontFamily}
+          fontSize={typography.label.fontSize}
+        >
+          {tick}
+        </SvgText>
       ))}
       <Polyline
-        points={series.map(({ value }, index) => `${getX(index)},${getY(value)}`).join(' ')}
+        points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
         fill="none"
         stroke={colors.primary}
-        strokeWidth={2.5}
+        strokeWidth={2}
         strokeLinejoin="round"
       />
-      {series.map(({ assessment, value }, index) => (
-        <Circle
-          key={assessment.id}
-          cx={getX(index)}
-          cy={getY(value)}
-          r={assessment.type === 'exam' ? 6 : 4}
-          fill={isFailing(value, scale) ? tones.error.solid : colors.primary}
-          stroke={colors.card}
-          strokeWidth={1.5}
+      {[...groupBy(points, ({ color }) => color)].map(([color, circles]) => (
+        <Path
+          key={color}
+          d={circles.map(({ x, y, radius }) => buildCirclePath(x, y, radius)).join('')}
+          fill={color}
         />
       ))}
     </Svg>
@@ -90,7 +104,7 @@ export function TrendChart({ entries, scale }: TrendChartProps): ReactElement {
   const { width: windowWidth } = useWindowDimensions();
   // The width of a card's content stands in until the layout event, which follows the first paint.
   const [width, setWidth] = useState(
-    Math.min(windowWidth, contentWidths.readable) - 4 * spacing.lg,
+    Math.min(windowWidth, contentWidths.readable) - 2 * CARD_INSET,
   );
   const series = buildTrendSeries(entries);
   const firstPoint = series[0];

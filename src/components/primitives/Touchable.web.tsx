@@ -8,7 +8,7 @@ import { resolveWebStyle } from './webStyle';
 export function Touchable({
   accessible,
   role = 'button',
-  feedback = 'fade',
+  feedback,
   // Safari tabs to a button only if it has this attribute.
   tabIndex = 0,
   onPress,
@@ -20,7 +20,7 @@ export function Touchable({
   return (
     <button
       {...props}
-      {...resolveWebStyle(feedback === 'fade' ? 'box fading' : 'box highlighting', style)}
+      {...resolveWebStyle('box', style)}
       type="button"
       role={role}
       tabIndex={tabIndex}

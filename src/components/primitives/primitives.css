@@ -30,18 +30,15 @@
   cursor: pointer;
 }
 
-.fading:enabled:active {
-  opacity: 0.6;
-}
-
+/* A shadow only repaints. Opacity or a filter would add a paint layer and lay the page out again. */
 @media (hover: hover) {
-  .highlighting:enabled:hover {
-    box-shadow: inset 0 0 0 100vmax color-mix(in srgb, CanvasText 4%, transparent);
+  button.box:enabled:hover {
+    box-shadow: inset 0 0 0 100vmax color-mix(in srgb, var(--state-layer) 10%, transparent);
   }
 }
 
-.highlighting:enabled:active {
-  box-shadow: inset 0 0 0 100vmax color-mix(in srgb, CanvasText 10%, transparent);
+button.box:enabled:active {
+  box-shadow: inset 0 0 0 100vmax color-mix(in srgb, var(--state-layer) 30%, transparent);
 }
 
 :where(.text) {

@@ -24,6 +24,6 @@ export interface TouchableProps extends BoxProps {
   onPress?: () => void;
   onLongPress?: () => void;
   disabled?: boolean;
-  /** How a press shows. `highlight` suits an area without a fill of its own. */
+  /** How a press shows on a phone. The browser always highlights. */
   feedback?: 'fade' | 'highlight';
 }
