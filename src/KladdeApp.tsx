@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { ErrorBoundary } from './components';
+import { Deferred, ErrorBoundary } from './components';
 import { AppProviders } from './components/AppProviders';
 import { PlatformChrome } from './components/PlatformChrome';
 import { SiteGate } from './components/site/SiteGate';
+import { useIsLocked } from './hooks/useScreenContext';
 import { useStartup } from './hooks/useStartup';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -19,6 +20,18 @@ interface KladdeAppProps {
   store: AppStore;
 }
 
+function BackgroundTasks(): ReactElement | null {
+  if (useIsLocked()) return null;
+  return (
+    <Deferred>
+      {/* Today reports unreadable lessons. Here they must not hide Settings and the backup. */}
+      <ErrorBoundary renderFallback={() => null}>
+        <MaterialPrefetch />
+      </ErrorBoundary>
+    </Deferred>
+  );
+}
+
 function SessionRoot(): ReactElement {
   const [stateCache] = useState(() => new NavigationStateCache());
   const isSignedOut = useAppSelector((state) => selectSessionPhase(state) === 'signedOut');
@@ -30,10 +43,7 @@ function SessionRoot(): ReactElement {
   return (
     <SessionGate>
       <AppNavigator stateCache={stateCache} />
-      {/* Today reports unreadable lessons. Here they must not hide Settings and the backup. */}
-      <ErrorBoundary renderFallback={() => null}>
-        <MaterialPrefetch />
-      </ErrorBoundary>
+      <BackgroundTasks />
     </SessionGate>
   );
 }

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Box, ErrorBoundary, Screen, Skeleton } from '../components';
 import { useIsWide } from '../hooks/useIsWide';
-import { ScreenFocusContext, ScreenPlacementContext } from '../hooks/useScreenContext';
+import { ScreenFocusContext, ScreenPlacementContext, useIsLocked } from '../hooks/useScreenContext';
 import { SceneStoreProvider } from './SceneStoreProvider';
 import { isTabName } from './tabs';
 
@@ -18,6 +18,7 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isWide = useIsWide();
+  const isLocked = useIsLocked();
   const isTab = isTabName(route.name);
   const placement = useMemo(
     () => ({ hasTabBar: isTab && !isWide, goBack: isTab ? undefined : () => navigation.goBack() }),
@@ -40,7 +41,7 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
                 </Screen>
               }
             >
-              <SceneStoreProvider>{screen}</SceneStoreProvider>
+              <SceneStoreProvider>{!isLocked && screen}</SceneStoreProvider>
             </Suspense>
           </ErrorBoundary>
         </ScreenFocusContext>

@@ -50,14 +50,18 @@ const INITIAL_METADATA: SyncMetadata = {
   lastSuccessAt: null,
 };
 
-export async function readSyncMetadata(
-  database: SqlDatabase,
-  cipher: RowCipher,
-): Promise<SyncMetadata> {
+export async function readMetadataCiphertext(database: SqlDatabase): Promise<Uint8Array | null> {
   const [row] = await database.queryRows<{ ciphertext: Uint8Array }>({
     sql: 'SELECT ciphertext FROM sync_metadata',
   });
-  return row ? cipher.decryptRow(ROW_NAME, row.ciphertext) : INITIAL_METADATA;
+  return row?.ciphertext ?? null;
+}
+
+export async function decryptMetadata(
+  ciphertext: Uint8Array | null,
+  cipher: RowCipher,
+): Promise<SyncMetadata> {
+  return ciphertext ? cipher.decryptRow(ROW_NAME, ciphertext) : INITIAL_METADATA;
 }
 
 export async function buildMetadataStatement(

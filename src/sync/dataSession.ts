@@ -1,7 +1,6 @@
 import type { Ports } from '../ports';
-import type { SqlDatabase } from '../ports/sql';
 import { createRecordRepository } from '../storage/createRecordRepository';
-import { deleteDatabaseFile } from '../storage/database/databaseFile';
+import { deleteDatabaseFile, type DatabaseFile } from '../storage/database/databaseFile';
 import { LocalStore } from '../storage/database/localStore';
 import type { RecordRepository } from '../storage/recordRepository';
 import type { UnlockedKeys } from '../storage/unlockedKeys';
@@ -32,7 +31,7 @@ export interface DataSession {
 export async function openDataSession(
   ports: DataSessionPorts,
   keys: UnlockedKeys,
-  databaseFile?: Promise<SqlDatabase>,
+  databaseFile?: Promise<DatabaseFile>,
 ): Promise<DataSession> {
   const codec = await createPayloadCodec(ports.crypto, keys);
   const store = await LocalStore.open(ports, keys, databaseFile);

@@ -15,20 +15,19 @@ import {
 import { SchoolGate } from '../schools/SchoolGate';
 import { StartOverButton } from '../schools/StartOverButton';
 import { AccountFooter } from './AccountFooter';
-import { AutoLock } from './AutoLock';
+import { AppLock } from './AppLock';
 import { ConfirmEmailScreen } from './ConfirmEmailScreen';
 import { KeyCheckFailedScreen, StorageFailedScreen } from './FailureScreens';
 import { ProgressScreen } from './ProgressScreen';
 import { RecoveryScreen } from './RecoveryScreen';
 import { SetUpScreen } from './SetUpScreen';
 import { SignInScreen } from './SignInScreen';
-import { UnlockScreen } from './UnlockScreen';
 
 interface SessionGateProps {
   children: ReactNode;
 }
 
-/** Renders `children` only while an account is unlocked, and otherwise the step that leads there. */
+/** Shows `children` only while an account is unlocked, and otherwise the step that leads there. */
 export function SessionGate({ children }: SessionGateProps): ReactElement {
   const { t } = useTranslation('session');
   const dispatch = useAppDispatch();
@@ -99,8 +98,7 @@ function PhaseScreen({
         />
       );
     case 'locked':
-      return <UnlockScreen />;
     case 'unlocked':
-      return <AutoLock>{children}</AutoLock>;
+      return <AppLock isLocked={phase === 'locked'}>{children}</AppLock>;
   }
 }

@@ -2,6 +2,15 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { SqlDatabase, SqlPort } from '../../ports/sql';
+import { readQueueSummary, type QueueSummary } from '../queueSummary';
+import { readMetadataCiphertext } from '../syncMetadata';
+
+/** An open database, with what a session needs first and can read without a key. */
+export interface DatabaseFile {
+  database: SqlDatabase;
+  metadataCiphertext: Uint8Array | null;
+  summary: QueueSummary;
+}
 
 /** Entry n migrates format n to format n + 1. A released entry never changes. */
 const MIGRATIONS: readonly string[][] = [
@@ -40,7 +49,7 @@ function getDatabaseName(uid: string): string {
 }
 
 /** Opens the database of `uid` and migrates it to the current format. */
-export async function openDatabaseFile(sql: SqlPort, uid: string): Promise<SqlDatabase> {
+export async function openDatabaseFile(sql: SqlPort, uid: string): Promise<DatabaseFile> {
   const database = await sql.openDatabase(getDatabaseName(uid));
   let format: number | undefined;
   try {
@@ -52,7 +61,11 @@ export async function openDatabaseFile(sql: SqlPort, uid: string): Promise<SqlDa
     });
     format = row?.user_version;
     await migrateDatabase(database, format ?? 0);
-    return database;
+    return {
+      database,
+      metadataCiphertext: await readMetadataCiphertext(database),
+      summary: await readQueueSummary(database),
+    };
   } catch (error) {
     await database.close();
     // The browser's SQLite has a fixed number of files, and an empty one would use one up.

@@ -7,7 +7,7 @@ import { Emitter } from '../emitter';
 import { readQueueSummary, type QueueSummary } from '../queueSummary';
 import type { RecordsChangedEvent } from '../recordRepository';
 import { readRecord } from '../replica/readState';
-import { buildMetadataStatement, readSyncMetadata, type SyncMetadata } from '../syncMetadata';
+import { buildMetadataStatement, decryptMetadata, type SyncMetadata } from '../syncMetadata';
 import type { UnlockedKeys } from '../unlockedKeys';
 import { openDatabaseFile } from './databaseFile';
 import { PageStore } from './pageStore';
@@ -40,11 +40,11 @@ export class LocalStore {
     keys: UnlockedKeys,
     databaseFile = openDatabaseFile(ports.sql, keys.uid),
   ): Promise<LocalStore> {
-    const database = await databaseFile;
+    const { database, metadataCiphertext, summary } = await databaseFile;
     try {
       const cipher = await createRowCipher(ports.crypto, keys);
-      const metadata = await readSyncMetadata(database, cipher);
-      return new LocalStore(keys.uid, database, cipher, metadata, await readQueueSummary(database));
+      const metadata = await decryptMetadata(metadataCiphertext, cipher);
+      return new LocalStore(keys.uid, database, cipher, metadata, summary);
     } catch (error) {
       await database.close();
       throw error;

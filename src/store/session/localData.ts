@@ -1,5 +1,5 @@
 import { yieldToEventLoop } from '../../domain/eventLoop';
-import type { SqlDatabase } from '../../ports/sql';
+import type { DatabaseFile } from '../../storage/database/databaseFile';
 import { deleteLocalFiles } from '../../storage/files';
 import { reconcileServerKey } from '../../storage/keys';
 import type { UnlockedKeys } from '../../storage/unlockedKeys';
@@ -14,7 +14,7 @@ import { sessionActions } from './slice';
 /** Opens the database with `keys`, enters the phase `unlocked` and then starts sync. */
 export function openLocalData(
   keys: UnlockedKeys,
-  databaseFile?: Promise<SqlDatabase>,
+  databaseFile?: Promise<DatabaseFile>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports, drafts }) => {
     const session = await openDataSession(ports, keys, databaseFile).catch((error: unknown) => {

@@ -28,9 +28,9 @@ function unlockApp(releaseKeys: AppThunk<Promise<UnlockedKeys>>): AppThunk<Promi
     if (selectSessionPhase(getState()) !== 'locked') return;
     // Opening the file needs no key, so it overlaps with the key derivation.
     const databaseFile = openDatabaseFile(ports.sql, requireUid(getState()));
-    const [keys, database] = await Promise.allSettled([dispatch(releaseKeys), databaseFile]);
+    const [keys, file] = await Promise.allSettled([dispatch(releaseKeys), databaseFile]);
     if (keys.status === 'fulfilled') return dispatch(openLocalData(keys.value, databaseFile));
-    if (database.status === 'fulfilled') await database.value.close();
+    if (file.status === 'fulfilled') await file.value.database.close();
     throw keys.reason;
   });
 }
