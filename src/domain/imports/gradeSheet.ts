@@ -1,11 +1,10 @@
-import { getSchoolYearName, getStartYear } from '../dates';
 import { parseGrade } from '../grades';
 import { parseDecimal } from '../grading/decimals';
 import type { AssessmentType, GradeScale, LocalDate, SchoolClass } from '../records';
-import { localDateSchema } from '../records/fields';
 import { weightSchema } from '../records/grading';
 import { detectClassList, listEntries, type ClassListEntry } from './classList';
 import { detectColumns } from './detectColumns';
+import { findDate } from './findDate';
 import { normalizeHeading } from './headings';
 import {
   countColumns,
@@ -50,23 +49,6 @@ const TYPE_PATTERNS: readonly [AssessmentType, RegExp][] = [
 /** Columns that hold row numbers or computed figures, although their cells can read as grades. */
 const NON_ASSESSMENT_PATTERN =
   /^(lfd\.? ?)?(nr|no|id|nummer|number|#)\.?$|[ø⌀]|(\b|durch|noten)schnitt\b|mittelwert|gesamt|summe|zeugnis|endnote|jahresnote|fehl(tage|stunden|zeiten)|absences|average|\bmean\b|overall|total/i;
-
-const GERMAN_DATE_PATTERN = /\b(\d{1,2})\.(\d{1,2})\.(\d{4}|\d{2})?/;
-
-/** Finds "2026-10-05", "5.10.2026", "5.10.26" or "5.10." in `text`. "5/10/26" is ambiguous. */
-export function findDate(text: string, schoolYear: string): LocalDate | null {
-  const [, day = '', month = '', year] = GERMAN_DATE_PATTERN.exec(text) ?? [];
-  const formatDate = (fullYear: number): string =>
-    `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const startYear = getStartYear(schoolYear);
-  const impliedYear =
-    getSchoolYearName(formatDate(startYear)) === schoolYear ? startYear : startYear + 1;
-
-  const date =
-    /\d{4}-\d\d-\d\d/.exec(text)?.[0] ??
-    formatDate(year ? Number(year.padStart(4, '20')) : impliedYear);
-  return localDateSchema.safeParse(date).data ?? null;
-}
 
 export function parseWeight(text: string): number | null {
   return weightSchema.safeParse(parseDecimal(text)).data ?? null;
@@ -114,9 +96,12 @@ export function parseGradeSheet(sourceSheet: Sheet, schoolClass: GradedClass): G
   const { headerRowIndex, ...mappedColumns } = mapping;
   const headerRow = sheet.rows[headerRowIndex] ?? [];
 
+  const nameColumns = [mapping.lastName, mapping.firstName, mapping.fullName];
+  const listLabels = (row: string[]): string[] =>
+    [row.findIndex(Boolean), ...nameColumns].map((index) => normalizeHeading(getCell(row, index)));
   const findLabelledRow = (labels: readonly string[]): string[] =>
     sheet.rows.find(
-      (row) => row !== headerRow && labels.includes(normalizeHeading(row.find(Boolean) ?? '')),
+      (row) => row !== headerRow && listLabels(row).some((label) => labels.includes(label)),
     ) ?? [];
   const dateRow = findLabelledRow(['datum', 'date']);
   const weightRow = findLabelledRow(['gewicht', 'gewichtung', 'faktor', 'weight']);

@@ -1,10 +1,11 @@
 import { parseDelimitedText } from '../../../src/domain/imports/delimitedText';
+import { findDate } from '../../../src/domain/imports/findDate';
 import {
   buildGradeImport,
   matchStudents,
   planGradeImport,
 } from '../../../src/domain/imports/gradeImport';
-import { findDate, listGradeSheets, parseGradeSheet } from '../../../src/domain/imports/gradeSheet';
+import { listGradeSheets, parseGradeSheet } from '../../../src/domain/imports/gradeSheet';
 import { parseWorkbook } from '../../../src/domain/imports/workbook';
 import { createEditContext, createRecord } from '../../support/records';
 import { createWorkbook } from '../../support/workbook';
@@ -36,6 +37,15 @@ test('takes type, date and weight from the sheet', () => {
   expect(listPatches('assessments')).toMatchObject([
     { type: 'exam', date: '2026-10-05', weight: 2 },
     { type: 'oral', date: '2027-01-12', weight: 0.5 },
+  ]);
+});
+
+test.each([
+  ['labels to the right of the grades', 'KA 1;Name\n05.10.2026;Datum\n2;Gewicht\n3;Mia Roth'],
+  ["a spreadsheet's serial number", 'Name;KA 1\nDatum;46300\nGewicht;2\nMia Roth;3'],
+])('takes date and weight from rows with %s', (_, text) => {
+  expect(importGrades(text).listPatches('assessments')).toMatchObject([
+    { date: '2026-10-05', weight: 2 },
   ]);
 });
 
@@ -103,6 +113,10 @@ test.each([
   ['2026-10-05', '2026-10-05'],
   ['5.10.26', '2026-10-05'],
   ['KA 5.10.', '2026-10-05'],
+  ['2026/10/05', '2026-10-05'],
+  ['5-Oct-2026', '2026-10-05'],
+  ['Test 2. März 2027', '2027-03-02'],
+  ['5 Marks 2026', null],
   ['5/10/2026', null],
   ['31.02.2027', null],
 ])('reads the date %s as %s', (text, expectedDate) => {
