@@ -34,6 +34,21 @@ test('the app locks after five idle minutes and returns to the same screen', asy
   await expect(page.getByText('Elif Özdemir')).toBeVisible();
 });
 
+test('a pasted class list survives the lock', async ({ teacher, page }) => {
+  await teacher.saveRecords({ classes: [createRecord('classes')] });
+  await page.getByRole('tab', { name: 'Classes' }).click();
+  await page.getByRole('button', { name: '7b Maths' }).click();
+  await page.getByRole('button', { name: 'Paste a list' }).click();
+  await page.getByLabel('Names, one per line').fill('Elif Özdemir\nJörg von Arx');
+
+  await page.clock.fastForward('05:01');
+  await expect(page.getByRole('heading', { name: 'Kladde is locked' })).toBeVisible();
+  await unlockApp(page);
+
+  await page.getByRole('button', { name: 'Add 2 students' }).click();
+  await expect(page.getByRole('button', { name: 'Edit Jörg von Arx' })).toBeVisible();
+});
+
 test('five wrong PINs start a delay that a reload does not end', async ({ teacher, page }) => {
   await page.reload();
   await page.clock.setFixedTime('2027-03-11T08:00:00Z');
