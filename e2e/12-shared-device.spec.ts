@@ -27,6 +27,19 @@ test('a second teacher on the same device sees and loses nothing of the first', 
   expect(await teacher.loadRecords('classes')).toMatchObject([{ name: '7b' }]);
 });
 
+test('a browser profile holds more teachers than SQLite has files at first', async ({
+  teacher,
+  page,
+}) => {
+  for (let teacherCount = 1; teacherCount < 6; teacherCount++) {
+    await signOut(page);
+    await page.goto('/');
+    await page.evaluate((account) => appDriver.signIn(account), createAccount());
+  }
+  await teacher.saveRecords({ classes: [createRecord('classes')] });
+  expect(await teacher.loadRecords('classes')).toHaveLength(1);
+});
+
 test('removing my data deletes the local keys and records, and keeps what was synced', async ({
   teacher,
   page,

@@ -31,7 +31,9 @@ export const session: Translation<'session'> = {
   storageFailed: {
     title: 'Kladde kann den Speicher dieses Geräts nicht nutzen',
     subtitle:
-      'Prüfen Sie, ob das Gerät freien Speicher hat, ob Kladde Daten speichern darf und ob Kladde aktuell ist. Ein Browserprofil fasst die Daten von höchstens fünf Lehrkräften.',
+      'Prüfen Sie, ob das Gerät freien Speicher hat, ob Kladde Daten speichern darf und ob Kladde aktuell ist.',
+    manyTeachers:
+      'Haben sich seit dem Öffnen dieser Seite mehrere neue Lehrkräfte angemeldet, fehlt der Platz für eine weitere. Laden Sie die Seite neu, um Platz zu schaffen. Dabei geht nichts verloren.',
   },
   draftsKept: 'Ihre Eingaben sind noch da. Sie finden sie im selben Formular.',
   step: 'Schritt {{step}} von {{stepCount}}',

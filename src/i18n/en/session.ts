@@ -29,7 +29,9 @@ export const session = {
   storageFailed: {
     title: 'Kladde cannot use this device’s storage',
     subtitle:
-      'Check that the device has free space, that it lets Kladde store data, and that Kladde is up to date. One browser profile holds the data of at most five teachers.',
+      'Check that the device has free space, that it lets Kladde store data, and that Kladde is up to date.',
+    manyTeachers:
+      'If several new teachers have signed in since this page was opened, it has no room for another. Reload the page to make room. Nothing is lost.',
   },
   draftsKept: 'What you were entering was kept. You will find it in the same form.',
   step: 'Step {{step}} of {{stepCount}}',

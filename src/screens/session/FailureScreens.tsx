@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-import { Button } from '../../components';
+import { Button, Notice } from '../../components';
 import { usePorts } from '../../hooks/usePorts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -42,6 +43,7 @@ export function StorageFailedScreen(): ReactElement {
       subtitle={t('storageFailed.subtitle')}
       footer={account && <AccountFooter />}
     >
+      {Platform.OS === 'web' && <Notice message={t('storageFailed.manyTeachers')} />}
       <Button label={t('common:retry')} onPress={() => dispatch(restoreAccount())} />
     </SessionLayout>
   );
