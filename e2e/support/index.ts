@@ -9,7 +9,6 @@ export { Device } from './device';
 export { test } from './fixtures';
 
 export const PHONE_VIEWPORT = { width: 360, height: 740 };
-export const TABLET_VIEWPORT = { width: 820, height: 1180 };
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 
 /** Rejects if the Auth emulator holds no unused link for `email`. */

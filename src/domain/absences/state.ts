@@ -60,17 +60,6 @@ export function findOverlappingAbsences(
   );
 }
 
-/** Returns the state of a student in `periods` of `date`, or undefined if they are present. */
-export function getAbsenceState(
-  absences: readonly Absence[],
-  studentId: string,
-  date: LocalDate,
-  periods: AbsencePeriods,
-): AbsenceState | undefined {
-  const records = findOverlappingAbsences(absences, studentId, date, periods);
-  return records.length > 0 ? mergeAbsences(records) : undefined;
-}
-
 /** Returns the state in `periods` of `date` by student id. Present students have no key. */
 export function getAbsenceStates(
   absences: readonly Absence[],

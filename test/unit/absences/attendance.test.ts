@@ -1,6 +1,5 @@
 import {
   buildAttendanceChanges,
-  getAbsenceState,
   getAbsenceStates,
   listAbsenceEntries,
 } from '../../../src/domain/absences';
@@ -15,7 +14,7 @@ const createAbsence = (fields) =>
 describe('the settled state', () => {
   test('a student without an entry in the periods is present', () => {
     const absences = [createAbsence({ periods: [1] }), createAbsence({ date: '2027-01-05' })];
-    expect(getAbsenceState(absences, student.id, DATE, [2])).toBeUndefined();
+    expect(getAbsenceStates(absences, DATE, [2]).get(student.id)).toBeUndefined();
   });
 
   test('a whole-day entry covers every period', () => {
@@ -27,7 +26,7 @@ describe('the settled state', () => {
       createAbsence({ periods: [1], lateMinutes: 15 }),
       createAbsence({ periods: [1], lateMinutes: 5, excused: true }),
     ];
-    expect(getAbsenceState(absences, student.id, DATE, [1])).toMatchObject({
+    expect(getAbsenceStates(absences, DATE, [1]).get(student.id)).toMatchObject({
       kind: 'late',
       lateMinutes: 15,
       excused: true,
