@@ -51,8 +51,7 @@ export const backup: Translation<'backup'> = {
       'Öffnen Sie eine Sicherung oder die Klassendatei einer anderen Lehrkraft. Sie sehen den Inhalt, bevor etwas hinzugefügt wird.',
     choose: 'Datei auswählen',
     code: 'Code dieser Datei',
-    codeHint:
-      'Er wurde beim Erstellen der Datei angezeigt. Es ist nicht Ihr Wiederherstellungscode.',
+    codeHint: 'Er wurde beim Erstellen der Datei angezeigt. Es ist nicht Ihr Notfallcode.',
     open: 'Datei öffnen',
     checking: 'Datei wird geprüft',
     tables: { classes: 'Klassen', students: 'Lernende', materials: 'Materialien' },

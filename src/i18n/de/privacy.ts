@@ -9,11 +9,11 @@ export const privacy: Translation<'schools'>['privacy'] = {
     },
     device: {
       title: 'Auf diesem Gerät',
-      text: 'Ihre Einträge und Dateien sind verschlüsselt gespeichert und öffnen sich mit Ihrer PIN, per Fingerabdruck oder Gesicht oder mit Ihrem Wiederherstellungscode. Nach dem Abmelden bleiben sie verschlüsselt erhalten. PDF- und CSV-Exporte sind nicht verschlüsselt: Bewahren Sie sie sicher auf.',
+      text: 'Ihre Einträge und Dateien sind verschlüsselt gespeichert und öffnen sich mit Ihrer PIN, per Fingerabdruck oder Gesicht oder mit Ihrem Notfallcode. Nach dem Abmelden bleiben sie verschlüsselt erhalten. PDF- und CSV-Exporte sind nicht verschlüsselt: Bewahren Sie sie sicher auf.',
     },
     server: {
       title: 'Auf dem Server',
-      text: 'Firebase von Google speichert Ihre verschlüsselten Einträge, deren Verlauf, Ihre verschlüsselten Dateien und Ihren Schlüssel, gesichert mit Ihrem Wiederherstellungscode. Kladde ist für die Speicherung in der EU eingerichtet. Der Server sieht, wie viele Einträge jeder Art Sie haben, wie groß sie ungefähr sind und wann sie hochgeladen wurden.',
+      text: 'Firebase von Google speichert Ihre verschlüsselten Einträge, deren Verlauf, Ihre verschlüsselten Dateien und Ihren Schlüssel, gesichert mit Ihrem Notfallcode. Kladde ist für die Speicherung in der EU eingerichtet. Der Server sieht, wie viele Einträge jeder Art Sie haben, wie groß sie ungefähr sind und wann sie hochgeladen wurden.',
     },
     signIn: {
       title: 'Die Anmeldung nutzt Server in den USA',

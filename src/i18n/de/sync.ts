@@ -161,7 +161,7 @@ export const sync: Translation<'sync'> = {
     value: 'Note',
     points: 'Punkte',
     comment: 'Kommentar',
-    content: 'Geplanter Inhalt',
+    content: 'Geplanter Verlauf',
     deletedAt: 'Löschung',
     firstName: 'Vorname',
     homework: 'Hausaufgaben',
