@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     color: darkPalette.colors.text,
   },
-  actions: { flexDirection: 'row', justifyContent: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   spinner: { marginBottom: spacing.sm },
   button: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   buttonLabel: { ...typography.captionStrong, color: darkPalette.tones.warning.text },

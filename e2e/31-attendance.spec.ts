@@ -132,3 +132,14 @@ test.describe('at 00:30 on 1 March in Berlin', () => {
     expect(await teacher.loadRecords('absences', CLASS_ID)).toMatchObject([{ date: '2027-03-01' }]);
   });
 });
+
+test('a long subject stays clear of the quick mark on Today', async ({ page, teacher }) => {
+  const subject = 'Gesellschaftswissenschaften';
+  await teacher.saveRecords({ classes: [createRecord('classes', { subject })] });
+  const card = getLessonCard(page, subject);
+
+  const title = await card.getByText(subject).boundingBox();
+  const quickMark = await card.getByRole('button', { name: 'Everybody present' }).boundingBox();
+
+  expect(title.x + title.width).toBeLessThanOrEqual(quickMark.x);
+});

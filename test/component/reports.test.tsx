@@ -89,6 +89,13 @@ test('the conference sheet on a phone has the averages by type', async () => {
   expect(await screen.findByText('Exam 2.00 · Oral 3.00')).toBeOnTheScreen();
 });
 
+test('the conference sheet of an empty class offers to add students', async () => {
+  await renderScreen(<ConferenceSheetScreen classId={CLASS_ID} />, {
+    records: { classes: [createRecord('classes')] },
+  });
+  expect(await screen.findByRole('button', { name: 'Add students' })).toBeOnTheScreen();
+});
+
 test("the export of all of a student's data has earlier values from the server", async () => {
   const { ports, session } = await renderWithClass(<StudentDataExportButton {...janParams} />);
   await act(async () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { spacing } from '../../config/tokens';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, useAppTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../Text';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 import { useFieldStyles } from './FieldFrame';
@@ -26,12 +27,14 @@ export function DateTimeInput({
   max,
   isInvalid,
 }: DateTimeInputProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { box, inputText } = useFieldStyles();
   const styles = useStyles();
   const { formatDate } = useFormat();
   const [isFocused, setIsFocused] = useState(false);
   const [draft, setDraft] = useState<{ text: string; isValid: boolean } | null>(null);
+  const valueText = value && mode === 'date' ? formatDate(value) : value;
   const { paddingHorizontal, ...boxStyle } = box;
   const style: CSSProperties = {
     ...boxStyle,
@@ -64,17 +67,17 @@ export function DateTimeInput({
           setDraft(null);
         }}
       />
-      {value !== '' && (
-        <View aria-hidden style={[styles.overlay, !isFocused && styles.cover]}>
-          <Text
-            variant={isFocused ? 'label' : 'body'}
-            color={isFocused ? 'primary' : 'text'}
-            numberOfLines={1}
-          >
-            {mode === 'date' ? formatDate(value) : value}
+      <View aria-hidden style={[styles.overlay, !isFocused && styles.cover]}>
+        {isFocused ? (
+          <Text variant="label" color="primary" numberOfLines={1}>
+            {valueText}
           </Text>
-        </View>
-      )}
+        ) : (
+          <Text color={value ? 'text' : 'textSecondary'} numberOfLines={1}>
+            {valueText || t('choose')}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

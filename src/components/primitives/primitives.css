@@ -42,6 +42,8 @@ button.box:enabled:active {
 }
 
 :where(.text) {
+  /* In a row, a long word would otherwise widen the text beyond its parent. */
+  max-width: 100%;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;
@@ -52,7 +54,6 @@ button.box:enabled:active {
 }
 
 :where(.single-line) {
-  max-width: 100%;
   overflow: clip;
   min-width: 0;
   text-overflow: ellipsis;
@@ -62,6 +63,5 @@ button.box:enabled:active {
 :where(.clamped) {
   display: -webkit-box;
   -webkit-box-orient: vertical;
-  max-width: 100%;
   overflow: clip;
 }

@@ -27,6 +27,7 @@ export const appRoutes = {
 
 /** The tab that lies beneath a route when it is opened by its URL. */
 export function getParentTab(routeName: string): TabName {
-  if (routeName in lessonRoutes) return 'Today';
+  if (routeName in lessonRoutes || routeName === 'UnexcusedAbsences') return 'Today';
+  if (routeName === 'GradeScales') return 'Settings';
   return routeName in settingsRoutes || routeName in schoolRoutes ? 'Settings' : 'Classes';
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Screen, Skeleton, Stack, Text } from '../../components';
+import { NoStudents } from '../../components/NoStudents';
 import { getTerm } from '../../domain/calendar';
 import { formatClassName } from '../../domain/classes';
 import type { RangeSelection } from '../../domain/evaluation';
@@ -30,17 +31,18 @@ export function ConferenceSheetScreen({ classId }: { classId: string }): ReactEl
   const year = useSchoolYear(useClassRecords(classId, [])?.schoolClass.schoolYear);
   const [chosenSelection, setChosenSelection] = useState<RangeSelection>();
   const selection = chosenSelection ?? TERM_SELECTIONS[year ? getTerm(year, today) : 1];
-  const evaluation = useEvaluation(classId, null, selection)?.evaluation;
+  const result = useEvaluation(classId, null, selection);
   const title = format.t('conference.title');
 
-  if (!evaluation || !year) {
+  if (!result?.students.length || !year) {
     return (
       <Screen title={title}>
-        <Skeleton />
+        {result && year ? <NoStudents classId={classId} /> : <Skeleton />}
       </Screen>
     );
   }
 
+  const { evaluation } = result;
   const { schoolClass, range } = evaluation;
   const header = (
     <Stack>

@@ -55,8 +55,8 @@ export function LessonMenu({ lesson, tab, onClose }: LessonMenuProps): ReactElem
     onClose();
     action();
   };
-  const getLinkProps = (block: LessonBlock): { value: string; onPress: () => void } => ({
-    value: formatDate(block.date, 'weekdayDayMonth'),
+  const getLinkProps = (block: LessonBlock): { subtitle: string; onPress: () => void } => ({
+    subtitle: formatDate(block.date, 'weekdayDayMonth'),
     onPress: closeAndRun(() => navigate('Lesson', getLessonParams(block, tab))),
   });
   const cancelPeriod = (half: ScheduledLesson): Promise<boolean> =>

@@ -12,7 +12,7 @@ import {
   type Tone,
 } from '../../../components';
 import { getTabStopProps } from '../../../components/tabStop';
-import { fonts, radii, sizes, spacing } from '../../../config/tokens';
+import { fonts, maxFontScales, radii, sizes, spacing } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { createStyles, useAppTheme } from '../../../hooks/useTheme';
@@ -80,6 +80,12 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
   );
 });
 
+const SEAT_TEXT_PROPS = {
+  variant: 'label',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: maxFontScales.fixedFrame,
+} as const;
+
 export const StudentSeat = memo(function StudentSeat(props: StudentControlProps): ReactElement {
   const { student, label, shortLabel = label, tone, onPress, onOpenOptions } = props;
   const styles = useStyles();
@@ -96,14 +102,14 @@ export const StudentSeat = memo(function StudentSeat(props: StudentControlProps)
         tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].solid },
       ]}
     >
-      <Text variant="label" numberOfLines={1} style={[styles.seatName, { color }]}>
+      <Text {...SEAT_TEXT_PROPS} style={[styles.seatText, styles.seatName, { color }]}>
         {student.firstName}
       </Text>
-      <Text variant="label" color="textSecondary" numberOfLines={1} style={tone && { color }}>
+      <Text {...SEAT_TEXT_PROPS} color="textSecondary" style={[styles.seatText, tone && { color }]}>
         {student.lastName}
       </Text>
       {tone && (
-        <Text variant="label" numberOfLines={1} style={[styles.seatName, { color }]}>
+        <Text {...SEAT_TEXT_PROPS} style={[styles.seatText, styles.seatName, { color }]}>
           {shortLabel}
         </Text>
       )}
@@ -137,11 +143,12 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.card,
   },
+  seatText: { letterSpacing: -0.3 },
   seatName: { fontFamily: fonts.semiBold },
 }));
