@@ -9,7 +9,7 @@ export interface Option<Value extends OptionValue = string> {
   /** Shown by pickers only. */
   subtitle?: string;
   /** Replaces an abbreviated `label` for screen readers. */
-  accessibilityLabel?: string;
+  'aria-label'?: string;
   icon?: IconName;
   tone?: Tone;
   disabled?: boolean;

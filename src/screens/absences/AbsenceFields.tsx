@@ -89,7 +89,7 @@ export function AbsenceFields({
           options={PERIODS.map((period) => ({
             value: period,
             label: String(period),
-            accessibilityLabel: formatPeriods(t, [period]),
+            'aria-label': formatPeriods(t, [period]),
           }))}
         />
       )}

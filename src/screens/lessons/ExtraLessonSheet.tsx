@@ -115,7 +115,7 @@ export function ExtraLessonSheet({
         options={PERIODS.map((value) => ({
           value,
           label: String(value),
-          accessibilityLabel: formatPeriods([value]),
+          'aria-label': formatPeriods([value]),
         }))}
         value={periods.value}
         onChange={periods.onChange}
