@@ -1,3 +1,4 @@
+import { createSlot } from '../test/support/calendar';
 import { createRecord } from '../test/support/records';
 import { DESKTOP_VIEWPORT, expect, test } from './support';
 import { openClass } from './support/classes';
@@ -17,6 +18,20 @@ test('a reload keeps the route, and the back button then leads to its tab', asyn
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(getSelectedTab(page, 'Classes')).toBeVisible();
+});
+
+test('a form on Today keeps its input when a tablet is rotated', async ({ teacher, page }) => {
+  const [width, height] = [820, 1180];
+  await teacher.saveRecords({ classes: [createRecord('classes')], slots: [createSlot(3, 1)] });
+  await page.setViewportSize({ width, height });
+  await page.getByRole('button', { name: 'Add extra lesson' }).click();
+  await page.getByRole('textbox', { name: 'Room' }).fill('Lab 2');
+
+  await page.setViewportSize({ width: height, height: width });
+
+  const getScheduleX = async () => (await page.getByTestId('today-lessons').boundingBox())?.x;
+  await expect.poll(getScheduleX).toBeGreaterThan(height / 2);
+  await expect(page.getByRole('textbox', { name: 'Room' })).toHaveValue('Lab 2');
 });
 
 test.describe('on a PC', () => {

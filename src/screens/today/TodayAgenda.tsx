@@ -24,22 +24,35 @@ export function TodayAgenda({ sources, date, hasTwoColumns }: TodayAgendaProps):
   const today = useToday();
   const time = useClockValue(toLocalTime);
   const entry = useMemo(() => findUpcomingEntry(sources, today, time), [sources, today, time]);
-  const schedule = <DaySchedule sources={sources} date={date ?? today} today={today} />;
+  const overview = (
+    <>
+      {entry && <LessonHero entry={entry} today={today} time={time} />}
+      <Deferred>
+        <EmptyClassesNotice />
+      </Deferred>
+    </>
+  );
+  const links = (
+    <Deferred>
+      <UnexcusedAbsencesCard />
+      <PlanningLinks />
+    </Deferred>
+  );
 
+  // `DaySchedule` keeps its parent in both layouts, so that its open sheets survive a rotation.
   return (
     <Stack direction="row" align="flex-start" gap="xxl">
+      {hasTwoColumns && (
+        <Stack grow gap="lg">
+          {overview}
+          {links}
+        </Stack>
+      )}
       <Stack grow gap="lg">
-        {entry && <LessonHero entry={entry} today={today} time={time} />}
-        <Deferred>
-          <EmptyClassesNotice />
-        </Deferred>
-        {!hasTwoColumns && schedule}
-        <Deferred>
-          <UnexcusedAbsencesCard />
-          <PlanningLinks />
-        </Deferred>
+        {!hasTwoColumns && overview}
+        <DaySchedule sources={sources} date={date ?? today} today={today} />
+        {!hasTwoColumns && links}
       </Stack>
-      {hasTwoColumns && <Stack grow>{schedule}</Stack>}
     </Stack>
   );
 }
