@@ -75,3 +75,55 @@ describe('parsePastedGrades', () => {
     );
   });
 });
+
+describe('the table that follows a change', () => {
+  const grade = createRecord('grades', { assessmentId: exam.id, studentId: student.id, value: 2 });
+  const oralGrade = createRecord('grades', {
+    ...grade,
+    id: 'oral',
+    assessmentId: oral.id,
+    value: 4,
+  });
+  const records = { assessments: [oral, exam], grades: [grade, oralGrade], absences: [] };
+
+  function createRowsAround(overrides, rowStudent = student) {
+    const rowBefore = createTable(records).getRow(rowStudent);
+    return { rowBefore, rowAfter: createTable({ ...records, ...overrides }).getRow(rowStudent) };
+  }
+
+  it('reuses the row of a student whose grades are unchanged', () => {
+    const { rowBefore, rowAfter } = createRowsAround({ grades: [grade] }, students[1]);
+
+    expect(rowAfter).toBe(rowBefore);
+  });
+
+  it.each([
+    ['an edited grade', { grades: [{ ...grade, value: 4 }, oralGrade] }, 4],
+    ['a cleared grade', { grades: [grade] }, 2],
+    [
+      'new weights',
+      {
+        assessments: [
+          { ...oral, weight: 3 },
+          { ...exam, weight: 1 },
+        ],
+      },
+      3.5,
+    ],
+    [
+      'new grade groups',
+      { schoolClass: { ...schoolClass, gradeGroups: [{ types: ['oral'], share: 100 }] } },
+      4,
+    ],
+  ])('averages with %s', (_change, overrides, expectedAverage) => {
+    expect(createRowsAround(overrides).rowAfter.average.value).toBe(expectedAverage);
+  });
+
+  it('shows a new absence on the day of an exam', () => {
+    const absence = createRecord('absences', { studentId: students[1].id, date: exam.date });
+
+    const { rowAfter } = createRowsAround({ absences: [absence] }, students[1]);
+
+    expect(rowAfter.getCell(exam).status).toBe('stillToWrite');
+  });
+});
