@@ -40,19 +40,19 @@ export function useDraftState<Value>(
 }
 
 /**
- * Makes the edited fields of `form` survive the app lock, unless `isSavedOnLock` returns true.
+ * Makes the edited fields of `form` survive the app lock, or what `selectFields` returns instead.
  * The other fields start from their current defaults, which may have been synced in the meantime.
  */
 export function useFormDraft<Values extends FieldValues, Output>(
   key: DraftKey,
   { formState, getValues, setValue }: UseFormReturn<Values, unknown, Output>,
-  isSavedOnLock?: () => boolean,
+  selectFields: (edits: FieldValues) => FieldValues | undefined = (edits) => edits,
 ): void {
   const { defaultValues = {}, isSubmitting } = formState;
   const draft = useRestoredDraft<FieldValues>(key);
   useKeepOnLock(key, () => {
     const edits = pickEditedFields<FieldValues>(defaultValues, getValues());
-    return isSubmitting || isSavedOnLock?.() || Object.keys(edits).length === 0 ? undefined : edits;
+    return isSubmitting || Object.keys(edits).length === 0 ? undefined : selectFields(edits);
   });
 
   useEffect(() => {

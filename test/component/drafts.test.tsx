@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '../../src/components';
 import { buildInsert, buildUpdate } from '../../src/domain/records/changes';
+import { useToday } from '../../src/hooks/useToday';
 import { AbsenceSheet } from '../../src/screens/absences/AbsenceSheet';
 import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
 import { StudentSheet } from '../../src/screens/classes/StudentSheet';
@@ -24,7 +25,7 @@ const schoolClass = createRecord('classes');
 
 function FormOpener({ Form }) {
   const [isOpen, setIsOpen] = useState(false);
-  const props = { classId: CLASS_ID, schoolClass, date: '2027-01-08' };
+  const props = { classId: CLASS_ID, schoolClass, date: useToday() };
   if (isOpen) return <Form {...props} onClose={() => setIsOpen(false)} />;
   return <Button label="Open form" onPress={() => setIsOpen(true)} />;
 }
@@ -85,6 +86,17 @@ describe('unsubmitted input across the auto-lock', () => {
     await triggerAutoLock();
     await reopenForm();
     expect(await screen.findByLabelText(/^First name.*2/)).toHaveDisplayValue('Mia Lena');
+  });
+
+  it('keeps its date when the form is opened again on a later day', async () => {
+    const { ports, triggerAutoLock } = await renderForm(AbsenceSheet);
+    await fillField(/^Reason/, 'Dentist');
+    const dateText = screen.getByText(/20\d\d/).props.children;
+    await triggerAutoLock();
+    await act(async () => ports.clock.advance(24 * 60 * 60_000));
+    await reopenForm();
+    expect(await screen.findByLabelText(/^Reason/)).toHaveDisplayValue('Dentist');
+    expect(screen.getByText(/20\d\d/)).toHaveTextContent(dateText);
   });
 
   it('is saved by the next submit', async () => {

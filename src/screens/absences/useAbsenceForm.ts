@@ -49,7 +49,9 @@ export function useAbsenceForm({
     resolver: zodResolver(absenceDraftSchema),
     defaultValues: createAbsenceDraft(editedEntry ?? initialValues),
   });
-  useFormDraft(['absence', schoolClass.id, editedEntry?.id ?? initialValues], form);
+  // A new entry keeps all its fields, because the default date may be another one after the lock.
+  const subject = editedEntry?.id ?? (initialValues.studentId ? initialValues : schoolClass.id);
+  useFormDraft(['absence', subject], form, (edits) => (editedEntry ? edits : form.getValues()));
   const values = useWatch({ control: form.control });
   const draft = absenceDraftSchema.safeParse(values).data;
   const student = students.find(({ id }) => id === values.studentId);

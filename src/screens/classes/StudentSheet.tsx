@@ -72,7 +72,9 @@ export function StudentSheet({
 
   const getValuesWithEditedNotes = (): z.infer<typeof formSchema> | undefined =>
     dirtyFields.notes ? formSchema.safeParse(getValues()).data : undefined;
-  useFormDraft(['student', student?.id ?? classId], form, () => !!getValuesWithEditedNotes());
+  useFormDraft(['student', student?.id ?? classId], form, (edits) =>
+    getValuesWithEditedNotes() ? undefined : edits,
+  );
   const closeSheet = useSaveOnInterruption(() => {
     const values = getValuesWithEditedNotes();
     if (values && !isSubmitting) void saveValues(values);

@@ -96,11 +96,10 @@ export function useAssessmentForm({
     const { data } = createAssessmentFormSchema(highestPoints).safeParse(form.getValues());
     return data?.note === note ? undefined : data;
   };
-  useFormDraft(
-    ['assessment', assessment?.id ?? table.schoolClass.id],
-    form,
-    () => !!getValuesWithEditedNote(),
-  );
+  useFormDraft(['assessment', assessment?.id ?? table.schoolClass.id], form, (edits) => {
+    if (getValuesWithEditedNote()) return undefined;
+    return assessment ? edits : form.getValues();
+  });
   const closeSheet = useSaveOnInterruption(() => {
     const values = getValuesWithEditedNote();
     if (values && !form.formState.isSubmitting) void saveFields(values);
