@@ -1,5 +1,4 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
@@ -30,18 +29,12 @@ function PreferencesProvider({ children }: { children: ReactNode }): ReactElemen
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
   const language = languagePreference === 'system' ? getDeviceLanguage() : languagePreference;
 
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
-
   return (
-    <I18nextProvider i18n={i18n}>
-      <LanguageContext value={language}>
-        <ThemeContext value={theme}>
-          <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
-        </ThemeContext>
-      </LanguageContext>
-    </I18nextProvider>
+    <LanguageContext value={language}>
+      <ThemeContext value={theme}>
+        <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
+      </ThemeContext>
+    </LanguageContext>
   );
 }
 

@@ -2,7 +2,6 @@ import './pluralRules';
 
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { de } from './de';
 import { en } from './en';
@@ -17,11 +16,12 @@ export function getDeviceLanguage(): Language {
   return codes.find((code): code is Language => code !== null && code in resources) ?? 'en';
 }
 
+/** Its language never changes: each `t` function is bound to a language of its own. */
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources,
-  lng: getDeviceLanguage(),
+  lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,

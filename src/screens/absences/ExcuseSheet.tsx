@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, RowGroup, Sheet, TextField } from '../../components';
 import { listUnexcusedAbsences } from '../../domain/absences';
@@ -10,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useTeachingDays } from '../../hooks/useTeachingDays';
 import { formatUnexcusedTime } from '../../i18n/absenceFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AbsenceRow } from './AbsenceRow';
 import { DateRangeFields } from './DateRangeFields';
 import { useExcuse } from './useExcuse';

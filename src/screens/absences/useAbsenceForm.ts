@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   absenceDraftSchema,
@@ -16,6 +15,7 @@ import { buildDelete } from '../../domain/records/changes';
 import { useFormDraft } from '../../hooks/useDraft';
 import { useSave } from '../../hooks/useSave';
 import type { TeachingDays } from '../../hooks/useTeachingDays';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface AbsenceFormOptions {
   records: ClassRecords<'students' | 'absences'>;

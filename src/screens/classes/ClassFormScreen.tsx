@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ChoiceChips, FormTextField, Screen, Skeleton } from '../../components';
 import { GradeScaleField } from '../../components/grades/GradeScaleField';
@@ -17,6 +16,7 @@ import { usePorts } from '../../hooks/usePorts';
 import { useAccountRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ClassParamList } from '../../navigation/routes/classRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';

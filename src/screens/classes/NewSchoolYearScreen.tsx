@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -20,6 +19,7 @@ import { ROSTER_TABLES } from '../../domain/rosterCopy';
 import { useDraftState } from '../../hooks/useDraft';
 import { useActiveClasses, useRecordsOfClasses } from '../../hooks/useRecords';
 import { usePendingSave } from '../../hooks/usePendingSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 function hasValidName({ nextName }: Promotion): boolean {

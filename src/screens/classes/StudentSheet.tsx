@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { Button, DateField, FormTextField, Sheet } from '../../components';
@@ -16,6 +15,7 @@ import { useFormDraft } from '../../hooks/useDraft';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSave } from '../../hooks/useSave';
 import { useSaveOnInterruption } from '../../hooks/useSaveOnInterruption';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface StudentSheetProps {
   classId: string;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -14,6 +13,7 @@ import { ASSESSMENT_TYPES } from '../../domain/grading/scales';
 import { parseWeight, type GradeColumn } from '../../domain/imports/gradeSheet';
 import { useDraftState } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface GradeColumnProps {
   column: GradeColumn;

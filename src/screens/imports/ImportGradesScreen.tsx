@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, PagedRows, Screen, Section } from '../../components';
 import {
@@ -17,6 +16,7 @@ import type { Sheet } from '../../domain/imports/sheet';
 import { useDraftState } from '../../hooks/useDraft';
 import { usePendingSave } from '../../hooks/usePendingSave';
 import { useClassRecords } from '../../hooks/useRecords';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ClassParamList } from '../../navigation/routes/classRoutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ChosenFile, FilePrompt } from './FileChooser';

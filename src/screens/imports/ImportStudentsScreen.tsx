@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findClassListSheet } from '../../domain/imports/classList';
 import { useDraftState } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ClassParamList } from '../../navigation/routes/classRoutes';
 import { ChosenFile, FilePrompt } from './FileChooser';
 import { SheetPicker } from './SheetPicker';

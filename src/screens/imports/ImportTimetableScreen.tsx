@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, DateField, Notice, Picker, Screen, Section } from '../../components';
 import { formatClassName } from '../../domain/classes';
@@ -11,6 +10,7 @@ import {
 } from '../../domain/imports/untisTimetable';
 import { useDraftState } from '../../hooks/useDraft';
 import { usePendingSave } from '../../hooks/usePendingSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CourseCard, SkippedPeriods } from './CourseCard';
 import { ChosenFile, FilePrompt } from './FileChooser';

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, TextField } from '../../components';
 import { parseDelimitedText } from '../../domain/imports/delimitedText';
 import { ImportError, type Sheet } from '../../domain/imports/sheet';
 import { useDraftState } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ClassParamList } from '../../navigation/routes/classRoutes';
 import { StudentPreview } from './StudentPreview';
 

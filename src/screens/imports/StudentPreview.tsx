@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -19,6 +18,7 @@ import {
 } from '../../domain/imports/studentImport';
 import { MAX_CLASS_NAME_LENGTH } from '../../domain/records/roster';
 import { usePendingSave } from '../../hooks/usePendingSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { ColumnsCard } from './ColumnsCard';

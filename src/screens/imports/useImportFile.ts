@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ImportError, type Sheet } from '../../domain/imports/sheet';
 import { useDraftState, type DraftKey } from '../../hooks/useDraft';
 import { usePorts } from '../../hooks/usePorts';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export interface ImportFile<Content> {
   /** The last file that was read without error. `key` changes with every file. */

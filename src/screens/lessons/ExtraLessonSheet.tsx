@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -28,6 +27,7 @@ import { useFormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { formatLessonName, useLessonFormat } from '../../hooks/useLessonFormat';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface ExtraLessonSheetProps {
   sources: AgendaSources;

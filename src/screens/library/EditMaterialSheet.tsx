@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
@@ -24,6 +23,7 @@ import {
 } from '../../domain/records/material';
 import { useFormDraft } from '../../hooks/useDraft';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DeleteMaterialButton } from './DeleteMaterialButton';
 
 const formSchema = materialSchema

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, FormTextField } from '../../components';
@@ -11,6 +10,7 @@ import { MAX_TITLE_LENGTH, webUrlSchema } from '../../domain/records/material';
 import { useFormDraft } from '../../hooks/useDraft';
 import { usePorts } from '../../hooks/usePorts';
 import { useSave } from '../../hooks/useSave';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const linkFormSchema = z.object({
   url: z

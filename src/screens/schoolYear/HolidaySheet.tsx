@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, Sheet } from '../../components';
 import { createHolidaySchema, hasSameDates, mergeHolidays } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import type { Holiday } from '../../domain/records/schedule';
 import { useFormDraft } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FormDateField } from './FormDateField';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet } from '../../components';
 import { createTermDatesSchema, type TermDates } from '../../domain/calendar';
 import { pickEditedFields } from '../../domain/records/editedFields';
 import { useFormDraft } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FormDateField } from './FormDateField';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 

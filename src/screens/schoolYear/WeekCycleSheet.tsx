@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -20,6 +19,7 @@ import { useFormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { useLessonFormat } from '../../hooks/useLessonFormat';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SchoolYearSheetProps } from './useSaveSchoolYear';
 
 interface WeekCycleSheetProps extends SchoolYearSheetProps {

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
@@ -18,6 +17,7 @@ import type { SeatingPlan } from '../../domain/records';
 import { MAX_GRID_SIZE, seatingPlanSchema } from '../../domain/records/seatingPlan';
 import type { LayoutFields } from '../../domain/seating/plans';
 import { useFormDraft } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface LayoutSheetProps {
   /** The id of the edited plan, or of the class that gets a new one. */

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ScreenBody, Skeleton } from '../../components';
@@ -18,6 +17,7 @@ import { usePorts } from '../../hooks/usePorts';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LayoutBar } from './LayoutBar';
 import { LayoutSheet } from './LayoutSheet';
 import { NoSeatingPlan } from './NoSeatingPlan';

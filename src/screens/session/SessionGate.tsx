@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTranslation } from '../../i18n/useTranslation';
 import { getDrafts } from '../../store/drafts';
 import {
   finishLocking,

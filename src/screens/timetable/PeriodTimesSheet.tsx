@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, TimeField } from '../../components';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../../domain/calendar';
 import { useDraftState } from '../../hooks/useDraft';
 import { formatTimes, useLessonFormat } from '../../hooks/useLessonFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface PeriodTimesSheetProps {
   bellTimes: BellTimes;

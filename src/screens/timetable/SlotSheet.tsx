@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Sheet } from '../../components';
 import { ConflictEntries } from '../../components/sync/ConflictEntries';
@@ -18,6 +17,7 @@ import { useFormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { useHaptics } from '../../hooks/useHaptics';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Cell } from './cell';
 import { SlotFields } from './SlotFields';
 import { useSaveSchedule } from './useSaveSchedule';

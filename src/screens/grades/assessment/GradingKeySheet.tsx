@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Chip, FormTextField, Sheet, Stack, Text } from '../../../components';
@@ -13,6 +12,7 @@ import type { GradingKey } from '../../../domain/records/grading';
 import { useFormDraft } from '../../../hooks/useDraft';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useSave } from '../../../hooks/useSave';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface GradingKeySheetProps {
   assessment: Assessment;

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { buildAssessmentUpdate } from '../../../domain/grading/assessmentChanges';
 import {
@@ -20,6 +19,7 @@ import { usePorts } from '../../../hooks/usePorts';
 import { useSave } from '../../../hooks/useSave';
 import { useSaveOnInterruption } from '../../../hooks/useSaveOnInterruption';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export interface AssessmentFormOptions {
   table: GradeTable;

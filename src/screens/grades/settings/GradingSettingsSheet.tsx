@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceChips, Sheet } from '../../../components';
 import { GradeScaleField } from '../../../components/grades/GradeScaleField';
@@ -14,6 +13,7 @@ import { useDraftState, useFormDraft } from '../../../hooks/useDraft';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useSave } from '../../../hooks/useSave';
 import { formatClassName } from '../../../domain/classes';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { GradeGroupsFields } from './GradeGroupsFields';
 
 interface GradingSettingsSheetProps {

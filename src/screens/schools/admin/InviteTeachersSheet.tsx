@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ProgressBar, Sheet, TextField } from '../../../components';
 import { INVITE_VALIDITY_DAYS, MAX_INVITES_PER_REQUEST } from '../../../domain/schools/contract';
@@ -8,6 +7,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useDraftState } from '../../../hooks/useDraft';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { sendInvites } from '../../../store/schools/sendInvites';
 import { SchoolErrorNotice } from '../SchoolErrorNotice';
 
@@ -22,7 +22,7 @@ export function InviteTeachersSheet({
   onChanged,
   onClose,
 }: InviteTeachersSheetProps): ReactElement {
-  const { t, i18n } = useTranslation('schools');
+  const { t, language } = useTranslation('schools');
   const dispatch = useAppDispatch();
   const { showMessage } = useFeedback();
   const [text, setText] = useDraftState(['invitees', initialText], initialText);
@@ -41,7 +41,7 @@ export function InviteTeachersSheet({
 
   const sending = useAction(async () => {
     setProgress(0);
-    const unsentEmails = await dispatch(sendInvites(emails, i18n.language, setProgress));
+    const unsentEmails = await dispatch(sendInvites(emails, language, setProgress));
     onChanged();
     if (unsentEmails.length > 0) {
       setText(unsentEmails.join('\n'));

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, Sheet } from '../../../components';
 import {
@@ -12,6 +11,7 @@ import {
 import { useAction } from '../../../hooks/useAction';
 import { useFormDraft } from '../../../hooks/useDraft';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { callFunction } from '../../../store/schools/callFunction';
 import { SchoolErrorNotice } from '../SchoolErrorNotice';
 
