@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -102,9 +102,12 @@ export function MaterialPickerSheet({
             ListHeaderComponent={<MaterialFilters {...search} />}
             ListHeaderComponentStyle={styles.filters}
             ListEmptyComponent={
-              <Text color="textSecondary" align="center">
-                {t(materials ? 'noMatches.title' : 'common:loading')}
-              </Text>
+              // FlatList passes `onLayout` to this element, which `Text` does not accept.
+              <View>
+                <Text color="textSecondary" align="center">
+                  {t(materials ? 'noMatches.title' : 'common:loading')}
+                </Text>
+              </View>
             }
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === search.results.length - 1}>
