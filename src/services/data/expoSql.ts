@@ -8,6 +8,7 @@ import {
 
 import type { SqlDatabase, SqlPort, SqlStatement, SqlValue } from '../../ports/sql';
 import { completeFilePool } from './sqlFilePool';
+import { runTransaction } from './sqlTransaction';
 import { decodeRow, encodeParameter } from './sqlValues';
 
 export function createExpoSql(): SqlPort {
@@ -58,11 +59,7 @@ function wrapConnection(connection: SQLiteDatabase, mutex: Mutex): SqlDatabase {
     queryRows: <Row>(statement: SqlStatement) =>
       mutex.runExclusive(() => runStatement<Row>(statement)),
     executeTransaction: (statements) =>
-      mutex.runExclusive(() =>
-        connection.withTransactionAsync(async () => {
-          for (const statement of statements) await runStatement(statement);
-        }),
-      ),
+      mutex.runExclusive(() => runTransaction(connection, statements, runStatement)),
     close: () =>
       mutex.runExclusive(async () => {
         for (const statement of preparedStatements.values()) await statement.finalizeAsync();

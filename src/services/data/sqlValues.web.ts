@@ -6,7 +6,7 @@ import type { SqlValue } from '../../ports/sql';
 // that view, and posting it copies the whole memory. Bytes are therefore stored as tagged text.
 const BYTES_PREFIX = '\u0001base64:';
 
-export function encodeParameter(value: SqlValue): SqlValue {
+export function encodeParameter(value: SqlValue): Exclude<SqlValue, Uint8Array> {
   return value instanceof Uint8Array ? BYTES_PREFIX + base64.encode(value) : value;
 }
 
