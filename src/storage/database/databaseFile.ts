@@ -4,12 +4,14 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { SqlDatabase, SqlPort } from '../../ports/sql';
 import { readQueueSummary, type QueueSummary } from '../queueSummary';
 import { readMetadataCiphertext } from '../syncMetadata';
+import { readLikelyAgendaRows, type PageRow } from './pageRows';
 
 /** An open database, with what a session needs first and can read without a key. */
 export interface DatabaseFile {
   database: SqlDatabase;
   metadataCiphertext: Uint8Array | null;
   summary: QueueSummary;
+  readAheadRows: PageRow[];
 }
 
 /** Entry n migrates format n to format n + 1. A released entry never changes. */
@@ -65,6 +67,8 @@ export async function openDatabaseFile(sql: SqlPort, uid: string): Promise<Datab
       database,
       metadataCiphertext: await readMetadataCiphertext(database),
       summary: await readQueueSummary(database),
+      // A damaged page fails the screen that needs it, and must not keep the others closed.
+      readAheadRows: await readLikelyAgendaRows(database).catch(() => []),
     };
   } catch (error) {
     await database.close();

@@ -10,6 +10,7 @@ import { readRecord } from '../replica/readState';
 import { buildMetadataStatement, decryptMetadata, type SyncMetadata } from '../syncMetadata';
 import type { UnlockedKeys } from '../unlockedKeys';
 import { openDatabaseFile } from './databaseFile';
+import type { PageRow } from './pageRows';
 import { PageStore } from './pageStore';
 import { createRowCipher, type RowCipher } from './rowCipher';
 import { Transaction } from './transaction';
@@ -30,8 +31,9 @@ export class LocalStore {
     private readonly cipher: RowCipher,
     public metadata: SyncMetadata,
     public summary: QueueSummary,
+    readAheadRows: readonly PageRow[],
   ) {
-    this.pages = new PageStore(database, cipher);
+    this.pages = new PageStore(database, cipher, readAheadRows);
     this.schedulePrefetch = (partition) => this.pages.schedulePrefetch(partition);
   }
 
@@ -40,11 +42,11 @@ export class LocalStore {
     keys: UnlockedKeys,
     databaseFile = openDatabaseFile(ports.sql, keys.uid),
   ): Promise<LocalStore> {
-    const { database, metadataCiphertext, summary } = await databaseFile;
+    const { database, metadataCiphertext, summary, readAheadRows } = await databaseFile;
     try {
       const cipher = await createRowCipher(ports.crypto, keys);
       const metadata = await decryptMetadata(metadataCiphertext, cipher);
-      return new LocalStore(keys.uid, database, cipher, metadata, summary);
+      return new LocalStore(keys.uid, database, cipher, metadata, summary, readAheadRows);
     } catch (error) {
       await database.close();
       throw error;

@@ -1,7 +1,9 @@
+import { groupBy } from '../../domain/groupBy';
 import { getPartitionKey, type Partition, type Table } from '../../domain/records';
 import type { SqlDatabase, SqlStatement } from '../../ports/sql';
 import type { RecordReference } from '../recordRepository';
 import type { RecordState } from '../replica/recordState';
+import { readPageRows, type PageRow } from './pageRows';
 import type { RowCipher } from './rowCipher';
 
 /** A save rewrites one page, and a load decrypts once per page. */
@@ -11,23 +13,22 @@ const MAX_CACHED_PARTITIONS = 128;
 
 type Page = Map<string, RecordState>;
 
-interface PageRow {
-  partitionKey: string;
-  pageIndex: number;
-  ciphertext: Uint8Array;
-}
-
 /** Stores each partition as encrypted pages of records. Callers serialise access to it. */
 export class PageStore {
   /** Decrypted pages by partition key, least recently used first. */
   private readonly cache = new Map<string, Page[]>();
   private readonly prefetchKeys = new Set<string>();
   private readonly dirtyPages = new Map<Page, Omit<PageRow, 'ciphertext'>>();
+  /** Rows read ahead, by partition key. A write follows a load, so none of them is outdated. */
+  private readonly readAheadRows: Map<string, PageRow[]>;
 
   constructor(
     private readonly database: SqlDatabase,
     private readonly cipher: RowCipher,
-  ) {}
+    readAheadRows: readonly PageRow[],
+  ) {
+    this.readAheadRows = groupBy(readAheadRows, (row) => row.partitionKey);
+  }
 
   /** Includes `partition` in the next query, so that concurrent loads share one round trip. */
   schedulePrefetch(partition: Partition): void {
@@ -48,15 +49,10 @@ export class PageStore {
 
     const prefetchKeys = [...this.prefetchKeys].filter((key) => !this.cache.has(key));
     const keys = [...missingKeys, ...prefetchKeys.slice(0, MAX_CACHED_PARTITIONS - 1)];
-    const rows = await this.database.queryRows<PageRow>({
-      sql: `SELECT partition_key AS partitionKey, page_index AS pageIndex, ciphertext FROM pages
-        WHERE partition_key IN (SELECT value FROM json_each(?))
-        ORDER BY partition_key, page_index`,
-      parameters: [JSON.stringify(keys)],
-    });
+    const rowsByKey = await this.takeRows(keys);
     const results = await Promise.allSettled(
       keys.map(async (key) => {
-        const partitionRows = rows.filter((row) => row.partitionKey === key);
+        const partitionRows = rowsByKey.get(key) ?? [];
         this.cache.set(key, await Promise.all(partitionRows.map((row) => this.decryptPage(row))));
       }),
     );
@@ -129,6 +125,14 @@ export class PageStore {
   clearCache(): void {
     this.cache.clear();
     this.dirtyPages.clear();
+  }
+
+  private async takeRows(keys: readonly string[]): Promise<Map<string, PageRow[]>> {
+    const rows = keys.flatMap((key) => this.readAheadRows.get(key) ?? []);
+    const otherKeys = keys.filter((key) => !this.readAheadRows.has(key));
+    for (const key of keys) this.readAheadRows.delete(key);
+    if (otherKeys.length > 0) rows.push(...(await readPageRows(this.database, otherKeys)));
+    return groupBy(rows, (row) => row.partitionKey);
   }
 
   private getPages(partition: Partition): Page[] {

@@ -2,7 +2,14 @@ import { createDeriveId } from '../../../src/storage/deriveId';
 import { deleteLocalDatabase } from '../../../src/sync/dataSession';
 import { createTestKeys } from '../../support/dataPorts';
 import { CLASS_ID, createId } from '../../support/records';
-import { buildStudentInsert, buildStudentInserts, openDevice, UID } from '../../support/syncDevice';
+import {
+  buildLessonUpsert,
+  buildStudentInsert,
+  buildStudentInserts,
+  LESSON,
+  openDevice,
+  UID,
+} from '../../support/syncDevice';
 
 let device, sql, databaseName;
 
@@ -114,5 +121,24 @@ describe('deriveId', () => {
 
   test('depends on the boundaries between its parts', () => {
     expect(deriveId('ab', 'c')).not.toBe(deriveId('a', 'bc'));
+  });
+});
+
+describe('pages that were read ahead', () => {
+  beforeEach(async () => {
+    await device.saveChanges(buildLessonUpsert({ topic: 'Fractions' }));
+    await device.restart();
+  });
+
+  test('load without another query', async () => {
+    const calls = recordSqlCalls();
+    expect(await device.getRecord(LESSON)).toMatchObject({ topic: 'Fractions' });
+    expect(calls).toEqual([]);
+  });
+
+  test('do not come back after a later edit and a failed write', async () => {
+    await device.saveChanges(buildLessonUpsert({ topic: 'Decimals' }));
+    await expect(device.saveChanges(buildLessonUpsert({ topic: 5 }))).rejects.toThrow('topic');
+    expect(await device.getRecord(LESSON)).toMatchObject({ topic: 'Decimals' });
   });
 });
