@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { startLongPress } from './longPress';
 import type { TouchableProps } from './props';
+import { clickOnRelease } from './touchRelease';
 import { resolveWebStyle } from './webStyle';
 
 /** The browser handles the keyboard and the pressed state, so a press renders nothing. */
@@ -27,6 +28,7 @@ export function Touchable({
       data-testid={testID}
       onClick={() => onPress?.()}
       onPointerDown={onLongPress && ((event) => startLongPress(event, onLongPress))}
+      onTouchStart={clickOnRelease}
     />
   );
 }

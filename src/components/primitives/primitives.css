@@ -65,3 +65,8 @@ button.box:enabled:active {
   -webkit-box-orient: vertical;
   overflow: clip;
 }
+
+/* A change in one row of a table then repaints only that row. */
+:where(.box[role='row']) {
+  contain: layout style;
+}
