@@ -51,6 +51,7 @@ export async function enterGrade(page, studentName, title, text) {
   await page.keyboard.type(text);
   await finishGradeEntry(page);
   await expect(getGradeCell(page, studentName, title)).toHaveText(new RegExp(`^${text}( |$)`));
+  await expect(getGradeCell(page, studentName, title)).not.toHaveAttribute('aria-busy');
 }
 
 /** Opens the sheet with a grade's comment, conflict entries and history, and returns it. */

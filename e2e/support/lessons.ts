@@ -25,14 +25,14 @@ export const getStudentButton = (page, name, state = '') =>
 
 export async function markAbsent(page, name) {
   await getStudentButton(page, name, 'Present').click();
-  await expect(getStudentButton(page, name, 'Absent')).toBeVisible();
+  await expect(getStudentButton(page, name, 'Absent')).not.toHaveAttribute('aria-busy');
 }
 
 /** `choice` is "Present", "Absent", "Excused", "School event" or a lateness such as "10 min". */
 export async function chooseAttendance(page, name, choice) {
   await page.getByRole('button', { name: `Late or excused: ${name}` }).click();
   await page.getByRole('dialog').getByRole('radio', { name: choice, exact: true }).click();
-  await expect(getStudentButton(page, name, choice)).toBeVisible();
+  await expect(getStudentButton(page, name, choice)).not.toHaveAttribute('aria-busy');
 }
 
 /** `cell` is a weekday and a period, as in "Monday, period 2". */

@@ -84,8 +84,29 @@ describe('GradesTab', () => {
     await expectLabel('Mia Adler, Fractions: 7, Points 27.5');
   });
 
-  it('keeps a grade whose write failed, and stores it on a retry', async () => {
+  it('shows a grade as busy until it is stored', async () => {
     const { session } = await renderWithClass(tab);
+    jest.spyOn(session.records, 'saveChanges').mockReturnValueOnce(new Promise(() => {}));
+
+    await pressLabel('Mia Adler, Fractions: no grade');
+    await pressLabel('2');
+
+    expect(await screen.findByLabelText('Mia Adler, Fractions: 2')).toBeBusy();
+  });
+
+  it('does not show a grade whose write failed', async () => {
+    const { session } = await renderWithClass(tab);
+    jest.spyOn(session.records, 'saveChanges').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await pressLabel('Mia Adler, Fractions: no grade');
+    await pressLabel('2');
+    await expectText('Try again');
+
+    await expectLabel('Mia Adler, Fractions: no grade');
+  });
+
+  it('keeps a grade whose write failed, and stores it on a retry', async () => {
+    const { session, loadRecords } = await renderWithClass(tab);
     jest.spyOn(session.records, 'saveChanges').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
     await pressLabel('Mia Adler, Fractions: no grade');
@@ -93,6 +114,7 @@ describe('GradesTab', () => {
     await pressText('Try again');
 
     await expectLabel('Mia Adler, Fractions: 2');
+    expect(await loadRecords('grades', CLASS_ID)).toMatchObject([{ value: 2 }]);
   });
 
   it('refuses a typed value outside the scale', async () => {

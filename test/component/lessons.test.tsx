@@ -63,6 +63,21 @@ describe('Lesson', () => {
     expect(await loadRecords('absences', CLASS_ID)).toHaveLength(1);
   });
 
+  test('a mark shows as busy until it is stored', async () => {
+    const { session } = await renderLesson();
+    jest.spyOn(session.records, 'saveChanges').mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Elif Özdemir: Present');
+    expect(await screen.findByRole('button', { name: 'Elif Özdemir: Absent' })).toBeBusy();
+  });
+
+  test('a mark whose write failed is taken back', async () => {
+    const { session } = await renderLesson();
+    jest.spyOn(session.records, 'saveChanges').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await pressButton('Elif Özdemir: Present');
+    await screen.findByTestId('snackbar');
+    expect(await screen.findByRole('button', { name: 'Elif Özdemir: Present' })).not.toBeBusy();
+  });
+
   test('a tap on a whole-day absence opens its options instead of removing it', async () => {
     const absences = [createRecord('absences', { studentId: elif.id, date: TODAY })];
     const { loadRecords } = await renderLesson({}, { absences });

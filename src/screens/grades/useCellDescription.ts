@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { GradeEdit } from '../../domain/grading/gradeChanges';
 import type { GradeCell } from '../../domain/grading/gradeTable';
 import { isFailing } from '../../domain/grading/scales';
 import type { GradeScale } from '../../domain/records';
@@ -18,11 +19,13 @@ export interface CellDescription {
   hasComment: boolean;
 }
 
-export function useCellDescription(scale: GradeScale): (cell: GradeCell) => CellDescription {
+/** `pendingEdit` is an edit of the cell that is not stored yet. A value that it sets is shown. */
+export type DescribeCell = (cell: GradeCell, pendingEdit?: GradeEdit) => CellDescription;
+
+export function useCellDescription(scale: GradeScale): DescribeCell {
   const { t } = useTranslation('grades');
   const { formatGrade, formatDecimal } = useGradeFormat();
 
-  // Translating once per language is far cheaper than once per cell.
   return useMemo(() => {
     const statusDescriptions = {
       empty: { appearance: 'normal', text: '', label: t('status.empty') },
@@ -35,19 +38,26 @@ export function useCellDescription(scale: GradeScale): (cell: GradeCell) => Cell
       otherScale: { appearance: 'warning', text: '?', label: t('status.otherScale') },
     } as const;
 
-    return (cell) => {
-      const hasComment = Boolean(cell.grade?.comment) || hasLosingValues(cell.grade);
-      if (cell.status !== 'graded') {
-        return { ...statusDescriptions[cell.status], pointsText: '', hasComment };
-      }
-      const text = formatGrade(cell.value, scale);
+    const describeGrade = (
+      value: number,
+      points: number | null,
+    ): Omit<CellDescription, 'hasComment'> => {
+      const text = formatGrade(value, scale);
       return {
-        appearance: isFailing(cell.value, scale) ? 'failing' : 'normal',
+        appearance: isFailing(value, scale) ? 'failing' : 'normal',
         text,
         label: text,
-        pointsText: cell.points === null ? '' : formatDecimal(cell.points),
-        hasComment,
+        pointsText: points === null ? '' : formatDecimal(points),
       };
+    };
+
+    return (cell, pendingEdit) => {
+      const hasComment = Boolean(cell.grade?.comment) || hasLosingValues(cell.grade);
+      const input = pendingEdit?.input;
+      if (input) return { ...describeGrade(input.value, input.points ?? null), hasComment };
+      if (cell.status === 'graded')
+        return { ...describeGrade(cell.value, cell.points), hasComment };
+      return { ...statusDescriptions[cell.status], pointsText: '', hasComment };
     };
   }, [t, formatGrade, formatDecimal, scale]);
 }

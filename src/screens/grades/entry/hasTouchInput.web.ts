@@ -1,3 +1,5 @@
+const touchQuery = window.matchMedia('(pointer: coarse)');
+
 export function hasTouchInput(): boolean {
-  return window.matchMedia('(pointer: coarse)').matches;
+  return touchQuery.matches;
 }

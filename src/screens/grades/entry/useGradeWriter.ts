@@ -11,6 +11,7 @@ import {
 import type { Grade } from '../../../domain/records';
 import type { RecordChange } from '../../../domain/records/changes';
 import { useSave } from '../../../hooks/useSave';
+import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
 import type { RootState } from '../../../store';
 import { selectClassRecords } from '../../../store/records/selectors';
 
@@ -19,6 +20,8 @@ export interface GradeWriter {
   /** Reverts the last write and resolves with its first cell. */
   undoLastWrite: () => Promise<GradeKey | undefined>;
   canUndo: boolean;
+  /** Edits that are being stored, oldest first. */
+  pendingEdits: readonly GradeEdit[];
   /** Edits whose write failed. They can be passed to `writeEdits` again. */
   failedEdits: readonly GradeEdit[];
 }
@@ -49,7 +52,9 @@ export function useGradeWriter(classId: string): GradeWriter {
   const undoStack = useRef<UndoStep[]>([]);
   const clearedGrades = useRef<Grade[]>([]);
   const [canUndo, setCanUndo] = useState(false);
+  const [pendingEdits, setPendingEdits] = useState<readonly GradeEdit[]>([]);
   const [failedEdits, setFailedEdits] = useState<readonly GradeEdit[]>([]);
+  useUnloadWarning(pendingEdits.length + failedEdits.length > 0);
 
   function enqueueTask<Result>(
     keys: PendingTask['keys'],
@@ -99,6 +104,13 @@ export function useGradeWriter(classId: string): GradeWriter {
     return isSaved;
   }
 
+  async function writeEdits(edits: readonly GradeEdit[]): Promise<boolean> {
+    setPendingEdits((previousEdits) => [...previousEdits, ...edits]);
+    const isSaved = await enqueueTask(edits, () => saveEdits(edits));
+    setPendingEdits((previousEdits) => previousEdits.filter((edit) => !edits.includes(edit)));
+    return isSaved;
+  }
+
   async function revertLastStep(): Promise<GradeKey | undefined> {
     const step = undoStack.current[undoStack.current.length - 1];
     if (!step || !(await save(() => step.changes))) return undefined;
@@ -108,9 +120,10 @@ export function useGradeWriter(classId: string): GradeWriter {
   }
 
   return {
-    writeEdits: (edits) => enqueueTask(edits, () => saveEdits(edits)),
+    writeEdits,
     undoLastWrite: () => enqueueTask(null, revertLastStep),
     canUndo,
+    pendingEdits,
     failedEdits,
   };
 }

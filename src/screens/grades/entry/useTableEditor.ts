@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import {
   parseGradeInput,
+  type GradeEdit,
   type GradeInput,
   type GradeKey,
 } from '../../../domain/grading/gradeChanges';
@@ -24,6 +25,7 @@ export interface TableEditor {
   isDraftRefused: boolean;
   hasKeypad: boolean;
   canUndo: boolean;
+  pendingEdits: readonly GradeEdit[];
   failedEditCount: number;
   setDraft: (text: string) => void;
   /** Saves the draft. Returns false and keeps it if it is outside the scale. */
@@ -111,6 +113,7 @@ export function useTableEditor(table: GradeTable): TableEditor {
     isDraftRefused,
     hasKeypad,
     canUndo: writer.canUndo,
+    pendingEdits: writer.pendingEdits,
     failedEditCount: writer.failedEdits.length,
     setDraft,
     commitDraft,

@@ -112,6 +112,7 @@ export function GradeTableView({
             table={table}
             rows={rows}
             assessments={assessments}
+            pendingEdits={editor.pendingEdits}
             onSelect={editor.selectCell}
           />
         </Box>

@@ -1,44 +1,53 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box } from '../../../components';
-import type { GradeKey } from '../../../domain/grading/gradeChanges';
-import type { GradeCell, GradeTable, GradeTableRow } from '../../../domain/grading/gradeTable';
+import type { GradeEdit, GradeKey } from '../../../domain/grading/gradeChanges';
+import type { GradeTable, GradeTableRow } from '../../../domain/grading/gradeTable';
+import { groupBy } from '../../../domain/groupBy';
 import type { Assessment } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useCellDescription, type CellDescription } from '../useCellDescription';
+import { useCellDescription, type DescribeCell } from '../useCellDescription';
 import { MeanCell, TableCell } from './TableCell';
 
-interface TableBodyProps {
+interface MeanRowProps {
   table: GradeTable;
-  rows: readonly GradeTableRow[];
   assessments: readonly Assessment[];
+}
+
+interface TableBodyProps extends MeanRowProps {
+  rows: readonly GradeTableRow[];
+  pendingEdits: readonly GradeEdit[];
   onSelect: (key: GradeKey) => void;
 }
 
 interface StudentRowProps extends Pick<TableBodyProps, 'assessments' | 'onSelect'> {
   row: GradeTableRow;
-  describeCell: (cell: GradeCell) => CellDescription;
-  labels: { points: string; hasComment: string };
+  pendingEdits: readonly GradeEdit[] | undefined;
+  describeCell: DescribeCell;
 }
 
 const StudentRow = memo(function StudentRow({
   row: { student, getCell },
   assessments,
+  pendingEdits,
   describeCell,
-  labels,
   onSelect,
 }: StudentRowProps): ReactElement {
+  const { t } = useTranslation('grades');
   return (
     <Box role="row" style={styles.row}>
       {assessments.map((assessment) => {
-        const description = describeCell(getCell(assessment));
+        const pendingEdit = pendingEdits
+          ?.filter(({ assessmentId }) => assessmentId === assessment.id)
+          .at(-1);
+        const description = describeCell(getCell(assessment), pendingEdit);
         const details = [
           description.label,
-          description.pointsText && `${labels.points} ${description.pointsText}`,
-          description.hasComment && labels.hasComment,
+          description.pointsText && `${t('points')} ${description.pointsText}`,
+          description.hasComment && t('table.hasComment'),
         ].filter(Boolean);
         return (
           <TableCell
@@ -47,9 +56,24 @@ const StudentRow = memo(function StudentRow({
             label={`${formatStudentName(student)}, ${assessment.title}: ${details.join(', ')}`}
             assessmentId={assessment.id}
             studentId={student.id}
+            isPending={pendingEdit !== undefined}
             onSelect={onSelect}
           />
         );
+      })}
+    </Box>
+  );
+});
+
+const MeanRow = memo(function MeanRow({ table, assessments }: MeanRowProps): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatAverage } = useGradeFormat();
+  return (
+    <Box role="row" style={styles.row}>
+      {assessments.map((assessment) => {
+        const text = formatAverage(table.getMean(assessment));
+        const label = `${t('table.mean')}, ${assessment.title}: ${text}`;
+        return <MeanCell key={assessment.id} text={text} label={label} />;
       })}
     </Box>
   );
@@ -60,26 +84,12 @@ export const TableBody = memo(function TableBody({
   table,
   rows,
   assessments,
+  pendingEdits,
   onSelect,
 }: TableBodyProps): ReactElement {
   const { t } = useTranslation('grades');
-  const { formatAverage } = useGradeFormat();
   const describeCell = useCellDescription(table.schoolClass.gradeScale);
-  const labels = useMemo(
-    () => ({ points: t('points'), hasComment: t('table.hasComment'), mean: t('table.mean') }),
-    [t],
-  );
-
-  const renderMean = (assessment: Assessment): ReactElement => {
-    const text = formatAverage(table.getMean(assessment));
-    return (
-      <MeanCell
-        key={assessment.id}
-        text={text}
-        label={`${labels.mean}, ${assessment.title}: ${text}`}
-      />
-    );
-  };
+  const editsByStudentId = groupBy(pendingEdits, (edit) => edit.studentId);
 
   return (
     <Box role="table" aria-label={t('table.label')}>
@@ -88,14 +98,12 @@ export const TableBody = memo(function TableBody({
           key={row.student.id}
           row={row}
           assessments={assessments}
+          pendingEdits={editsByStudentId.get(row.student.id)}
           describeCell={describeCell}
-          labels={labels}
           onSelect={onSelect}
         />
       ))}
-      <Box role="row" style={styles.row}>
-        {assessments.map(renderMean)}
-      </Box>
+      <MeanRow table={table} assessments={assessments} />
     </Box>
   );
 });

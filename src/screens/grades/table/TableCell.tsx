@@ -8,6 +8,7 @@ import type { CellDescription } from '../useCellDescription';
 import { FONT_SCALE, ROW_HEIGHT } from './tableMetrics';
 
 interface TableCellProps extends CellDescription, GradeKey {
+  isPending: boolean;
   onSelect: (key: GradeKey) => void;
 }
 
@@ -23,6 +24,7 @@ export const TableCell = memo(function TableCell({
   pointsText,
   label,
   hasComment,
+  isPending,
   onSelect,
 }: TableCellProps): ReactElement {
   const styles = useStyles();
@@ -31,6 +33,7 @@ export const TableCell = memo(function TableCell({
       role="cell"
       aria-label={label}
       allowFontScaling={false}
+      aria-busy={isPending || undefined}
       numberOfLines={text.length + pointsText.length > MAX_UNCLIPPED_LENGTH ? 1 : undefined}
       onPress={() => onSelect({ assessmentId, studentId })}
       style={[styles.cell, styles[appearance]]}

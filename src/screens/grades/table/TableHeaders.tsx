@@ -152,6 +152,8 @@ export const ColumnHeader = memo(function ColumnHeader({
 
 const useStyles = createStyles(({ colors }) => ({
   rowHeader: {
+    // Moving the selection then repaints two rows and not the whole column.
+    isolation: 'isolate',
     flexDirection: 'row',
     height: ROW_HEIGHT,
     backgroundColor: colors.card,

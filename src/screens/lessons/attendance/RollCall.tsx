@@ -33,7 +33,7 @@ export function RollCall({ lesson, records, attendance }: RollCallProps): ReactE
   const { t } = useTranslation('lessons');
   const { formatPeriods } = useLessonFormat();
   const getStateLabel = useStateLabel();
-  const markStudent = useMarkStudent(lesson, records.absences);
+  const { markStudent, pendingMarks } = useMarkStudent(lesson, records.absences);
   const [openStudent, setOpenStudent] = useState<Student | null>(null);
   const missingLastTime = lastEntry ? getLessonAttendance(records, lastEntry).missingStudents : [];
 
@@ -56,6 +56,11 @@ export function RollCall({ lesson, records, attendance }: RollCallProps): ReactE
   const getStatus = (student: Student): StudentStatus => {
     const state = states.get(student.id);
     const history = missingLastTime.includes(student) ? t('attendance.missedLast') : '';
+    const pendingMark = pendingMarks.get(student.id);
+    if (pendingMark !== undefined) {
+      const status = pendingMark ? getStateLabel(pendingMark) : presentStatus;
+      return { ...status, details: history, isPending: true };
+    }
     if (!state) return { ...presentStatus, details: history };
     const details = joinDetails(formatExtent(state), state.reason) || history;
     return { ...getStateLabel(toMark(state)), details };

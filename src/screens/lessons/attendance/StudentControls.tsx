@@ -28,6 +28,8 @@ export interface StudentStatus {
   tone?: Tone;
   icon?: IconName;
   details?: string;
+  /** The status is being stored. */
+  isPending?: boolean;
 }
 
 export interface StudentControlProps extends StudentStatus {
@@ -50,6 +52,7 @@ export const StudentRow = memo(function StudentRow(props: StudentControlProps): 
   return (
     <Box style={styles.row}>
       <Touchable
+        aria-busy={props.isPending}
         {...getTabStopProps(props.isTabStop)}
         aria-label={getAccessibleName(props)}
         onPress={() => onPress(student)}
@@ -93,6 +96,7 @@ export const StudentSeat = memo(function StudentSeat(props: StudentControlProps)
   const color = tone ? tones[tone].text : colors.text;
   return (
     <Touchable
+      aria-busy={props.isPending}
       {...getTabStopProps(props.isTabStop)}
       aria-label={getAccessibleName(props)}
       onPress={() => onPress(student)}
