@@ -34,6 +34,14 @@ test('the app locks after five idle minutes and returns to the same screen', asy
   await expect(page.getByText('Elif Özdemir')).toBeVisible();
 });
 
+test('the lock screen offers no control of the app behind it', async ({ teacher, page }) => {
+  await page.reload();
+  await expect(page.getByTestId('today-screen')).toBeAttached();
+
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expect(page.getByLabel('PIN', { exact: true })).toBeFocused();
+});
+
 test('a pasted class list survives the lock', async ({ teacher, page }) => {
   await teacher.saveRecords({ classes: [createRecord('classes')] });
   await page.getByRole('tab', { name: 'Classes' }).click();

@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { Suspense, useEffect, useState, type ReactElement } from 'react';
 
 import { Deferred, ErrorBoundary } from './components';
 import { AppProviders } from './components/AppProviders';
 import { PlatformChrome } from './components/PlatformChrome';
 import { SiteGate } from './components/site/SiteGate';
-import { useIsLocked } from './hooks/useScreenContext';
+import { WhileUnlocked } from './components/WhileUnlocked';
 import { useStartup } from './hooks/useStartup';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -20,18 +20,6 @@ interface KladdeAppProps {
   store: AppStore;
 }
 
-function BackgroundTasks(): ReactElement | null {
-  if (useIsLocked()) return null;
-  return (
-    <Deferred>
-      {/* Today reports unreadable lessons. Here they must not hide Settings and the backup. */}
-      <ErrorBoundary renderFallback={() => null}>
-        <MaterialPrefetch />
-      </ErrorBoundary>
-    </Deferred>
-  );
-}
-
 function SessionRoot(): ReactElement {
   const [stateCache] = useState(() => new NavigationStateCache());
   const isSignedOut = useAppSelector((state) => selectSessionPhase(state) === 'signedOut');
@@ -43,7 +31,14 @@ function SessionRoot(): ReactElement {
   return (
     <SessionGate>
       <AppNavigator stateCache={stateCache} />
-      <BackgroundTasks />
+      <WhileUnlocked>
+        <Deferred>
+          {/* Today reports unreadable lessons. Here they must not hide Settings and the backup. */}
+          <ErrorBoundary renderFallback={() => null}>
+            <MaterialPrefetch />
+          </ErrorBoundary>
+        </Deferred>
+      </WhileUnlocked>
     </SessionGate>
   );
 }
@@ -57,7 +52,10 @@ export function KladdeApp({ ports, store }: KladdeAppProps): ReactElement | null
       <PlatformChrome />
       <ErrorBoundary>
         <SiteGate>
-          <SessionRoot />
+          {/* V8 deoptimises React's commit code at its first Suspense boundary. That is cheap only near the root. */}
+          <Suspense>
+            <SessionRoot />
+          </Suspense>
         </SiteGate>
       </ErrorBoundary>
     </AppProviders>

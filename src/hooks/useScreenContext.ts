@@ -19,10 +19,3 @@ export function useScreenPlacement(): ScreenPlacement {
 export function useIsScreenFocused(): boolean {
   return useContext(ScreenFocusContext);
 }
-
-export const LockContext = createContext(false);
-
-/** True while the navigator waits behind the lock screen. Nothing that reads records may render. */
-export function useIsLocked(): boolean {
-  return useContext(LockContext);
-}

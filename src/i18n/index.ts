@@ -25,6 +25,9 @@ void i18n.init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
+  // With both separators stated, i18next does not test whether each key is a sentence.
+  keySeparator: '.',
+  nsSeparator: ':',
   // React renders strings as text, so HTML escaping would show up as entities.
   interpolation: { escapeValue: false },
 });

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Box } from '../components';
 import { ModalHost } from '../components/overlays/ModalLayer';
+import { WhileUnlocked } from '../components/WhileUnlocked';
 import { useIsWide } from '../hooks/useIsWide';
 import { useAppSelector } from '../hooks/useStore';
 import { useAppTheme } from '../hooks/useTheme';
@@ -37,7 +38,9 @@ export function AppNavigator({ stateCache }: { stateCache: NavigationStateCache 
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
     >
-      <PageTitle />
+      <WhileUnlocked>
+        <PageTitle />
+      </WhileUnlocked>
       {/* On phones, this gives sheets the navigation context and unmounts them with the screens. */}
       <ModalHost>
         <Box style={styles.window}>

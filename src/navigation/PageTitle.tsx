@@ -1,16 +1,13 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { useIsLocked } from '../hooks/useScreenContext';
-import { joinDetails } from '../i18n/format';
 import { useTranslation } from '../i18n/useTranslation';
 import { useActiveTab } from './useActiveTab';
 
 /** Titles the page after the active tab only, as titles end up in the browser's history. */
 export function PageTitle(): null {
   const { t } = useTranslation();
-  const tabName = t(`tabs.${useActiveTab()}`);
-  const title = joinDetails(!useIsLocked() && tabName, t('appName'));
+  const title = `${t(`tabs.${useActiveTab()}`)} · ${t('appName')}`;
 
   useEffect(() => {
     if (Platform.OS !== 'web') return;

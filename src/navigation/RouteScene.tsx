@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { Fragment, Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Box, ErrorBoundary, Screen, Skeleton } from '../components';
+import { WhileUnlocked } from '../components/WhileUnlocked';
 import { useIsWide } from '../hooks/useIsWide';
-import { ScreenFocusContext, ScreenPlacementContext, useIsLocked } from '../hooks/useScreenContext';
+import { ScreenFocusContext, ScreenPlacementContext } from '../hooks/useScreenContext';
 import { SceneStoreProvider } from './SceneStoreProvider';
 import { isTabName } from './tabs';
 
@@ -18,7 +19,8 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isWide = useIsWide();
-  const isLocked = useIsLocked();
+  // Today guards its own content, so that its frame is ready at the unlock.
+  const LockGuard = route.name === 'Today' ? Fragment : WhileUnlocked;
   const isTab = isTabName(route.name);
   const placement = useMemo(
     () => ({ hasTabBar: isTab && !isWide, goBack: isTab ? undefined : () => navigation.goBack() }),
@@ -41,7 +43,9 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
                 </Screen>
               }
             >
-              <SceneStoreProvider>{!isLocked && screen}</SceneStoreProvider>
+              <SceneStoreProvider>
+                <LockGuard>{screen}</LockGuard>
+              </SceneStoreProvider>
             </Suspense>
           </ErrorBoundary>
         </ScreenFocusContext>

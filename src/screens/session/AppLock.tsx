@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { LockContext } from '../../components/WhileUnlocked';
 import { useHasPainted } from '../../hooks/useHasPainted';
-import { LockContext } from '../../hooks/useScreenContext';
 import { UnlockScreen } from './UnlockScreen';
 import { useAutoLock } from './useAutoLock';
 
 interface AppLockProps {
   isLocked: boolean;
-  /** They may be mounted while `isLocked`, and must then render no screen. See `useIsLocked`. */
+  /** They may be mounted while `isLocked`. See `WhileUnlocked`. */
   children: ReactNode;
 }
 
@@ -24,7 +24,7 @@ export function AppLock({ isLocked, children }: AppLockProps): ReactElement {
       {(isPreloaded || !isLocked) && (
         <View
           testID={isLocked ? undefined : 'session-unlocked'}
-          style={isLocked ? styles.hidden : styles.fill}
+          style={[StyleSheet.absoluteFill, isLocked && styles.hidden]}
           onTouchStart={recordActivity}
         >
           <LockContext value={isLocked}>{children}</LockContext>
@@ -35,6 +35,6 @@ export function AppLock({ isLocked, children }: AppLockProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // Unlike `display`, `visibility` lets the browser lay the navigator out in advance.
+  hidden: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
 });

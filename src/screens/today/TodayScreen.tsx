@@ -6,6 +6,7 @@ import { HeaderSearchButton } from '../../components/StudentSearchButton';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { FirstDownloadProgress } from '../../components/sync/FirstDownloadProgress';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { WhileUnlocked } from '../../components/WhileUnlocked';
 import { contentWidths, MULTI_COLUMN_MIN_WIDTH } from '../../config/tokens';
 import type { LocalDate } from '../../domain/records';
 import { useAgendaSources } from '../../hooks/useCalendar';
@@ -41,7 +42,9 @@ export function TodayScreen({ date }: LessonParamList['Today']): ReactElement {
       action={<SyncBadge />}
       width="full"
     >
-      <TodayContent date={parseDateParam(date)} />
+      <WhileUnlocked>
+        <TodayContent date={parseDateParam(date)} />
+      </WhileUnlocked>
     </Screen>
   );
 }
