@@ -101,7 +101,7 @@ export class AppDriver {
     await this.store.dispatch(saveChanges(changes));
   }
 
-  /** Resolves with the ids of the classes, those of the current year first. */
+  /** Resolves with the ids of the classes, those of the oldest year first. */
   async saveSample(options: SampleOptions): Promise<string[]> {
     const classIds: string[] = [];
     for (const changes of generateSample(this.store.dispatch(createEditContext()), options)) {

@@ -120,7 +120,7 @@ function* generateYear(
   }
 }
 
-/** Generates a teacher's records up to `editContext.today`, in batches of at most one class. */
+/** Generates a teacher's records up to `editContext.today`, oldest first, a class at a time. */
 export function* generateSample(
   editContext: EditContext,
   options: SampleOptions,
@@ -131,7 +131,7 @@ export function* generateSample(
     ...buildMaterials(context, options.materialCount),
   ];
   const currentYearName = getSchoolYearName(context.today);
-  for (let yearsAgo = 0; yearsAgo < options.yearCount; yearsAgo++) {
+  for (let yearsAgo = options.yearCount - 1; yearsAgo >= 0; yearsAgo--) {
     yield* generateYear(context, shiftSchoolYearName(currentYearName, -yearsAgo), options);
   }
 }

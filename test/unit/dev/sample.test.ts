@@ -45,9 +45,9 @@ it.each([
 it('archives the classes of earlier years', () => {
   const changes = generateChanges('2027-03-10', { ...SAMPLE_SIZES.oneClass, yearCount: 3 });
   expect(listFields(changes, 'classes')).toMatchObject([
-    { schoolYear: '2026/27', archived: false },
-    { schoolYear: '2025/26', archived: true },
     { schoolYear: '2024/25', archived: true },
+    { schoolYear: '2025/26', archived: true },
+    { schoolYear: '2026/27', archived: false },
   ]);
 });
 
