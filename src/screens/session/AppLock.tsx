@@ -19,7 +19,7 @@ export function AppLock({ isLocked, children }: AppLockProps): ReactElement {
   const isPreloaded = useHasPainted() && Platform.OS === 'web';
 
   return (
-    <>
+    <View style={styles.fill}>
       {isLocked && <UnlockScreen />}
       {(isPreloaded || !isLocked) && (
         <View
@@ -30,11 +30,12 @@ export function AppLock({ isLocked, children }: AppLockProps): ReactElement {
           <LockContext value={isLocked}>{children}</LockContext>
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   // Unlike `display`, `visibility` lets the browser lay the navigator out in advance.
   hidden: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
 });

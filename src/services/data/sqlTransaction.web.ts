@@ -5,14 +5,14 @@ import { buildTransactionScript } from './sqlScript';
 
 /** Sends the worker a single message, so that it commits while the page renders. */
 export async function runTransaction(
-  connection: Pick<SQLiteDatabase, 'execAsync' | 'isInTransactionAsync'>,
+  connection: Pick<SQLiteDatabase, 'execAsync'>,
   statements: readonly SqlStatement[],
 ): Promise<void> {
   try {
     await connection.execAsync(buildTransactionScript(statements));
   } catch (error) {
-    // After some errors, such as a full disk, SQLite has rolled back by itself.
-    if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
+    // A full disk aborts COMMIT halfway. ROLLBACK then reports an error, but discards the changes.
+    await Promise.allSettled([connection.execAsync('ROLLBACK')]);
     throw error;
   }
 }
