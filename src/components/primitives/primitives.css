@@ -32,12 +32,14 @@
 
 /* A shadow only repaints. Opacity or a filter would add a paint layer and lay the page out again. */
 @media (hover: hover) {
-  button.box:enabled:hover {
+  button.box:enabled:hover,
+  button.box:enabled:hover > .box:only-child {
     box-shadow: inset 0 0 0 100vmax color-mix(in srgb, var(--state-layer) 10%, transparent);
   }
 }
 
-button.box:enabled:active {
+button.box:enabled:active,
+button.box:enabled:active > .box:only-child {
   box-shadow: inset 0 0 0 100vmax color-mix(in srgb, var(--state-layer) 30%, transparent);
 }
 

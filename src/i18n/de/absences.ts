@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const absences: Translation<'absences'> = {
   wholeDay: 'Ganzer Tag',
-  periods_one: 'Stunde {{periods}}',
+  periods_one: '{{periods}}. Stunde',
   periods_other: 'Stunden {{periods}}',
   lessonCount_one: '{{count}} Stunde',
   lessonCount_other: '{{count}} Stunden',

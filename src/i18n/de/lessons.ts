@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const lessons: Translation<'lessons'> = {
   title: 'Stunde',
   periods_one: '{{periods}}. Stunde',
-  periods_other: 'Stunde {{periods}}',
+  periods_other: 'Stunden {{periods}}',
   room: 'Raum {{room}}',
   noTopic: 'Noch kein Thema',
   statusLabel: 'Status',

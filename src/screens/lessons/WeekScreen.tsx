@@ -6,6 +6,7 @@ import { getAgendaWeek, getBlockKey, type AgendaDay } from '../../domain/calenda
 import { getMonday } from '../../domain/dates';
 import { useAgendaSources } from '../../hooks/useCalendar';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/format';
@@ -17,11 +18,15 @@ import { parseDateParam } from './lessonParams';
 import { TopicCard } from './TopicCard';
 import { WeekNavigator } from './WeekNavigator';
 
+/** The days that fit a phone. The others follow after the first paint. */
+const FIRST_SCREEN_DAY_COUNT = 2;
+
 /** The lessons of all classes in one week, for planning their topics. */
 export function WeekScreen(params: LessonParamList['Week']): ReactElement {
   const { t } = useTranslation('lessons');
   const { setParams } = useAppNavigation();
   const hasDayColumns = useIsWide(MULTI_COLUMN_MIN_WIDTH);
+  const dayCount = useHasPainted() || hasDayColumns ? Infinity : FIRST_SCREEN_DAY_COUNT;
   const sources = useAgendaSources();
   const today = useToday();
   const date = parseDateParam(params.date) ?? today;
@@ -50,7 +55,7 @@ export function WeekScreen(params: LessonParamList['Week']): ReactElement {
             onChange={(value) => setParams({ date: value })}
           />
           <Stack direction={hasDayColumns ? 'row' : 'column'} align="stretch">
-            {week.days.map((day) => (
+            {week.days.slice(0, dayCount).map((day) => (
               <Stack key={day.date} grow={hasDayColumns}>
                 <DayColumn day={day} isToday={day.date === today} />
               </Stack>

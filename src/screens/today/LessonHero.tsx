@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Box, Button, Hero, Icon, Text, Touchable, type Action } from '../../components';
-import { spacing } from '../../config/tokens';
+import { radii, spacing } from '../../config/tokens';
 import { parseMinutes, type AgendaEntry } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
@@ -99,7 +99,7 @@ export function LessonHero({ entry, today, time }: LessonHeroProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radii.small },
   texts: { flex: 1, gap: 2 },
   overline: { letterSpacing: 0.8, textTransform: 'uppercase' },
 });

@@ -9,7 +9,8 @@ export const FONT_SCALE = Math.min(Math.max(PixelRatio.getFontScale(), 1), MAX_F
 
 const scaleSize = (size: number): number => Math.round(size * FONT_SCALE);
 
-export const ROW_HEIGHT = scaleSize(sizes.touchTarget);
+/** A touch target and the line below it. */
+export const ROW_HEIGHT = scaleSize(sizes.touchTarget) + 1;
 export const HEADER_HEIGHT = scaleSize(62);
 
 export interface ColumnWidths {
