@@ -1,4 +1,4 @@
-import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Deferred, ErrorBoundary } from './components';
 import { AppProviders } from './components/AppProviders';
@@ -52,10 +52,7 @@ export function KladdeApp({ ports, store }: KladdeAppProps): ReactElement | null
       <PlatformChrome />
       <ErrorBoundary>
         <SiteGate>
-          {/* V8 deoptimises React's commit code at its first Suspense boundary. That is cheap only near the root. */}
-          <Suspense>
-            <SessionRoot />
-          </Suspense>
+          <SessionRoot />
         </SiteGate>
       </ErrorBoundary>
     </AppProviders>

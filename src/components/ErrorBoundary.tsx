@@ -30,7 +30,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   override state: ErrorBoundaryState = { hasError: false, needsReload: false };
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
-    // React.lazy keeps a failed download of its code, so only a new page load can retry it.
+    // The site may have been replaced by a newer version, whose chunks only a page load finds.
     const isFailedImport = error instanceof Error && error.name === 'AsyncRequireError';
     return { hasError: true, needsReload: Platform.OS === 'web' && isFailedImport };
   }

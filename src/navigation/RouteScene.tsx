@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { Fragment, Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { Fragment, useMemo, type ComponentType, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Box, ErrorBoundary, Screen, Skeleton } from '../components';
+import { Box, ErrorBoundary } from '../components';
 import { WhileUnlocked } from '../components/WhileUnlocked';
 import { useIsWide } from '../hooks/useIsWide';
 import { ScreenFocusContext, ScreenPlacementContext } from '../hooks/useScreenContext';
@@ -36,17 +36,9 @@ export function RouteScene({ route, component: Component }: RouteSceneProps): Re
       <ScreenPlacementContext value={placement}>
         <ScreenFocusContext value={isFocused}>
           <ErrorBoundary>
-            <Suspense
-              fallback={
-                <Screen title="">
-                  <Skeleton />
-                </Screen>
-              }
-            >
-              <SceneStoreProvider>
-                <LockGuard>{screen}</LockGuard>
-              </SceneStoreProvider>
-            </Suspense>
+            <SceneStoreProvider>
+              <LockGuard>{screen}</LockGuard>
+            </SceneStoreProvider>
           </ErrorBoundary>
         </ScreenFocusContext>
       </ScreenPlacementContext>

@@ -13,6 +13,7 @@ import {
   Text,
   TextField,
 } from '../../src/components';
+import { createLazyComponent } from '../../src/components/lazyComponent';
 import { useFeedback } from '../../src/hooks/useFeedback';
 import { pressButton, renderScreen } from '../support/render';
 
@@ -221,4 +222,31 @@ test('an error boundary renders its screen again on retry', async () => {
   consoleError.mockRestore();
 
   expect(screen.getByText('Loaded')).toBeOnTheScreen();
+});
+
+describe('createLazyComponent', () => {
+  const placeholder = <Text>Loading</Text>;
+
+  it('shows the placeholder while the module loads', async () => {
+    const Greeting = createLazyComponent(() => new Promise(() => {}), 'Text', placeholder);
+    await renderPart(<Greeting />);
+    expect(screen.getByText('Loading')).toBeOnTheScreen();
+  });
+
+  it('renders the export with its props', async () => {
+    const Greeting = createLazyComponent(async () => ({ Text }), 'Text', placeholder);
+    await renderPart(<Greeting>Hello</Greeting>);
+    expect(await screen.findByText('Hello')).toBeOnTheScreen();
+  });
+
+  it('throws a failed import to the error boundary', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const Greeting = createLazyComponent(() => Promise.reject(new Error('offline')), 'Text');
+    await renderPart(
+      <ErrorBoundary renderFallback={() => <Text>Failed</Text>}>
+        <Greeting />
+      </ErrorBoundary>,
+    );
+    expect(await screen.findByText('Failed')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,4 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_RICH_TEXT_LENGTH, normalizeRichText } from '../../domain/richText';
@@ -12,7 +12,15 @@ import { Notice } from '../Notice';
 import { Box } from '../primitives/Box';
 import { DOCUMENT_HEIGHT, TOOLBAR_HEIGHT } from './editorStyles';
 
-const EditorSurface = createLazyComponent(() => import('./EditorSurface'), 'EditorSurface');
+function EditorPlaceholder(): ReactElement {
+  return <Box style={styles.placeholder} />;
+}
+
+const EditorSurface = createLazyComponent(
+  () => import('./EditorSurface'),
+  'EditorSurface',
+  <EditorPlaceholder />,
+);
 
 interface RichTextEditorProps {
   label: string;
@@ -53,17 +61,15 @@ export function RichTextEditor({ label, value, onSave }: RichTextEditorProps): R
         )}
       >
         <Box style={[fieldStyles.box, isTooLong && fieldStyles.invalidBox, styles.box]}>
-          <Suspense fallback={<Box style={styles.placeholder} />}>
-            <EditorSurface
-              // A phone's web view receives its stylesheet only when it loads.
-              key={`${surface.revision}-${dark}`}
-              label={label}
-              initialHtml={text}
-              onChange={handleChange}
-              onFocus={onFocus}
-              onBlur={onBlur}
-            />
-          </Suspense>
+          <EditorSurface
+            // A phone's web view receives its stylesheet only when it loads.
+            key={`${surface.revision}-${dark}`}
+            label={label}
+            initialHtml={text}
+            onChange={handleChange}
+            onFocus={onFocus}
+            onBlur={onBlur}
+          />
         </Box>
       </ErrorBoundary>
     </FieldFrame>

@@ -1,4 +1,4 @@
-import { Suspense, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import {
   Deferred,
@@ -33,7 +33,17 @@ interface TabDefinition {
   isFullWidth?: boolean;
 }
 
-const SeatingTab = createLazyComponent(() => import('../seating/SeatingTab'), 'SeatingTab');
+const loadingPlaceholder = (
+  <ScreenBody>
+    <Skeleton rowCount={6} />
+  </ScreenBody>
+);
+
+const SeatingTab = createLazyComponent(
+  () => import('../seating/SeatingTab'),
+  'SeatingTab',
+  loadingPlaceholder,
+);
 
 const TABS: readonly [TabDefinition, ...TabDefinition[]] = [
   { name: 'students', Content: StudentsTab },
@@ -43,12 +53,6 @@ const TABS: readonly [TabDefinition, ...TabDefinition[]] = [
   { name: 'absences', Content: AbsencesTab },
   { name: 'evaluation', Content: EvaluationTab },
 ];
-
-const loadingPlaceholder = (
-  <ScreenBody>
-    <Skeleton rowCount={6} />
-  </ScreenBody>
-);
 
 export function ClassScreen({ classId, tab: tabName }: ClassParamList['Class']): ReactElement {
   const tab = TABS.find(({ name }) => name === tabName) ?? TABS[0];
@@ -112,9 +116,7 @@ function ClassDetail({ classId, tab }: { classId: string; tab: TabDefinition }):
       width="full"
       testID="class-screen"
     >
-      <Suspense fallback={loadingPlaceholder}>
-        <tab.Content key={classId} classId={classId} />
-      </Suspense>
+      <tab.Content key={classId} classId={classId} />
       <Deferred>
         {/* An unreadable table is reported by the tab that needs it. */}
         <ErrorBoundary renderFallback={() => null}>

@@ -1,4 +1,4 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components';
 import { createLazyComponent } from '../../components/lazyComponent';
@@ -9,7 +9,7 @@ interface StudentDataProps {
   studentId: string;
 }
 
-const StudentDataSheet = createLazyComponent(() => import('./lazyViews'), 'StudentDataSheet');
+const StudentDataSheet = createLazyComponent(() => import('./lazyViews'), 'StudentDataSheet', null);
 
 /** Exports everything that is stored about one student. */
 export function StudentDataExportButton(props: StudentDataProps): ReactElement {
@@ -23,9 +23,7 @@ export function StudentDataExportButton(props: StudentDataProps): ReactElement {
         label={t('studentData.action')}
         onPress={() => setIsOpen(true)}
       />
-      <Suspense>
-        {isOpen && <StudentDataSheet {...props} onClose={() => setIsOpen(false)} />}
-      </Suspense>
+      {isOpen && <StudentDataSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
-import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { Screen, Skeleton } from '../../components';
 import { createLazyComponent } from '../../components/lazyComponent';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectAccount, selectSessionPhase, type SessionPhase } from '../../store/session';
@@ -31,16 +30,7 @@ export function SchoolGate({ children }: { children: ReactNode }): ReactElement 
 
   const isAdminOnly = account?.role === 'admin' && account.uid !== registerUid;
   if (isAdminOnly && PHASES_WITHOUT_KEYS.includes(phase)) {
-    const fallback = (
-      <Screen>
-        <Skeleton />
-      </Screen>
-    );
-    return (
-      <Suspense fallback={fallback}>
-        <AdminHomeScreen key={account.uid} onOpenRegister={() => setRegisterUid(account.uid)} />
-      </Suspense>
-    );
+    return <AdminHomeScreen key={account.uid} onOpenRegister={() => setRegisterUid(account.uid)} />;
   }
   return (
     <>
