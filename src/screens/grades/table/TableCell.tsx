@@ -28,6 +28,7 @@ export const TableCell = memo(function TableCell({
   onSelect,
 }: TableCellProps): ReactElement {
   const styles = useStyles();
+  const mainText = text || ' ';
   return (
     <BareText
       role="cell"
@@ -38,9 +39,15 @@ export const TableCell = memo(function TableCell({
       onPress={() => onSelect({ assessmentId, studentId })}
       style={[styles.cell, styles[appearance]]}
     >
-      {pointsText !== '' && <BareText style={styles.points}>{pointsText} · </BareText>}
-      {text || ' '}
-      {hasComment && <BareText style={styles.commentMarker}> •</BareText>}
+      {pointsText === '' && !hasComment ? (
+        mainText
+      ) : (
+        <>
+          {pointsText !== '' && <BareText style={styles.points}>{pointsText} · </BareText>}
+          {mainText}
+          {hasComment && <BareText style={styles.commentMarker}> •</BareText>}
+        </>
+      )}
     </BareText>
   );
 });
