@@ -7,11 +7,10 @@ import {
 } from '../absences';
 import { listLessons, type SchoolCalendar } from '../calendar';
 import { isInRange } from '../dates';
-import { computeAverage } from '../grading/averages';
-import { groupEntriesByStudent, listGradeEntries, type GradeEntry } from '../grading/entries';
+import { computeAverage, listTypeAverages } from '../grading/averages';
+import { groupEntriesByStudent, listGradeEntries } from '../grading/entries';
 import { buildGradeTable } from '../grading/gradeTable';
 import { findReportGrade } from '../grading/reportGrades';
-import { ASSESSMENT_TYPES } from '../grading/scales';
 import { groupBy } from '../groupBy';
 import type { Assessment, DateRange, Student } from '../records';
 import { isEnrolledDuring, isEnrolledOn } from '../students';
@@ -72,14 +71,6 @@ export function computeEvaluation(
 
   const lessons = listLessons(records, year, range);
   const getTeachingDay = indexTeachingDays(lessons, year);
-  const computeGradeFigures = (grades: GradeEntry[] = []): Omit<Figures, 'absences'> => ({
-    entries: grades,
-    average: computeAverage(grades, schoolClass),
-    typeAverages: ASSESSMENT_TYPES.map((type) => {
-      const typeEntries = grades.filter((entry) => entry.assessment.type === type);
-      return { type, average: computeAverage(typeEntries, { gradeGroups: null }) };
-    }),
-  });
 
   const terms = listTermsInRange(year, range);
   const lastPastDate = range.to < today ? range.to : today;
@@ -90,8 +81,10 @@ export function computeEvaluation(
 
   const rows = students.map((student): StudentFigures => {
     const { id: studentId } = student;
-    const figures = {
-      ...computeGradeFigures(entriesByStudentId.get(studentId)),
+    const studentEntries = entriesByStudentId.get(studentId) ?? [];
+    const figures: Figures = {
+      entries: studentEntries,
+      average: computeAverage(studentEntries, schoolClass),
       absences: countAbsences(absencesByStudentId.get(studentId) ?? [], getTeachingDay),
     };
     const reportGrades = terms.map((term) => ({
@@ -113,7 +106,9 @@ export function computeEvaluation(
 
   return {
     ...query,
-    ...computeGradeFigures(entries),
+    entries,
+    average: computeAverage(entries, schoolClass),
+    typeAverages: listTypeAverages(entries),
     absences: sumAbsenceTotals(rows.map((row) => row.absences)),
     schoolClass,
     terms,

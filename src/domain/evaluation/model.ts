@@ -1,10 +1,9 @@
 import type { AbsenceEntry, AbsenceTotals } from '../absences';
 import type { Term } from '../calendar';
-import type { Average } from '../grading/averages';
+import type { Average, TypeAverage } from '../grading/averages';
 import type { GradeEntry } from '../grading/entries';
 import type {
   Assessment,
-  AssessmentType,
   ClassRecords,
   DateRange,
   LocalDate,
@@ -44,8 +43,6 @@ export interface Figures {
   entries: GradeEntry[];
   /** By the method of the class. */
   average: Average;
-  /** The weighted average of each assessment type. */
-  typeAverages: { type: AssessmentType; average: Average }[];
   absences: AbsenceTotals;
 }
 
@@ -58,6 +55,7 @@ export interface StudentFigures extends Figures {
 /** The one result that screens and exports take their figures from. */
 export interface Evaluation extends EvaluationQuery, Figures {
   schoolClass: SchoolClass;
+  typeAverages: TypeAverage[];
   /** The half-years that the range touches. */
   terms: Term[];
   /** One row per student. The evaluation of a student holds nothing of their classmates. */

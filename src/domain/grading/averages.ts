@@ -1,6 +1,6 @@
 import { computeWeightedTotals } from '../grades';
 import { groupBy } from '../groupBy';
-import type { Assessment, GradeGroup, SchoolClass } from '../records';
+import type { Assessment, AssessmentType, GradeGroup, SchoolClass } from '../records';
 import { roundFraction, toExactNumber, toFixedPoint, type Fraction } from './decimals';
 import type { GradeEntry } from './entries';
 import { ASSESSMENT_TYPES } from './scales';
@@ -20,6 +20,11 @@ export interface Average {
   method: AverageMethod;
   value: number | null;
   groups: GroupAverage[];
+}
+
+export interface TypeAverage {
+  type: AssessmentType;
+  average: Average;
 }
 
 /** What the grades of one assessment add to a weighted sum. */
@@ -75,6 +80,16 @@ export function computeAverage(entries: readonly GradeEntry[], settings: Average
       value: mean && roundFraction(mean),
     })),
   };
+}
+
+/** The weighted average of the `entries` of one assessment type, whatever the class's method. */
+export function computeTypeAverage(entries: readonly GradeEntry[], type: AssessmentType): Average {
+  const typeEntries = entries.filter((entry) => entry.assessment.type === type);
+  return computeAverage(typeEntries, { gradeGroups: null });
+}
+
+export function listTypeAverages(entries: readonly GradeEntry[]): TypeAverage[] {
+  return ASSESSMENT_TYPES.map((type) => ({ type, average: computeTypeAverage(entries, type) }));
 }
 
 export function listSumTerms(entries: readonly GradeEntry[]): SumTerm[] {

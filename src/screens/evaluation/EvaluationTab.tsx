@@ -96,11 +96,11 @@ function EvaluationResult({ evaluation, scope }: ResultProps): ReactElement {
   return (
     <>
       <EvaluationHero evaluation={evaluation} scope={scope} />
-      <ExportButtons
-        buildDocument={(format) => buildEvaluationDocument(format, evaluation, scope)}
-      />
-      <ViewLinks evaluation={evaluation} />
       <Deferred>
+        <ExportButtons
+          buildDocument={(format) => buildEvaluationDocument(format, evaluation, scope)}
+        />
+        <ViewLinks evaluation={evaluation} />
         {!evaluation.student && <AttentionSection evaluation={evaluation} scope={scope} />}
       </Deferred>
       <ResultColumns>

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { getSchoolYear } from '../../../src/domain/calendar';
 import { toLocalDate } from '../../../src/domain/dates';
 import { listMonthStarts, resolveRange } from '../../../src/domain/evaluation';
+import { listTypeAverages } from '../../../src/domain/grading/averages';
 import { createGradeRecords, evaluateRecords } from '../../support/evaluation';
 import { createAbsence, createRecord } from '../../support/records';
 
@@ -142,7 +143,11 @@ describe('computeEvaluation', () => {
           ]),
         );
         const evaluation = evaluateRecords({ students: [jan, zoe], ...records }, { range: MARCH });
-        for (const { student, average, typeAverages } of [evaluation, ...evaluation.rows]) {
+        const rows = evaluation.rows.map((row) => ({
+          ...row,
+          typeAverages: listTypeAverages(row.entries),
+        }));
+        for (const { student, average, typeAverages } of [evaluation, ...rows]) {
           const counted = grades.filter(
             (it) => it.date.startsWith('2027-03') && (!student || it.student === student),
           );

@@ -12,6 +12,7 @@ import {
   type AbsenceTotals,
 } from '../../../domain/absences';
 import type { StudentFigures } from '../../../domain/evaluation';
+import { listTypeAverages } from '../../../domain/grading/averages';
 import { formatStudentName } from '../../../domain/students';
 import { formatMissedTime, formatUnexcusedTime } from '../../../i18n/absenceFormat';
 import { joinDetails } from '../../../i18n/format';
@@ -20,8 +21,8 @@ import { useReportFormat } from '../useReportFormat';
 import { AverageButton } from './AverageButton';
 import type { ConferenceLayoutProps } from './layoutProps';
 
-function formatTypeAverages(format: ReportFormat, { typeAverages }: StudentFigures): string {
-  const parts = typeAverages
+function formatTypeAverages(format: ReportFormat, { entries }: StudentFigures): string {
+  const parts = listTypeAverages(entries)
     .filter(({ average }) => average.value !== null)
     .map(
       ({ type, average }) =>

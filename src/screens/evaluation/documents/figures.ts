@@ -2,11 +2,10 @@ import type {
   Evaluation,
   EvaluationNote,
   EvaluationScope,
-  Figures,
   StudentFigures,
 } from '../../../domain/evaluation';
 import type { Term } from '../../../domain/calendar';
-import type { Average } from '../../../domain/grading/averages';
+import { computeTypeAverage, type Average } from '../../../domain/grading/averages';
 import { sortAssessments } from '../../../domain/grading/entries';
 import type { Assessment } from '../../../domain/records';
 import { createCountCell, type ReportCell, type ValueCell } from '../../../domain/reports/document';
@@ -30,7 +29,7 @@ export interface StudentColumn {
   label: string;
   getCell: (row: StudentFigures) => ValueCell;
   /** Set on a column of averages. */
-  getAverage?: (row: StudentFigures) => Average | undefined;
+  getAverage?: (row: StudentFigures) => Average;
   /** Set on a column of report grades. */
   term?: Term;
 }
@@ -45,7 +44,7 @@ const ABSENCE_COLUMNS = [
 ] as const;
 
 /** Lists the overall average, then the average of each assessment type. */
-export function listAverageLines({ t, tGrades }: ReportFormat, figures: Figures): AverageLine[] {
+export function listAverageLines({ t, tGrades }: ReportFormat, figures: Evaluation): AverageLine[] {
   return [
     { label: t('overallAverage'), average: figures.average, gradeCount: figures.entries.length },
     ...figures.typeAverages.map(({ type, average }) => ({
@@ -88,11 +87,11 @@ function listGradeColumns(format: ReportFormat, evaluation: Evaluation): Student
   const { t, tGrades } = format;
   const createAverageColumn = (
     label: string,
-    getAverage: (row: StudentFigures) => Average | undefined,
+    getAverage: (row: StudentFigures) => Average,
   ): StudentColumn => ({
     label,
     getAverage,
-    getCell: (row) => format.createAverageCell(getAverage(row)?.value ?? null),
+    getCell: (row) => format.createAverageCell(getAverage(row).value),
   });
 
   const reportGradeColumns = evaluation.terms.map((term): StudentColumn => ({
@@ -107,9 +106,8 @@ function listGradeColumns(format: ReportFormat, evaluation: Evaluation): Student
   const typeColumns = evaluation.typeAverages
     .filter(({ average }) => average.value !== null)
     .map(({ type }) =>
-      createAverageColumn(
-        tGrades(`types.${type}`),
-        ({ typeAverages }) => typeAverages.find((item) => item.type === type)?.average,
+      createAverageColumn(tGrades(`types.${type}`), ({ entries }) =>
+        computeTypeAverage(entries, type),
       ),
     );
   return [
