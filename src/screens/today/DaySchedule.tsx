@@ -10,6 +10,8 @@ import {
 import { isInRange } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasPainted } from '../../hooks/useHasPainted';
+import { useIsWide } from '../../hooks/useIsWide';
 import { formatDateRange } from '../../i18n/format';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -24,6 +26,9 @@ interface DayScheduleProps {
   today: LocalDate;
 }
 
+/** The cards that fit a phone. The others follow after the first paint. */
+const FIRST_SCREEN_CARD_COUNT = 3;
+
 /** The day picker, and the lessons of the chosen day. */
 export const DaySchedule = memo(function DaySchedule({
   sources,
@@ -35,6 +40,8 @@ export const DaySchedule = memo(function DaySchedule({
   const { navigate, setParams } = useAppNavigation();
   const { year, days } = useMemo(() => getAgendaWeek(sources, date, date), [sources, date]);
   const { entries = [], holiday } = days.find((day) => day.date === date) ?? {};
+  const isWide = useIsWide();
+  const cardCount = useHasPainted() || isWide ? Infinity : FIRST_SCREEN_CARD_COUNT;
   // Today is stored as no date, so that the screen follows the clock past midnight.
   const selectDate = (value: LocalDate): void =>
     setParams({ date: value === today ? undefined : value });
@@ -52,7 +59,7 @@ export const DaySchedule = memo(function DaySchedule({
           date !== today && { label: t('days.backToToday'), onPress: () => selectDate(today) }
         }
       >
-        {entries.map((entry) => (
+        {entries.slice(0, cardCount).map((entry) => (
           <LessonCard key={getBlockKey(entry)} entry={entry} isDue={date <= today} />
         ))}
         {entries.length === 0 && (

@@ -145,7 +145,9 @@ export class PageStore {
   private async decryptPage({ partitionKey, pageIndex, ciphertext }: PageRow): Promise<Page> {
     const rowName = getRowName(partitionKey, pageIndex);
     const states = await this.cipher.decryptRow<RecordState[]>(rowName, ciphertext);
-    return new Map(states.map((state) => [state.id, state]));
+    const page: Page = new Map();
+    for (const state of states) page.set(state.id, state);
+    return page;
   }
 }
 

@@ -22,13 +22,13 @@ export function openLocalData(
       throw error;
     });
     dispatch(attachDataSession(session));
-    dispatch(mirrorSyncStatus());
-    dispatch(mirrorPendingFiles());
     session.sync.addRestoreHandler(() => reconcileServerKey(ports, keys));
     // Drafts are unreadable if the account was removed from this device since the lock.
     await Promise.allSettled([drafts.decryptDrafts(keys)]);
     // Avoids Today's loading states. After a failure, Today repeats the read and reports it.
     await Promise.allSettled([dispatch(loadAgendaRecords())]);
+    dispatch(mirrorSyncStatus());
+    dispatch(mirrorPendingFiles());
     dispatch(sessionActions.phaseChanged('unlocked'));
     await yieldToEventLoop();
     session.sync.start();
