@@ -8,7 +8,7 @@ import { darkTheme, lightTheme } from '../config/theme';
 import { PortsContext } from '../hooks/usePorts';
 import { useAppSelector } from '../hooks/useStore';
 import { ThemeContext } from '../hooks/useTheme';
-import { getDeviceLanguage, i18n } from '../i18n';
+import { getDeviceLanguage } from '../i18n';
 import { LanguageContext } from '../i18n/useTranslation';
 import type { Ports } from '../ports';
 import type { AppStore } from '../store';
