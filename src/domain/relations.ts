@@ -41,8 +41,9 @@ export function excludeOrphans<R extends RecordBase & ParentReferences>(
   liveParents: readonly RecordBase[],
 ): readonly R[] {
   const parentIds = new Set(liveParents.map((parent) => parent.id));
+  const field = REFERENCE_FIELDS[parentTable];
   return records.filter((record) => {
-    const parentId = record[REFERENCE_FIELDS[parentTable]];
+    const parentId = record[field];
     return !parentId || parentIds.has(parentId);
   });
 }

@@ -3,6 +3,7 @@ import type { Assessment, ClassRecords, Grade, GradeScale, SchoolClass } from '.
 import { buildDelete, buildUpsert, type RecordChange } from '../records/changes';
 import { deriveRecordId, type EditContext } from '../records/ids';
 import { parseDecimal } from './decimals';
+import { listStudentGrades } from './gradeIndex';
 import { convertPointsToGrade, getGradingKey } from './gradingKeys';
 import { isOnScale, wasEnteredOnScale } from './scales';
 
@@ -35,7 +36,7 @@ export function isSameGradeKey(left: GradeKey, right: GradeKey): boolean {
 }
 
 export function findGrade(grades: readonly Grade[], key: GradeKey): Grade | undefined {
-  return grades.find((grade) => isSameGradeKey(grade, key));
+  return listStudentGrades(grades, key.studentId).find((grade) => isSameGradeKey(grade, key));
 }
 
 /** Parses `text` as points or as a grade, whichever `assessment` takes. Null if it is invalid. */

@@ -1,9 +1,9 @@
 import { weightedAverage } from '../grades';
-import { groupBy } from '../groupBy';
 import { memoize, memoizeWeakly } from '../memoize';
 import type { Assessment, ClassRecords, Grade, SchoolClass, Student } from '../records';
 import type { Average } from './averages';
 import { sortAssessments, type GradeEntry } from './entries';
+import { listStudentGrades } from './gradeIndex';
 import { getGradeTableRow, type GradeCell, type GradeTableRow } from './gradeTableRow';
 
 export type { GradeCell, GradeTableRow };
@@ -31,14 +31,13 @@ const getSortedAssessments = memoizeWeakly(sortAssessments);
 export function buildGradeTable(records: GradeTableRecords): GradeTable {
   const { schoolClass, students, grades, absences } = records;
   const assessments = getSortedAssessments(records.assessments);
-  const gradesByStudentId = groupBy(grades, (grade) => grade.studentId);
 
   const getRow = memoize((student: Student) =>
     getGradeTableRow(student, {
       schoolClass,
       assessments,
       absences,
-      grades: gradesByStudentId.get(student.id) ?? [],
+      grades: listStudentGrades(grades, student.id),
     }),
   );
   const getAssessmentEntries = (assessment: Assessment): GradeEntry[] =>

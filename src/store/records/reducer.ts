@@ -1,5 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { memoize } from '../../domain/memoize';
 import { getClassId, getPartitionKey, type RecordBase } from '../../domain/records';
 import type { RecordsChangedEvent } from '../../storage/recordRepository';
 import { dataSessionClosed, recordsChanged } from '../dataSession';
@@ -11,28 +12,42 @@ export const partitionLoaded = createAction<{ key: string; records: readonly Rec
   'records/partitionLoaded',
 );
 
+/** The new version of each changed record by its id, or null if it is erased. */
+type RecordUpdates = Map<string, RecordBase | null>;
+
+/** Keeps the order of `records`, and appends the new ones. */
+function applyUpdates(records: readonly RecordBase[], updates: RecordUpdates): RecordBase[] {
+  const remainingUpdates = new Map(updates);
+  const nextRecords: RecordBase[] = [];
+  for (const record of records) {
+    const update = remainingUpdates.get(record.id);
+    if (update === undefined) {
+      nextRecords.push(record);
+    } else {
+      remainingUpdates.delete(record.id);
+      if (update) nextRecords.push(update);
+    }
+  }
+  return nextRecords.concat([...remainingUpdates.values()].filter((record) => record !== null));
+}
+
 /** Applies `event` to the loaded partitions. A partition that is not loaded stays unloaded. */
 function applyEvent(state: RecordsState, event: RecordsChangedEvent): RecordsState {
-  const drafts = new Map<string, Map<string, RecordBase>>();
-  const getDraft = (key: string): Map<string, RecordBase> | undefined => {
-    const records = state[key];
-    if (records && !drafts.has(key)) {
-      drafts.set(key, new Map(records.map((record) => [record.id, record])));
-    }
-    return drafts.get(key);
-  };
-
+  const updatesByKey = new Map<string, RecordUpdates>();
+  const getUpdates = memoize((): RecordUpdates => new Map(), updatesByKey);
   for (const reference of event.erased) {
-    getDraft(getPartitionKey(reference))?.delete(reference.id);
+    getUpdates(getPartitionKey(reference)).set(reference.id, null);
   }
   for (const { table, record } of event.written) {
-    getDraft(getPartitionKey({ table, classId: getClassId(record) }))?.set(record.id, record);
+    getUpdates(getPartitionKey({ table, classId: getClassId(record) })).set(record.id, record);
   }
-  if (drafts.size === 0) return state;
 
-  const nextState = { ...state };
-  for (const [key, draft] of drafts) nextState[key] = [...draft.values()];
-  return nextState;
+  const changedPartitions = [...updatesByKey].flatMap(([key, updates]) => {
+    const records = state[key];
+    return records ? [[key, applyUpdates(records, updates)] as const] : [];
+  });
+  if (changedPartitions.length === 0) return state;
+  return { ...state, ...Object.fromEntries(changedPartitions) };
 }
 
 // A plain reducer, because Immer would traverse and freeze thousands of records on each load.

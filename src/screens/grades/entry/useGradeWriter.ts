@@ -50,7 +50,7 @@ export function useGradeWriter(classId: string): GradeWriter {
   const save = useSave();
   const pendingTasks = useRef(new Set<PendingTask>());
   const undoStack = useRef<UndoStep[]>([]);
-  const clearedGrades = useRef<Grade[]>([]);
+  const clearedGrades = useRef<readonly Grade[]>([]);
   const [canUndo, setCanUndo] = useState(false);
   const [pendingEdits, setPendingEdits] = useState<readonly GradeEdit[]>([]);
   const [failedEdits, setFailedEdits] = useState<readonly GradeEdit[]>([]);
@@ -73,7 +73,7 @@ export function useGradeWriter(classId: string): GradeWriter {
   /** As in a spreadsheet, clearing a cell and typing a new value keeps its comment. */
   function preserveComment(edit: GradeEdit, grades: readonly Grade[]): GradeEdit {
     const clearedGrade = edit.input === null && findGrade(grades, edit);
-    if (clearedGrade) clearedGrades.current.unshift(clearedGrade);
+    if (clearedGrade) clearedGrades.current = [clearedGrade, ...clearedGrades.current];
     return { ...edit, initialComment: findGrade(clearedGrades.current, edit)?.comment };
   }
 
