@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getAccent } from '../config/palettes';
+import { getAccent, type AccentColors } from '../config/palettes';
 import { fonts } from '../config/tokens';
+import { memoize } from '../domain/memoize';
 import { useAppTheme } from '../hooks/useTheme';
 import { BareText } from './primitives/BareText';
 import { Box } from './primitives/Box';
@@ -18,15 +19,26 @@ function getInitials(words: string[]): string {
   return outerWords.map(([initial = '']) => initial.toUpperCase()).join('');
 }
 
+// A style that keeps its identity is resolved once for all avatars of a list.
+const getSizeStyles = memoize((size: number) => ({
+  circle: { width: size, height: size, borderRadius: size / 2 },
+  initials: { fontSize: Math.max(12, size * 0.36) },
+}));
+
+const getAccentStyles = memoize(({ fill, text }: AccentColors) => ({
+  circle: { backgroundColor: fill },
+  initials: { color: text },
+}));
+
 export const Avatar = memo(function Avatar({ name, size = 38 }: AvatarProps): ReactElement {
   const words = name.split(',').reverse().join(' ').trim().split(/\s+/);
-  const { fill, text } = getAccent(useAppTheme(), words.join(' '));
-  const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor: fill };
+  const accentStyles = getAccentStyles(getAccent(useAppTheme(), words.join(' ')));
+  const sizeStyles = getSizeStyles(size);
   return (
-    <Box aria-hidden style={[styles.circle, shape]}>
+    <Box aria-hidden style={[styles.circle, sizeStyles.circle, accentStyles.circle]}>
       <BareText
         allowFontScaling={false}
-        style={[styles.initials, { color: text, fontSize: Math.max(12, size * 0.36) }]}
+        style={[styles.initials, sizeStyles.initials, accentStyles.initials]}
       >
         {getInitials(words)}
       </BareText>

@@ -10,9 +10,11 @@ import {
   Section,
   Skeleton,
 } from '../../components';
+import { sizes } from '../../config/tokens';
 import type { Student } from '../../domain/records';
 import { formatStudentName, hasLeftBefore } from '../../domain/students';
 import { useFormat } from '../../hooks/useFormat';
+import { useMountedRowCount } from '../../hooks/useMountedRowCount';
 import { useClassRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -21,6 +23,9 @@ import { CopyRosterRow } from './CopyRosterRow';
 import { PlanCarryOverNotice } from './PlanCarryOverNotice';
 import { StudentSheet } from './StudentSheet';
 
+/** The least height of the header, the tabs and the title above the first row. */
+const MIN_LIST_OFFSET = 160;
+
 export function StudentsTab({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation('classes');
   const { formatDate } = useFormat();
@@ -28,6 +33,7 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
   const today = useToday();
   const records = useClassRecords(classId, ['students']);
   const [sheet, setSheet] = useState<{ studentId?: string } | null>(null);
+  const rowCount = useMountedRowCount(sizes.denseRow, MIN_LIST_OFFSET);
   if (!records) {
     return (
       <ScreenBody>
@@ -88,7 +94,9 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
           title={t('studentCount', { count: currentStudents.length })}
           action={{ ...addAction, icon: 'add' }}
         >
-          <RowGroup testID="students-list">{currentStudents.map(renderStudent)}</RowGroup>
+          <RowGroup testID="students-list">
+            {currentStudents.slice(0, rowCount).map(renderStudent)}
+          </RowGroup>
           <Button variant="add" {...pasteAction} />
         </Section>
       )}

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Box } from '../../../components';
 import type { GradeTable } from '../../../domain/grading/gradeTable';
 import type { Assessment, Student } from '../../../domain/records';
-import { useHasPainted } from '../../../hooks/useHasPainted';
+import { useMountedRowCount } from '../../../hooks/useMountedRowCount';
 import { createStyles } from '../../../hooks/useTheme';
 import { CellCursor } from '../entry/CellCursor';
 import type { TableEditor } from '../entry/useTableEditor';
@@ -34,14 +34,11 @@ export function GradeTableView({
   onOpenAssessment,
 }: GradeTableViewProps): ReactElement {
   const styles = useStyles();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const widths = useMemo(() => computeColumnWidths(windowWidth), [windowWidth]);
   const columnCount = table.assessments.length;
   const { startIndex, endIndex, onHorizontalScroll } = useVisibleColumns(columnCount, widths);
-  // The rows below the first screenful must not delay the first paint.
-  const rowCount = useHasPainted()
-    ? Infinity
-    : Math.ceil((windowHeight - MIN_BODY_OFFSET) / ROW_HEIGHT);
+  const rowCount = useMountedRowCount(ROW_HEIGHT, MIN_BODY_OFFSET);
   const rows = useMemo(
     () => table.students.slice(0, rowCount).map(table.getRow),
     [table, rowCount],

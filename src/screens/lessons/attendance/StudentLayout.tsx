@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Card, Section, Skeleton } from '../../../components';
 import { ArrowKeyGroup } from '../../../components/ArrowKeyGroup';
+import { sizes } from '../../../config/tokens';
 import type { Student } from '../../../domain/records';
+import { useMountedRowCount } from '../../../hooks/useMountedRowCount';
 import { useClassRecords } from '../../../hooks/useRecords';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -25,6 +27,9 @@ interface StudentLayoutProps {
   onOpenOptions?: (student: Student) => void;
 }
 
+/** The least height of the header, the tabs and the title above the first row. */
+const MIN_LIST_OFFSET = 160;
+
 /** The students of a lesson, as a list or on the active seating plan. */
 export function StudentLayout({
   classId,
@@ -37,6 +42,7 @@ export function StudentLayout({
   const dispatch = useAppDispatch();
   const prefersPlan = useAppSelector((state) => selectPreferences(state).attendanceView === 'plan');
   const records = useClassRecords(classId, ['seatingPlans']);
+  const rowCount = useMountedRowCount(sizes.denseRow, MIN_LIST_OFFSET);
   if (prefersPlan && !records) return <Skeleton rowCount={8} />;
 
   const hasPlan = !!records?.seatingPlans.length;
@@ -69,7 +75,7 @@ export function StudentLayout({
           />
         ) : (
           <Card padded={false}>
-            {students.map((student) => (
+            {students.slice(0, rowCount).map((student) => (
               <StudentRow key={student.id} {...getControlProps(student)} />
             ))}
           </Card>
