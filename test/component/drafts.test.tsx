@@ -7,21 +7,26 @@ import { useToday } from '../../src/hooks/useToday';
 import { AbsenceSheet } from '../../src/screens/absences/AbsenceSheet';
 import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
 import { StudentSheet } from '../../src/screens/classes/StudentSheet';
+import { OralMarkSheet } from '../../src/screens/grades/oral/OralMarkSheet';
 import { GradingSettingsSheet } from '../../src/screens/grades/settings/GradingSettingsSheet';
 import { ImportStudentsScreen } from '../../src/screens/imports/ImportStudentsScreen';
 import { PasteStudentsScreen } from '../../src/screens/imports/PasteStudentsScreen';
 import { SessionGate } from '../../src/screens/session/SessionGate';
-import { getActiveAccountItem } from '../../src/storage/keys';
+import { createAccountKeys, getActiveAccountItem } from '../../src/storage/keys';
 import { getDrafts } from '../../src/store/drafts';
 import { loadClassRecords, saveChanges } from '../../src/store/records/thunks';
+import { signOut, wipeLocalAccount } from '../../src/store/session';
 import { openDataSession } from '../../src/sync/dataSession';
 import { createPickedFile } from '../support/devicePorts';
-import { PIN, setUpDevice, UID } from '../support/keyDevice';
+import { createDevice, PIN, RECOVERY_CODE, setUpDevice, UID } from '../support/keyDevice';
 import { CLASS_ID, createRecord } from '../support/records';
 import { fillField, pressButton, pressControl, renderScreen } from '../support/render';
 import { buildAuthUser } from '../support/sessionPorts';
 
-const schoolClass = createRecord('classes');
+const schoolClass = createRecord('classes', { gradeScale: 'percent' });
+const student = createRecord('students');
+
+const OralMarkForm = (props) => <OralMarkSheet {...props} student={student} />;
 
 function FormOpener({ Form }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -70,6 +75,7 @@ describe('unsubmitted input across the auto-lock', () => {
     ['a pasted class list', PasteStudentsScreen, 'Names, one per line'],
     ['a new student', StudentSheet, 'First name'],
     ['the class form', ClassFormScreen, 'Subject'],
+    ['a percentage', OralMarkForm, /^Percent/],
   ])('is restored in %s', async (_, Form, label) => {
     const { triggerAutoLock } = await renderForm(Form);
     await fillField(label, 'Typed text');
@@ -126,6 +132,21 @@ describe('unsubmitted input across the auto-lock', () => {
     await fillField('First name', 'Jörg');
     await triggerAutoLock();
     expect(store.dispatch(getDrafts()).size).toBe(0);
+  });
+
+  it.each([
+    ['another teacher after a sign-out', 'colleague', signOut()],
+    ['the same address after the account was deleted', UID, wipeLocalAccount(UID)],
+  ])('is not restored for %s', async (_, uid, leaveAccount) => {
+    const { ports, store, triggerAutoLock } = await renderForm(StudentSheet);
+    await fillField('First name', 'Jörg');
+    await triggerAutoLock();
+    await act(() => store.dispatch(leaveAccount));
+    const device = { ...ports, keyServer: createDevice().keyServer };
+    await createAccountKeys(device, { uid, pin: PIN, recoveryCode: RECOVERY_CODE });
+    await act(async () => ports.auth.setUser(buildAuthUser(`${uid}@example.org`)));
+    await reopenForm();
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
   });
 
   it('is announced, and survives another lock, while its form is closed', async () => {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { parseGrade } from '../../domain/grades';
 import type { GradeScale } from '../../domain/records';
+import { useDraftState, type DraftKey } from '../../hooks/useDraft';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
@@ -11,6 +12,8 @@ import { Sheet } from '../overlays/Sheet';
 import { ScaleKeypad } from './Keypad';
 
 interface GradePickerSheetProps {
+  /** Identifies the grade, so that a typed percentage survives the app lock. */
+  draftKey: DraftKey;
   title: string;
   subtitle: string;
   scale: GradeScale;
@@ -22,6 +25,7 @@ interface GradePickerSheetProps {
 
 /** Picks a single grade. One tap saves it and closes the sheet. */
 export function GradePickerSheet({
+  draftKey,
   scale,
   value,
   onSave,
@@ -29,7 +33,7 @@ export function GradePickerSheet({
 }: GradePickerSheetProps): ReactElement {
   const { t } = useTranslation(['grades', 'common']);
   const haptics = useHaptics();
-  const [text, setText] = useState('');
+  const [text, setText] = useDraftState([...draftKey, scale], '');
   const [refusedText, setRefusedText] = useState<string>();
 
   const saveValue = async (newValue: number | null): Promise<void> => {

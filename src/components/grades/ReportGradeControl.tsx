@@ -66,6 +66,7 @@ export function ReportGradeControl({
       </Touchable>
       {isPickerOpen && (
         <GradePickerSheet
+          draftKey={['reportGrade', student.id, term]}
           title={name}
           subtitle={t('reportGrade.subtitle', { term: termName })}
           scale={scale}

@@ -39,6 +39,7 @@ export function OralMarkSheet({ student, date, onClose }: OralMarkSheetProps): R
 
   return (
     <GradePickerSheet
+      draftKey={['oralMark', student.id, date]}
       title={name}
       subtitle={`${t('oral.subtitle')} · ${formatDate(date, 'weekdayDayMonth')}`}
       scale={scale}
