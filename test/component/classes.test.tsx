@@ -10,6 +10,7 @@ import {
   ImportTimetableScreen,
   PasteStudentsScreen,
 } from '../../src/screens/imports';
+import { YEAR } from '../support/calendar';
 import { createPickedFile } from '../support/devicePorts';
 import { CLASS_ID, createRecord } from '../support/records';
 import { pressButton, renderScreen } from '../support/render';
@@ -91,6 +92,22 @@ test('a first timetable starts today if the class has past absences', async () =
   await pressButton('Import 1 course');
   await screen.findByText('Timetable imported');
   expect(await loadRecords('slots', CLASS_ID)).toMatchObject([{ validFrom: '2027-01-08' }]);
+});
+
+test('a timetable import that recounts an absence on the last day can be declined', async () => {
+  const endDate = '2027-07-26';
+  const absences = [createRecord('absences', { studentId: records.students[0].id, date: endDate })];
+  const schoolYears = [createRecord('schoolYears', { ...YEAR, endDate })];
+  const { ports, loadRecords } = await renderScreen(<ImportTimetableScreen />, {
+    now: new Date(2027, 6, 27),
+    records: { ...records, absences, schoolYears },
+  });
+  ports.filePicker.queuedFiles.push(createPickedFile('GPU001.txt', '1;7b;ABC;M;101;1;1'));
+  await pressButton('Choose file');
+  await pressButton('Import 1 course');
+  await screen.findByText('Change past days?');
+  await pressButton('Cancel');
+  expect(await loadRecords('slots', CLASS_ID)).toEqual([]);
 });
 
 test('a second Enter during the save creates no second class', async () => {

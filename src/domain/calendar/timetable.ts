@@ -101,7 +101,7 @@ export function isSameSlot(a: SlotDraft, b: SlotDraft): boolean {
 }
 
 /** Returns the live slots after `changes`. New slots lack the common record fields except `id`. */
-function applySlotChanges(
+export function applySlotChanges(
   slots: readonly TimetableSlot[],
   changes: readonly RecordChange[],
 ): TimetableSlot[] {

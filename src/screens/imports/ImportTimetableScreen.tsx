@@ -8,10 +8,13 @@ import {
   listCourses,
   parseUntisTimetable,
 } from '../../domain/imports/untisTimetable';
+import type { RecordChange } from '../../domain/records/changes';
+import type { EditContext } from '../../domain/records/ids';
 import { useDraftState } from '../../hooks/useDraft';
 import { usePendingSave } from '../../hooks/usePendingSave';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useConfirmRecount } from '../timetable/useConfirmRecount';
 import { CourseCard, SkippedPeriods } from './CourseCard';
 import { ChosenFile, FilePrompt } from './FileChooser';
 import { useImportFile } from './useImportFile';
@@ -21,6 +24,7 @@ export function ImportTimetableScreen(): ReactElement {
   const { t } = useTranslation('imports');
   const { navigate } = useAppNavigation();
   const { save, isSaving } = usePendingSave();
+  const confirmRecount = useConfirmRecount();
   const file = useImportFile(['timetableFile'], ([sheet]) => parseUntisTimetable(sheet));
   const [chosenCode, setChosenCode] = useDraftState(['timetableTeacher'], '');
   const { rows = [], teacherCodes = [], unreadableRowNumbers = [] } = file.loaded?.content ?? {};
@@ -34,8 +38,11 @@ export function ImportTimetableScreen(): ReactElement {
 
   const { assignments, classes, from, year } = timetableImport;
   const overlappedClasses = listOverlappedClasses(timetableImport);
-  const importTimetable = (): Promise<boolean> =>
-    save((context) => buildTimetableImport(timetableImport, context), {
+  const buildChanges = (context: EditContext): RecordChange[] =>
+    buildTimetableImport(timetableImport, context);
+  const importTimetable = async (): Promise<boolean> =>
+    (await confirmRecount(timetableImport, buildChanges)) &&
+    save(buildChanges, {
       undoMessage: t('timetable.imported'),
       onSaved: () => navigate('Classes'),
     });

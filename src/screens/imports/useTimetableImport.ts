@@ -1,4 +1,4 @@
-import { clampToYear, getDefaultEditStart } from '../../domain/calendar';
+import { clampToYear, getDefaultEditStart, type ClassSchedule } from '../../domain/calendar';
 import { getWorkingSchoolYear } from '../../domain/classes';
 import { addDaysToDate, getMonday } from '../../domain/dates';
 import {
@@ -15,7 +15,7 @@ import { useToday } from '../../hooks/useToday';
 
 interface TimetableImportDraft {
   /** Undefined while the existing classes load. */
-  timetableImport: TimetableImport | undefined;
+  timetableImport: (TimetableImport & { classes: readonly ClassSchedule[] }) | undefined;
   assignClass: (course: Course, classId: string | null) => void;
   setFromDate: (date: LocalDate) => void;
 }

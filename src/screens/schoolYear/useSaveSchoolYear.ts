@@ -5,10 +5,9 @@ import {
   type SchoolCalendar,
   type SchoolYearPatch,
 } from '../../domain/calendar';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n/useTranslation';
+import { useConfirmPastChange } from '../timetable/useConfirmPastChange';
 import { useSaveSchedule } from '../timetable/useSaveSchedule';
 
 /** Resolves with false if the teacher declined or the write failed. */
@@ -27,26 +26,12 @@ export function useSaveSchoolYear(
   classes: readonly ClassSchedule[],
 ): SaveSchoolYear {
   const { t } = useTranslation('timetable');
-  const { formatDate } = useFormat();
-  const { confirm } = useFeedback();
+  const confirmPastChange = useConfirmPastChange();
   const saveSchedule = useSaveSchedule();
   const today = useToday();
 
   return async (patch) => {
-    const dates = listChangedPastDates(year, patch, classes, today).map((date) => formatDate(date));
-    const isConfirmed =
-      dates.length === 0 ||
-      (await confirm({
-        icon: 'time-outline',
-        title: t('year.pastTitle'),
-        message: t('year.pastMessage', {
-          count: dates.length,
-          from: dates[0] ?? '',
-          to: dates.at(-1) ?? '',
-        }),
-        confirmLabel: t('year.pastConfirm'),
-      }));
-    if (!isConfirmed) return false;
+    if (!(await confirmPastChange(listChangedPastDates(year, patch, classes, today)))) return false;
     return saveSchedule(
       (context) => buildSchoolYearChanges(year, patch, classes, context),
       t('year.saved'),

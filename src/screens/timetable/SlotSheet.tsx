@@ -13,6 +13,8 @@ import {
   type SlotFormValues,
   type Timetable,
 } from '../../domain/calendar';
+import type { RecordChange } from '../../domain/records/changes';
+import type { EditContext } from '../../domain/records/ids';
 import { useFormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../hooks/useFormat';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -20,6 +22,7 @@ import { joinDetails } from '../../i18n/format';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { Cell } from './cell';
 import { SlotFields } from './SlotFields';
+import { useConfirmRecount } from './useConfirmRecount';
 import { useSaveSchedule } from './useSaveSchedule';
 import { useSlotFormat } from './useSlotFormat';
 import type { SlotView } from './useSlotViews';
@@ -53,6 +56,7 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
   const { formatCell, formatWeekPattern } = useSlotFormat(timetable);
   const { formatDate } = useFormat();
   const haptics = useHaptics();
+  const confirmRecount = useConfirmRecount();
   const saveSchedule = useSaveSchedule();
   const initialValues = getInitialValues(props);
   const form = useForm({ resolver: zodResolver(slotFormSchema), defaultValues: initialValues });
@@ -67,10 +71,11 @@ export function SlotSheet(props: SlotSheetProps): ReactElement {
 
   const saveSlot = async (values: SlotFormValues | null): Promise<void> => {
     if (values && findBlockingSlot(timetable, replaced, values)) return haptics.rejectInput();
-    const isSaved = await saveSchedule(
-      (context) => buildSlotEdit(timetable, replaced, values, context),
-      t(values ? 'slot.saved' : 'slot.removed'),
-    );
+    const buildChanges = (context: EditContext): RecordChange[] =>
+      buildSlotEdit(timetable, replaced, values, context);
+    // `VersionPicker` has already warned of a chosen date in the past.
+    if (!timetable.isDateChosen && !(await confirmRecount(timetable, buildChanges))) return;
+    const isSaved = await saveSchedule(buildChanges, t(values ? 'slot.saved' : 'slot.removed'));
     if (isSaved) onClose();
   };
 
