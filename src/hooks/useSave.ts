@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import type { RecordChange } from '../domain/records/changes';
 import type { EditContext } from '../domain/records/ids';
 import { useTranslation } from '../i18n/useTranslation';
 import type { RootState } from '../store';
+import { trackSave } from '../store/pendingSaves';
 import { createEditContext, saveChanges } from '../store/records/thunks';
 import { selectSessionPhase } from '../store/session/selectors';
 import { useFeedback } from './useFeedback';
@@ -31,11 +32,11 @@ export function useSave(): Save {
   const { showMessage, showError } = useFeedback();
   const { t } = useTranslation();
 
-  return useCallback<Save>(
-    async function save(buildChanges, { undoMessage, onSaved } = {}): Promise<boolean> {
+  return useMemo(() => {
+    const storeChanges: Save = async (buildChanges, { undoMessage, onSaved } = {}) => {
       try {
         const changes = buildChanges(dispatch(createEditContext()));
-        // Synchronous changes are queued in this tick, ahead of a lock that may follow.
+        // Synchronous changes are queued in this tick, in the order of the calls.
         const undoChanges = await dispatch(
           saveChanges('then' in changes ? await changes : changes),
         );
@@ -52,7 +53,9 @@ export function useSave(): Save {
         showError(t('saveFailed'));
         return false;
       }
-    },
-    [dispatch, showError, showMessage, store, t],
-  );
+    };
+    const save: Save = (buildChanges, options) =>
+      dispatch(trackSave(storeChanges(buildChanges, options)));
+    return save;
+  }, [dispatch, showError, showMessage, store, t]);
 }

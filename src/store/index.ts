@@ -35,6 +35,7 @@ export function createStore(ports: Ports): AppStore {
     ports,
     dataSession: new DataSessionHolder(),
     drafts: new DraftStore(ports.crypto),
+    pendingSaves: new Set(),
   };
   return configureStore({
     reducer: rootReducer,

@@ -9,6 +9,7 @@ export interface ThunkExtra {
   ports: Ports;
   dataSession: DataSessionHolder;
   drafts: DraftStore;
+  pendingSaves: Set<Promise<unknown>>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;

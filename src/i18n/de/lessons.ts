@@ -29,6 +29,7 @@ export const lessons: Translation<'lessons'> = {
     presentCount: '{{present}} von {{total}} anwesend',
     absentCount: '{{count}} abwesend',
     lateCount: '{{count}} verspätet',
+    unsaved: 'Nicht gespeichert: {{names}}',
     markAllPresent: 'Alle anwesend',
     markRestPresent: 'Rest anwesend',
     quickMark: 'Vollzählig: {{lesson}}',

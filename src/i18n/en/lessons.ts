@@ -22,6 +22,7 @@ export const lessons = {
     presentCount: '{{present}} of {{total}} present',
     absentCount: '{{count}} absent',
     lateCount: '{{count}} late',
+    unsaved: 'Not saved: {{names}}',
     markAllPresent: 'Mark all present',
     markRestPresent: 'The rest are present',
     quickMark: 'Everybody present: {{lesson}}',

@@ -1,11 +1,12 @@
 import { buildStatusChanges, type LessonBlock } from '../../domain/calendar';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useSave, type Save } from '../../hooks/useSave';
+import { useQueuedSave, type QueuedSave } from '../../hooks/useQueuedSave';
+import { useSave } from '../../hooks/useSave';
 import { useTranslation } from '../../i18n/useTranslation';
 
 type CompleteAttendance = (
   missingCount: number,
-  buildChanges?: Parameters<Save>[0],
+  buildChanges?: Parameters<QueuedSave<'students' | 'absences'>>[0],
 ) => Promise<void>;
 
 /** Returns the action that ends a roll call. Without `buildChanges`, it only sets `block` to held. */
@@ -13,14 +14,15 @@ export function useCompleteAttendance(block: LessonBlock): CompleteAttendance {
   const { t } = useTranslation('lessons');
   const { confirmMark } = useHaptics();
   const save = useSave();
-  return async (
-    missingCount,
-    buildChanges = (context) => buildStatusChanges(block.lessons, 'held', context),
-  ) => {
+  const saveQueued = useQueuedSave(block.classId, ['students', 'absences']);
+  return async (missingCount, buildChanges) => {
     const undoMessage =
       missingCount > 0
         ? t('attendance.restPresentSaved', { count: missingCount })
         : t('attendance.allPresentSaved');
-    if (await save(buildChanges, { undoMessage })) confirmMark();
+    const isSaved = await (buildChanges
+      ? saveQueued(buildChanges, { undoMessage })
+      : save((context) => buildStatusChanges(block.lessons, 'held', context), { undoMessage }));
+    if (isSaved) confirmMark();
   };
 }

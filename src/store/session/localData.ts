@@ -6,6 +6,7 @@ import type { UnlockedKeys } from '../../storage/unlockedKeys';
 import { deleteLocalDatabase, openDataSession } from '../../sync/dataSession';
 import { attachDataSession, detachDataSession } from '../dataSession';
 import { mirrorPendingFiles } from '../pendingFiles';
+import { listPendingSaves } from '../pendingSaves';
 import { loadAgendaRecords } from '../records/thunks';
 import { mirrorSyncStatus } from '../sync/thunks';
 import type { AppThunk } from '../thunk';
@@ -37,9 +38,10 @@ export function openLocalData(
   };
 }
 
-/** Drops the keys and records from memory, encrypts drafts and deletes temporary files. */
+/** Waits for pending saves, encrypts drafts, drops keys and records, and deletes temporary files. */
 export function closeLocalData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports, dataSession, drafts }) => {
+    await Promise.allSettled(dispatch(listPendingSaves()));
     const keys = dataSession.current?.keys;
     if (keys) await Promise.allSettled([drafts.encryptDrafts(keys)]);
     await dispatch(detachDataSession());

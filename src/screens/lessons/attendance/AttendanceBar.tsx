@@ -33,8 +33,8 @@ export function AttendanceBar({ entry }: { entry: LessonBlock }): ReactElement |
         icon={quickMarkCount > 0 ? undefined : 'checkmark-done'}
         label={t('attendance.markAllPresent')}
         onPress={() =>
-          completeAttendance(missingStudents.length - quickMarkCount, (context) =>
-            buildAllPresentChanges(records, entry, context),
+          completeAttendance(missingStudents.length - quickMarkCount, (context, storedRecords) =>
+            buildAllPresentChanges(storedRecords, entry, context),
           )
         }
         style={styles.button}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { Notice } from '../../../components';
 import { coversPeriod, type AbsenceState } from '../../../domain/absences';
 import {
   getLessonAttendance,
@@ -10,6 +11,7 @@ import {
   type LessonAttendance,
 } from '../../../domain/lessonAttendance';
 import type { Student } from '../../../domain/records';
+import { formatStudentName } from '../../../domain/students';
 import { useLessonFormat } from '../../../hooks/useLessonFormat';
 import { joinDetails } from '../../../i18n/format';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -18,7 +20,7 @@ import { AttendanceSheet } from './AttendanceSheet';
 import type { StudentStatus } from './StudentControls';
 import { StudentLayout } from './StudentLayout';
 import { useMarkStudent } from './useMarkStudent';
-import { STATE_MARKS, toMark, useStateLabel } from './useStateLabel';
+import { getStateName, STATE_MARKS, toMark, useStateLabel } from './useStateLabel';
 
 interface RollCallProps {
   lesson: OpenLesson;
@@ -30,18 +32,25 @@ interface RollCallProps {
 export function RollCall({ lesson, records, attendance }: RollCallProps): ReactElement {
   const { entry, lastEntry } = lesson;
   const { roster, states, missingStudents } = attendance;
-  const { t } = useTranslation('lessons');
+  const { t } = useTranslation(['lessons', 'common']);
   const { formatPeriods } = useLessonFormat();
   const getStateLabel = useStateLabel();
-  const { markStudent, pendingMarks } = useMarkStudent(lesson, records.absences);
+  const { markStudent, pendingMarks, failedMarks } = useMarkStudent(lesson);
   const [openStudent, setOpenStudent] = useState<Student | null>(null);
   const missingLastTime = lastEntry ? getLessonAttendance(records, lastEntry).missingStudents : [];
 
   const toggleStudent = useLatestCallback((student: Student): void => {
     const state = states.get(student.id);
-    if (state && !isQuickMark(state)) setOpenStudent(student);
-    else void markStudent(student, state ? STATE_MARKS.present : STATE_MARKS.absent);
+    const pendingMark = pendingMarks.get(student.id);
+    const shownState = getStateName(pendingMark === undefined ? toMark(state) : pendingMark);
+    const isRemovable = shownState === 'absent' && (!state || isQuickMark(state));
+    if (shownState === 'present') void markStudent(student, STATE_MARKS.absent);
+    else if (isRemovable) void markStudent(student, STATE_MARKS.present);
+    else setOpenStudent(student);
   });
+
+  const retryFailedMarks = (): void =>
+    failedMarks.forEach(({ student, mark }) => void markStudent(student, mark));
 
   /** Empty if the entry covers exactly this lesson. */
   const formatExtent = (state: AbsenceState): string => {
@@ -68,6 +77,15 @@ export function RollCall({ lesson, records, attendance }: RollCallProps): ReactE
 
   return (
     <>
+      {failedMarks.length > 0 && (
+        <Notice
+          tone="error"
+          message={t('attendance.unsaved', {
+            names: failedMarks.map(({ student }) => formatStudentName(student)).join(', '),
+          })}
+          action={{ label: t('common:retry'), onPress: retryFailedMarks }}
+        />
+      )}
       <StudentLayout
         classId={entry.classId}
         title={t('attendance.presentCount', {
