@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { pickEditedFields } from '../domain/records/editedFields';
 import { getDrafts, keepDraftOnLock } from '../store/drafts';
+import { listPendingSaves } from '../store/pendingSaves';
 import { useAppDispatch } from './useStore';
 
 /** The name of a form, followed by whatever identifies its subject. */
@@ -48,11 +49,14 @@ export function useFormDraft<Values extends FieldValues, Output>(
   { formState, getValues, setValue }: UseFormReturn<Values, unknown, Output>,
   selectFields: (edits: FieldValues) => FieldValues | undefined = (edits) => edits,
 ): void {
+  const dispatch = useAppDispatch();
   const { defaultValues = {}, isSubmitting } = formState;
   const draft = useRestoredDraft<FieldValues>(key);
   useKeepOnLock(key, () => {
     const edits = pickEditedFields<FieldValues>(defaultValues, getValues());
-    return isSubmitting || Object.keys(edits).length === 0 ? undefined : selectFields(edits);
+    // A submit may also be waiting for a confirmation, which the lock declines.
+    const isBeingStored = isSubmitting && dispatch(listPendingSaves()).length > 0;
+    return isBeingStored || Object.keys(edits).length === 0 ? undefined : selectFields(edits);
   });
 
   useEffect(() => {

@@ -1,8 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 
-import { Button } from '../../src/components';
+import { Button, FormTextField } from '../../src/components';
 import { buildInsert, buildUpdate } from '../../src/domain/records/changes';
+import { useFormDraft } from '../../src/hooks/useDraft';
+import { useFeedback } from '../../src/hooks/useFeedback';
+import { useSave } from '../../src/hooks/useSave';
 import { useToday } from '../../src/hooks/useToday';
 import { AbsenceSheet } from '../../src/screens/absences/AbsenceSheet';
 import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
@@ -19,6 +23,7 @@ import { signOut, wipeLocalAccount } from '../../src/store/session';
 import { openDataSession } from '../../src/sync/dataSession';
 import { createPickedFile } from '../support/devicePorts';
 import { createDevice, PIN, RECOVERY_CODE, setUpDevice, UID } from '../support/keyDevice';
+import { createPausableSql } from '../support/pausableSql';
 import { CLASS_ID, createRecord } from '../support/records';
 import { fillField, pressButton, pressControl, renderScreen } from '../support/render';
 import { buildAuthUser } from '../support/sessionPorts';
@@ -27,6 +32,23 @@ const schoolClass = createRecord('classes', { gradeScale: 'percent' });
 const student = createRecord('students');
 
 const OralMarkForm = (props) => <OralMarkSheet {...props} student={student} />;
+
+function ConfirmedForm() {
+  const { confirm } = useFeedback();
+  const save = useSave();
+  const form = useForm({ defaultValues: { name: '' } });
+  useFormDraft(['confirmed'], form);
+  const submitForm = form.handleSubmit(async ({ name }) => {
+    if (!(await confirm({ title: 'Rename?', message: name, confirmLabel: 'Rename' }))) return;
+    await save(() => [buildUpdate('classes', schoolClass, { name })]);
+  });
+  return (
+    <>
+      <FormTextField control={form.control} name="name" label="Name" />
+      <Button label="Save" onPress={() => submitForm()} />
+    </>
+  );
+}
 
 function FormOpener({ Form }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -41,7 +63,7 @@ async function unlockApp() {
   await screen.findByText('Open form');
 }
 
-async function renderForm(Form) {
+async function renderForm(Form, otherPorts = {}) {
   const { ports: devicePorts, keys } = await setUpDevice();
   const user = buildAuthUser(`${UID}@example.org`);
   devicePorts.auth.setUser(user);
@@ -50,7 +72,7 @@ async function renderForm(Form) {
     <SessionGate>
       <FormOpener Form={Form} />
     </SessionGate>,
-    { isLocked: true, ports: devicePorts },
+    { isLocked: true, ports: { ...devicePorts, ...otherPorts } },
   );
   await unlockApp();
   await act(() => store.dispatch(saveChanges([buildInsert('classes', CLASS_ID, schoolClass)])));
@@ -103,6 +125,29 @@ describe('unsubmitted input across the auto-lock', () => {
     await reopenForm();
     expect(await screen.findByLabelText(/^Reason/)).toHaveDisplayValue('Dentist');
     expect(screen.getByText(/20\d\d/)).toHaveTextContent(dateText);
+  });
+
+  it('is restored if its submit was waiting for a confirmation', async () => {
+    const { triggerAutoLock } = await renderForm(ConfirmedForm);
+    await fillField('Name', '8b');
+    await pressButton('Save');
+    await screen.findByText('Rename?');
+    await triggerAutoLock();
+    await reopenForm();
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('8b');
+  });
+
+  it('is not restored if its submit was being stored', async () => {
+    const sql = createPausableSql();
+    const { ports } = await renderForm(ConfirmedForm, { sql });
+    const resumeCommits = sql.pauseCommits();
+    await fillField('Name', '8b');
+    await pressButton('Save');
+    await pressButton('Rename');
+    await act(async () => ports.clock.advance(5 * 60_000));
+    resumeCommits();
+    await reopenForm();
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
   });
 
   it('is saved by the next submit', async () => {
