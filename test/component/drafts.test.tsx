@@ -1,27 +1,54 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 
-import { Button } from '../../src/components';
+import { Button, FormTextField } from '../../src/components';
 import { buildInsert, buildUpdate } from '../../src/domain/records/changes';
+import { useFormDraft } from '../../src/hooks/useDraft';
+import { useFeedback } from '../../src/hooks/useFeedback';
+import { useSave } from '../../src/hooks/useSave';
 import { useToday } from '../../src/hooks/useToday';
 import { AbsenceSheet } from '../../src/screens/absences/AbsenceSheet';
 import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
 import { StudentSheet } from '../../src/screens/classes/StudentSheet';
+import { OralMarkSheet } from '../../src/screens/grades/oral/OralMarkSheet';
 import { GradingSettingsSheet } from '../../src/screens/grades/settings/GradingSettingsSheet';
 import { ImportStudentsScreen } from '../../src/screens/imports/ImportStudentsScreen';
 import { PasteStudentsScreen } from '../../src/screens/imports/PasteStudentsScreen';
 import { SessionGate } from '../../src/screens/session/SessionGate';
-import { getActiveAccountItem } from '../../src/storage/keys';
+import { createAccountKeys, getActiveAccountItem } from '../../src/storage/keys';
 import { getDrafts } from '../../src/store/drafts';
 import { loadClassRecords, saveChanges } from '../../src/store/records/thunks';
+import { signOut, wipeLocalAccount } from '../../src/store/session';
 import { openDataSession } from '../../src/sync/dataSession';
 import { createPickedFile } from '../support/devicePorts';
-import { PIN, setUpDevice, UID } from '../support/keyDevice';
+import { createDevice, PIN, RECOVERY_CODE, setUpDevice, UID } from '../support/keyDevice';
+import { createPausableSql } from '../support/pausableSql';
 import { CLASS_ID, createRecord } from '../support/records';
 import { fillField, pressButton, pressControl, renderScreen } from '../support/render';
 import { buildAuthUser } from '../support/sessionPorts';
 
-const schoolClass = createRecord('classes');
+const schoolClass = createRecord('classes', { gradeScale: 'percent' });
+const student = createRecord('students');
+
+const OralMarkForm = (props) => <OralMarkSheet {...props} student={student} />;
+
+function ConfirmedForm() {
+  const { confirm } = useFeedback();
+  const save = useSave();
+  const form = useForm({ defaultValues: { name: '' } });
+  useFormDraft(['confirmed'], form);
+  const submitForm = form.handleSubmit(async ({ name }) => {
+    if (!(await confirm({ title: 'Rename?', message: name, confirmLabel: 'Rename' }))) return;
+    await save(() => [buildUpdate('classes', schoolClass, { name })]);
+  });
+  return (
+    <>
+      <FormTextField control={form.control} name="name" label="Name" />
+      <Button label="Save" onPress={() => submitForm()} />
+    </>
+  );
+}
 
 function FormOpener({ Form }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -36,7 +63,7 @@ async function unlockApp() {
   await screen.findByText('Open form');
 }
 
-async function renderForm(Form) {
+async function renderForm(Form, otherPorts = {}) {
   const { ports: devicePorts, keys } = await setUpDevice();
   const user = buildAuthUser(`${UID}@example.org`);
   devicePorts.auth.setUser(user);
@@ -45,7 +72,7 @@ async function renderForm(Form) {
     <SessionGate>
       <FormOpener Form={Form} />
     </SessionGate>,
-    { isLocked: true, ports: devicePorts },
+    { isLocked: true, ports: { ...devicePorts, ...otherPorts } },
   );
   await unlockApp();
   await act(() => store.dispatch(saveChanges([buildInsert('classes', CLASS_ID, schoolClass)])));
@@ -70,6 +97,7 @@ describe('unsubmitted input across the auto-lock', () => {
     ['a pasted class list', PasteStudentsScreen, 'Names, one per line'],
     ['a new student', StudentSheet, 'First name'],
     ['the class form', ClassFormScreen, 'Subject'],
+    ['a percentage', OralMarkForm, /^Percent/],
   ])('is restored in %s', async (_, Form, label) => {
     const { triggerAutoLock } = await renderForm(Form);
     await fillField(label, 'Typed text');
@@ -99,6 +127,29 @@ describe('unsubmitted input across the auto-lock', () => {
     expect(screen.getByText(/20\d\d/)).toHaveTextContent(dateText);
   });
 
+  it('is restored if its submit was waiting for a confirmation', async () => {
+    const { triggerAutoLock } = await renderForm(ConfirmedForm);
+    await fillField('Name', '8b');
+    await pressButton('Save');
+    await screen.findByText('Rename?');
+    await triggerAutoLock();
+    await reopenForm();
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('8b');
+  });
+
+  it('is not restored if its submit was being stored', async () => {
+    const sql = createPausableSql();
+    const { ports } = await renderForm(ConfirmedForm, { sql });
+    const resumeCommits = sql.pauseCommits();
+    await fillField('Name', '8b');
+    await pressButton('Save');
+    await pressButton('Rename');
+    await act(async () => ports.clock.advance(5 * 60_000));
+    resumeCommits();
+    await reopenForm();
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  });
+
   it('is saved by the next submit', async () => {
     const { triggerAutoLock, loadClass } = await renderForm(GradingSettingsSheet);
     await pressControl('radio', 'Groups with shares');
@@ -126,6 +177,21 @@ describe('unsubmitted input across the auto-lock', () => {
     await fillField('First name', 'Jörg');
     await triggerAutoLock();
     expect(store.dispatch(getDrafts()).size).toBe(0);
+  });
+
+  it.each([
+    ['another teacher after a sign-out', 'colleague', signOut()],
+    ['the same address after the account was deleted', UID, wipeLocalAccount(UID)],
+  ])('is not restored for %s', async (_, uid, leaveAccount) => {
+    const { ports, store, triggerAutoLock } = await renderForm(StudentSheet);
+    await fillField('First name', 'Jörg');
+    await triggerAutoLock();
+    await act(() => store.dispatch(leaveAccount));
+    const device = { ...ports, keyServer: createDevice().keyServer };
+    await createAccountKeys(device, { uid, pin: PIN, recoveryCode: RECOVERY_CODE });
+    await act(async () => ports.auth.setUser(buildAuthUser(`${uid}@example.org`)));
+    await reopenForm();
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
   });
 
   it('is announced, and survives another lock, while its form is closed', async () => {
