@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Button } from '../../src/components';
 import { useDeleteRecord } from '../../src/hooks/useDeleteRecord';
+import { GradesTab } from '../../src/screens/grades/GradesTab';
 import { LessonScreen } from '../../src/screens/lessons/LessonScreen';
 import { finishLocking, lockApp } from '../../src/store/session';
 import { openDataSession } from '../../src/sync/dataSession';
@@ -22,6 +23,7 @@ async function renderWithPausedCommits(element) {
       classes: [createRecord('classes')],
       students: [mia, ben],
       slots: [createSlot(3, 1)],
+      assessments: [createRecord('assessments', { title: 'Fractions' })],
     },
     ports: { sql },
   });
@@ -123,4 +125,13 @@ test('a lock waits for a save that has to read records first', async () => {
   await pressButton('Delete Mia');
   await pressButton('Delete Ben');
   expect(await lockAndLoad('students')).toEqual([]);
+});
+
+test('a lock stores the correction of a grade that is still being stored', async () => {
+  const { lockAndLoad } = await renderWithPausedCommits(<GradesTab classId={CLASS_ID} />);
+  for (const label of [/^Mia Adler, Fractions/, '2', /^Mia Adler, Fractions/, '3']) {
+    const control = await screen.findByLabelText(label);
+    await act(async () => fireEvent.press(control));
+  }
+  expect(await lockAndLoad('grades')).toMatchObject([{ value: 3 }]);
 });

@@ -27,7 +27,9 @@ export function Touchable({
       tabIndex={tabIndex}
       data-testid={testID}
       onClick={() => onPress?.()}
-      onPointerDown={onLongPress && ((event) => startLongPress(event, onLongPress))}
+      onPointerDown={
+        onLongPress && !props.disabled ? (event) => startLongPress(event, onLongPress) : undefined
+      }
       onTouchStart={clickOnRelease}
     />
   );
