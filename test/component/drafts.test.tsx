@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -13,6 +13,7 @@ import { ClassFormScreen } from '../../src/screens/classes/ClassFormScreen';
 import { StudentSheet } from '../../src/screens/classes/StudentSheet';
 import { OralMarkSheet } from '../../src/screens/grades/oral/OralMarkSheet';
 import { GradingSettingsSheet } from '../../src/screens/grades/settings/GradingSettingsSheet';
+import { ImportGradesScreen } from '../../src/screens/imports/ImportGradesScreen';
 import { ImportStudentsScreen } from '../../src/screens/imports/ImportStudentsScreen';
 import { PasteStudentsScreen } from '../../src/screens/imports/PasteStudentsScreen';
 import { SessionGate } from '../../src/screens/session/SessionGate';
@@ -32,6 +33,13 @@ const schoolClass = createRecord('classes', { gradeScale: 'percent' });
 const student = createRecord('students');
 
 const OralMarkForm = (props) => <OralMarkSheet {...props} student={student} />;
+
+const ClosableGradeImport = ({ classId, onClose }) => (
+  <>
+    <ImportGradesScreen classId={classId} />
+    <Button label="Close form" onPress={onClose} />
+  </>
+);
 
 function ConfirmedForm() {
   const { confirm } = useFeedback();
@@ -114,6 +122,25 @@ describe('unsubmitted input across the auto-lock', () => {
     await triggerAutoLock();
     await reopenForm();
     expect(await screen.findByLabelText(/^First name.*2/)).toHaveDisplayValue('Mia Lena');
+  });
+
+  it('is not applied to another grade file if the import is left while it loads', async () => {
+    const { ports, store, triggerAutoLock } = await renderForm(ClosableGradeImport);
+    await act(() => store.dispatch(saveChanges([buildInsert('students', student.id, student)])));
+    const chooseFile = async (title) => {
+      const text = `Surname;First name;${title}\n${student.lastName};${student.firstName};80`;
+      ports.filePicker.queuedFiles.push(createPickedFile('grades.csv', text));
+      await pressButton(/^(Choose file|Change)$/);
+    };
+    await chooseFile('Fractions');
+    await pressControl('checkbox', /Fractions/);
+    await triggerAutoLock();
+    await unlockApp();
+    for (const label of ['Open form', 'Close form']) fireEvent.press(screen.getByText(label));
+
+    await pressButton('Open form');
+    await chooseFile('Geometry');
+    expect(await screen.findByText('Geometry')).toBeOnTheScreen();
   });
 
   it('keeps its date when the form is opened again on a later day', async () => {

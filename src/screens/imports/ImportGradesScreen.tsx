@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { Button, PagedRows, Screen, Section } from '../../components';
+import { Button, PagedRows, Screen, Section, Skeleton } from '../../components';
 import {
   buildGradeImport,
   matchStudents,
@@ -27,9 +27,21 @@ import { useImportFile } from './useImportFile';
 
 export function ImportGradesScreen({ classId }: ClassParamList['ImportGrades']): ReactElement {
   const records = useClassRecords(classId, ['students', 'assessments', 'grades']);
+  const { t } = useTranslation('imports');
+  // The drafts of the file and of its preview must be restored in the same render.
+  if (records) return <GradeFileImport records={records} />;
+  return (
+    <Screen title={t('grades.title')}>
+      <Skeleton />
+    </Screen>
+  );
+}
+
+function GradeFileImport({ records }: { records: GradeRecords }): ReactElement {
+  const classId = records.schoolClass.id;
   const file = useImportFile(['gradeFile', classId], listGradeSheets);
   const [sheetName, setSheetName] = useDraftState(['gradeSheetName', classId], '');
-  if (!file.loaded || !records) return <FilePrompt file={file} kind="grades" />;
+  if (!file.loaded) return <FilePrompt file={file} kind="grades" />;
 
   const sheets = file.loaded.content;
   const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
