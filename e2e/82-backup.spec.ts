@@ -1,6 +1,7 @@
 import { CLASS_ID, createRecord } from '../test/support/records';
 import { createAccount, expect, expectAccessible, test } from './support';
 import { openBackupFile, openBackupScreen, restoreBackup, saveBackup } from './support/backup';
+import { confirmDialog } from './support/settings';
 
 test.beforeEach(async ({ teacher }) => {
   const student = createRecord('students');
@@ -27,18 +28,40 @@ test('a backup restores into an empty account, once and only with its code', asy
   const target = await openDevice({ account: createAccount() });
   await target.signIn();
   await openBackupScreen(target.page);
-  const result = target.page.getByTestId('backup-restore-result');
 
   await openBackupFile(target.page, { ...backup, code: account.recoveryCode });
   await expect(target.page.getByText('This code does not open this file.')).toBeVisible();
   await target.page.getByRole('button', { name: 'Close' }).click();
 
-  await restoreBackup(target.page, backup);
-  await expect(result).toContainText('Records added: 5.');
-  await restoreBackup(target.page, backup);
-  await expect(result).toContainText('Records added: 0. Updated: 0.');
+  expect(await restoreBackup(target.page, backup)).toMatchObject({ added: '5' });
+  expect(await restoreBackup(target.page, backup)).toEqual({ added: '0', updated: '0' });
   await target.syncNow();
   expect(await target.loadRecords('grades', CLASS_ID)).toMatchObject([{ value: 2.25 }]);
+});
+
+test('a restore reports the records that were erased after the backup', async ({
+  teacher,
+  page,
+}) => {
+  await openBackupScreen(page);
+  const backup = await saveBackup(page);
+  await teacher.openPath(`/classes/${CLASS_ID}`);
+  await page.getByRole('button', { name: 'Class options' }).click();
+  await page.getByRole('button', { name: 'Delete class' }).click();
+  await confirmDialog(page, 'Delete 7b Maths?', 'Move to archive');
+  await expect(page.getByText('7b Maths archived')).toBeVisible();
+  await teacher.openPath('/settings/deleted');
+  await page.getByRole('button', { name: 'Erase 7b Maths (2026/27) for good' }).click();
+  await confirmDialog(page, 'Erase for good?', 'Erase for good');
+  await expect(page.getByText('Archived classes')).toBeHidden();
+  await teacher.syncNow();
+
+  await teacher.openPath('/settings/backup');
+  await openBackupFile(page, backup);
+  await page.getByRole('button', { name: 'Restore', exact: true }).click();
+
+  await expect(page.getByText('4 records were not restored')).toBeInViewport();
+  await expectAccessible(page);
 });
 
 test('a class file hands one class to a colleague', async ({ teacher, page, openDevice }) => {

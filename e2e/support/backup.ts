@@ -41,9 +41,16 @@ export async function openBackupFile(
   await page.getByRole('button', { name: 'Open file' }).click();
 }
 
-/** Starts and ends on the Backup screen. */
-export async function restoreBackup(page: Page, backup: SavedBackup): Promise<void> {
+/** Starts and ends on the Backup screen, and returns the record counts that the result showed. */
+export async function restoreBackup(
+  page: Page,
+  backup: SavedBackup,
+): Promise<{ added: string; updated: string }> {
   await openBackupFile(page, backup);
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
   await expect(page.getByText('Restore complete')).toBeVisible({ timeout: 90_000 });
+  const added = await page.getByTestId('restore-added').innerText();
+  const updated = await page.getByTestId('restore-updated').innerText();
+  await page.getByRole('button', { name: 'Done' }).click();
+  return { added, updated };
 }

@@ -54,17 +54,23 @@ export const backup: Translation<'backup'> = {
     codeHint: 'Er wurde beim Erstellen der Datei angezeigt. Es ist nicht Ihr Notfallcode.',
     open: 'Datei öffnen',
     checking: 'Datei wird geprüft',
-    tables: { classes: 'Klassen', students: 'Lernende', materials: 'Materialien' },
+    tables: {
+      classes_one: 'Klasse',
+      classes_other: 'Klassen',
+      students_one: 'Schüler/in',
+      students_other: 'Schüler/innen',
+      materials_one: 'Material',
+      materials_other: 'Materialien',
+    },
     consequence:
       'Einträge, die in Ihrem Konto fehlen, kommen hinzu, außer endgültig gelöschten. Was Sie hier geändert oder gelöscht haben, bleibt so.',
     submit: 'Wiederherstellen',
     progress: 'Wird wiederhergestellt',
     done: 'Wiederherstellung abgeschlossen',
-    result:
-      'Neue Einträge: {{addedCount}}. Aktualisiert: {{updatedCount}}. Schon vorhanden und unverändert: {{keptCount}}.',
-    erased_one: '1 Eintrag wurde ausgelassen, weil er zu endgültig gelöschten Daten gehört.',
-    erased_other:
-      '{{count}} Einträge wurden ausgelassen, weil sie zu endgültig gelöschten Daten gehören.',
+    result: { added: 'Neue Einträge', updated: 'Aktualisiert', kept: 'Unverändert' },
+    erased_one: '1 Eintrag wurde ausgelassen',
+    erased_other: '{{count}} Einträge wurden ausgelassen',
+    erasedReason: 'Was Sie endgültig gelöscht haben, bleibt gelöscht, mit allem, was dazugehörte.',
   },
   errors: {
     notBackup:

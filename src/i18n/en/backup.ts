@@ -46,17 +46,23 @@ export const backup = {
     codeHint: 'It was shown when the file was made. It is not your recovery code.',
     open: 'Open file',
     checking: 'Checking the file',
-    tables: { classes: 'Classes', students: 'Students', materials: 'Materials' },
+    tables: {
+      classes_one: 'Class',
+      classes_other: 'Classes',
+      students_one: 'Student',
+      students_other: 'Students',
+      materials_one: 'Material',
+      materials_other: 'Materials',
+    },
     consequence:
       'Records that your account lacks are added, except ones that you erased for good. Whatever you have changed or deleted here stays as it is.',
     submit: 'Restore',
     progress: 'Restoring',
     done: 'Restore complete',
-    result:
-      'Records added: {{addedCount}}. Updated: {{updatedCount}}. Already here and left unchanged: {{keptCount}}.',
-    erased_one: '1 record was left out, because you erased it, or what it belongs to, for good.',
-    erased_other:
-      '{{count}} records were left out, because you erased them, or what they belong to, for good.',
+    result: { added: 'Records added', updated: 'Updated', kept: 'Unchanged' },
+    erased_one: '1 record was not restored',
+    erased_other: '{{count}} records were not restored',
+    erasedReason: 'What you erased for good stays erased, with everything that belonged to it.',
   },
   errors: {
     notBackup: 'This is not a Kladde backup or class file. Choose a file that ends in .kladde.',

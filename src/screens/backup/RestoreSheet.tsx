@@ -8,27 +8,24 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { restoreBackup, type RestoreResult } from '../../store/backup/restoreBackup';
 import type { PickedBackup, VerifiedBackup } from '../../store/backup/verifyBackup';
 import { BackupCodeForm } from './BackupCodeForm';
+import { RestoreOutcome } from './RestoreOutcome';
 import { useBackupErrorMessage } from './useBackupErrorMessage';
 
 interface RestoreSheetProps {
   pickedBackup: PickedBackup;
-  onRestored: (result: RestoreResult) => void;
   onClose: () => void;
 }
 
 const SUMMARY_TABLES = ['classes', 'students', 'materials'] as const;
 
-export function RestoreSheet({
-  pickedBackup,
-  onRestored,
-  onClose,
-}: RestoreSheetProps): ReactElement {
-  const { t } = useTranslation('backup');
+export function RestoreSheet({ pickedBackup, onClose }: RestoreSheetProps): ReactElement {
+  const { t } = useTranslation(['backup', 'common']);
   const dispatch = useAppDispatch();
   const [backup, setBackup] = useState<VerifiedBackup>();
   const [progress, setProgress] = useState(0);
+  const [result, setResult] = useState<RestoreResult>();
   const restoration = useAction(async (verifiedBackup: VerifiedBackup) =>
-    onRestored(await dispatch(restoreBackup(verifiedBackup, setProgress))),
+    setResult(await dispatch(restoreBackup(verifiedBackup, setProgress))),
   );
   const errorMessage = useBackupErrorMessage(restoration.error, 'restore');
 
@@ -38,21 +35,20 @@ export function RestoreSheet({
       subtitle={pickedBackup.name}
       onClose={() => !restoration.isRunning && onClose()}
     >
-      {backup ? (
+      {!backup && <BackupCodeForm pickedBackup={pickedBackup} onVerified={setBackup} />}
+      {backup && (
         <>
-          <BackupSummary {...backup} />
+          {result ? <RestoreOutcome {...result} /> : <BackupSummary {...backup} />}
           {errorMessage && <Notice tone="error" message={errorMessage} />}
           {restoration.isRunning && (
             <ProgressBar label={t('restore.progress')} progress={progress} />
           )}
           <Button
-            label={t('restore.submit')}
+            label={t(result ? 'common:done' : 'restore.submit')}
             loading={restoration.isRunning}
-            onPress={() => restoration.run(backup)}
+            onPress={result ? onClose : () => restoration.run(backup)}
           />
         </>
-      ) : (
-        <BackupCodeForm pickedBackup={pickedBackup} onVerified={setBackup} />
       )}
     </Sheet>
   );
@@ -69,7 +65,7 @@ function BackupSummary({ reader: { manifest }, liveRecordCounts }: VerifiedBacku
       <Card>
         <FigureStrip
           figures={SUMMARY_TABLES.map((table) => ({
-            label: t(`restore.tables.${table}`),
+            label: t(`restore.tables.${table}`, { count: liveRecordCounts[table] ?? 0 }),
             value: formatNumber(liveRecordCounts[table] ?? 0),
           }))}
         />
