@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { spacing } from '../../config/tokens';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Box } from '../primitives/Box';
 import { Chip } from './Chip';
@@ -35,6 +36,8 @@ function ChipGroup({
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={isWide}
+          style={styles.scroller}
+          contentContainerStyle={styles.scrollerContent}
         >
           {chips}
         </ScrollView>
@@ -101,5 +104,8 @@ export function MultiChoiceChips<Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: 6 },
+  // Extends over the screen's padding, so that chips scroll out at the edge of the screen.
+  scroller: { marginHorizontal: -spacing.lg },
+  scrollerContent: { paddingHorizontal: spacing.lg },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -9,11 +9,10 @@ export const library: Translation<'library'> = {
   allTypes: 'Alle',
   tags: 'Schlagwörter',
   summary: {
-    files_one: 'Datei',
-    files_other: 'Dateien',
-    links_one: 'Link',
-    links_other: 'Links',
-    size: 'Speicher',
+    files_one: '{{count}} Datei ({{size}})',
+    files_other: '{{count}} Dateien ({{size}})',
+    links_one: '{{count}} Link',
+    links_other: '{{count}} Links',
   },
   empty: {
     title: 'Noch keine Materialien',

@@ -7,11 +7,10 @@ export const library = {
   allTypes: 'All',
   tags: 'Tags',
   summary: {
-    files_one: 'File',
-    files_other: 'Files',
-    links_one: 'Link',
-    links_other: 'Links',
-    size: 'Storage',
+    files_one: '{{count}} file ({{size}})',
+    files_other: '{{count}} files ({{size}})',
+    links_one: '{{count}} link',
+    links_other: '{{count}} links',
   },
   empty: {
     title: 'No materials yet',

@@ -70,10 +70,11 @@ export function LibraryScreen(): ReactElement {
         <CardList
           data={results}
           ItemSeparatorComponent={null}
+          ListHeaderComponentStyle={styles.filters}
           ListHeaderComponent={
-            <Stack>
-              {filter.query === '' && <LibrarySummary materials={materials} />}
+            <Stack gap="sm">
               <MaterialFilters {...search} />
+              {results.length > 0 && <LibrarySummary materials={results} />}
             </Stack>
           }
           ListEmptyComponent={
@@ -110,4 +111,5 @@ export function LibraryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  filters: { marginTop: -spacing.sm, paddingBottom: spacing.sm },
 });
