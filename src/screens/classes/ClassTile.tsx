@@ -5,13 +5,14 @@ import { Box, Icon } from '../../components';
 import { radii } from '../../config/tokens';
 import type { SchoolClass } from '../../domain/records';
 import { useClassAccent } from '../../hooks/useClassAccent';
+import { getSubjectIcon } from './subjectIcon';
 
-/** A tile in the colour that the class has in the timetable. */
+/** The subject's icon in the colour that the class has in the timetable. */
 export function ClassTile({ schoolClass }: { schoolClass: SchoolClass }): ReactElement {
   const accent = useClassAccent(schoolClass.id);
   return (
     <Box style={[styles.tile, { backgroundColor: accent.fill }]}>
-      <Icon name="people-outline" size={20} color={accent.text} />
+      <Icon name={getSubjectIcon(schoolClass.subject)} size={20} color={accent.text} />
     </Box>
   );
 }

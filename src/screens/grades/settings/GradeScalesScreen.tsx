@@ -6,6 +6,7 @@ import { useGradeFormat } from '../../../hooks/useGradeFormat';
 import { useActiveClasses } from '../../../hooks/useRecords';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ClassTile } from '../../classes/ClassTile';
 import { GradingSettingsSheet } from './GradingSettingsSheet';
 
 export function GradeScalesScreen(): ReactElement {
@@ -39,7 +40,7 @@ export function GradeScalesScreen(): ReactElement {
             {classes.map((schoolClass) => (
               <Row
                 key={schoolClass.id}
-                icon="school-outline"
+                leading={<ClassTile schoolClass={schoolClass} />}
                 title={formatClassName(schoolClass)}
                 subtitle={formatMethod(schoolClass)}
                 value={t(`scales.${schoolClass.gradeScale}`)}
