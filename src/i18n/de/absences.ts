@@ -74,6 +74,7 @@ export const absences: Translation<'absences'> = {
     studentCount_other: '{{count}} Schüler/innen',
     emptyTitle: 'Alles ist entschuldigt',
     emptyHint: 'Hier erscheinen die unentschuldigten Fehlzeiten aller Ihrer Klassen.',
+    hint: 'Der Haken entschuldigt die Fehlzeiten in dieser Klasse. Tippen Sie auf den Namen, um Zeitraum oder Grund anzugeben.',
     excuseAll: 'Alle Fehlzeiten von {{name}} entschuldigen',
     excuseAmount: '{{amount}} entschuldigen',
     noneInRange: 'In diesem Zeitraum ist nichts unentschuldigt.',

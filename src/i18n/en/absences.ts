@@ -68,6 +68,7 @@ export const absences = {
     studentCount_other: '{{count}} students',
     emptyTitle: 'Everything is excused',
     emptyHint: 'Unexcused absences of all your classes appear here.',
+    hint: 'The tick excuses a student’s absences in that class. Tap the name to choose dates or give a reason.',
     excuseAll: 'Excuse all absences of {{name}}',
     excuseAmount: 'Excuse {{amount}}',
     noneInRange: 'Nothing is unexcused between these dates.',

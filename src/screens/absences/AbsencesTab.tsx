@@ -73,22 +73,22 @@ export function AbsencesTab({ classId }: { classId: string }): ReactElement {
   }
 
   const defaultDate = year ? clampToYear(year, today) : today;
+  const addAction = {
+    icon: 'add',
+    label: t('list.add'),
+    onPress: () => setOpenLocation({ date: defaultDate, studentId: studentId ?? undefined }),
+  } as const;
+  const hasHeader = days.length > 0 || studentId !== null;
   const header = (
     <Stack>
-      <Button
-        variant="add"
-        label={t('list.add')}
-        onPress={() => setOpenLocation({ date: defaultDate, studentId: studentId ?? undefined })}
+      <Button variant="add" {...addAction} />
+      <Picker
+        label={t('list.student')}
+        hideLabel
+        options={[{ value: null, label: t('list.allStudents') }, ...listStudentOptions(students)]}
+        value={studentId}
+        onChange={setStudentId}
       />
-      {(days.length > 0 || studentId !== null) && (
-        <Picker
-          label={t('list.student')}
-          hideLabel
-          options={[{ value: null, label: t('list.allStudents') }, ...listStudentOptions(students)]}
-          value={studentId}
-          onChange={setStudentId}
-        />
-      )}
     </Stack>
   );
 
@@ -106,12 +106,13 @@ export function AbsencesTab({ classId }: { classId: string }): ReactElement {
             onOpen={setOpenLocation}
           />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={hasHeader ? header : null}
         ListEmptyComponent={
           <EmptyState
             icon="calendar-outline"
             title={t('list.emptyTitle')}
             hint={t('list.emptyHint')}
+            action={hasHeader ? undefined : addAction}
           />
         }
       />

@@ -1,6 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import { EmptyState, IconButton, Row, RowGroup, Screen, Section, Skeleton } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Skeleton,
+  Text,
+} from '../../components';
 import { CardList } from '../../components/CardList';
 import type { UnexcusedAbsences } from '../../domain/absences';
 import { formatClassName } from '../../domain/classes';
@@ -32,7 +41,8 @@ export function UnexcusedAbsencesScreen(): ReactElement {
         onPress={() => setSelection(unexcused)}
         accessory={
           <IconButton
-            icon="checkmark-done-outline"
+            tinted
+            icon="checkmark-done"
             label={t('unexcused.excuseAll', { name })}
             onPress={() => excuseAbsences(unexcused, '')}
           />
@@ -41,6 +51,11 @@ export function UnexcusedAbsencesScreen(): ReactElement {
     );
   };
 
+  const hint = (
+    <Text variant="caption" color="textSecondary">
+      {t('unexcused.hint')}
+    </Text>
+  );
   const emptyState = (
     <EmptyState
       icon="checkmark-done-outline"
@@ -60,6 +75,7 @@ export function UnexcusedAbsencesScreen(): ReactElement {
             <RowGroup>{item.students.map(renderRow)}</RowGroup>
           </Section>
         )}
+        ListHeaderComponent={classes?.length ? hint : null}
         ListEmptyComponent={classes ? emptyState : <Skeleton />}
       />
       {selection && (
