@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { radii } from '../config/tokens';
 import { createStyles } from '../hooks/useTheme';
@@ -7,14 +8,17 @@ import { Box } from './primitives/Box';
 interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** One item of a virtualised list whose items together look like a `RowGroup`. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+export function CardSegment({ isFirst, isLast, style, children }: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>{children}</Box>
+    <Box style={[styles.segment, isFirst && styles.first, isLast && styles.last, style]}>
+      {children}
+    </Box>
   );
 }
 

@@ -78,6 +78,7 @@ export function EvaluationTab({ classId }: { classId: string }): ReactElement {
           options={EVALUATION_TOPICS.map((topic) => ({
             value: topic,
             label: t(`scope.${topic}`),
+            icon: scope.includes(topic) ? 'checkmark' : 'add',
           }))}
           value={scope}
           onChange={setScope}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Stack, Text } from '../../../components';
+import { CardSegment, Stack, Text } from '../../../components';
 import { CardList } from '../../../components/CardList';
 import { ReportGradeControl } from '../../../components/grades/ReportGradeControl';
 import { spacing } from '../../../config/tokens';
@@ -53,11 +53,15 @@ export function ConferenceList({
 }: ConferenceLayoutProps): ReactElement {
   const format = useReportFormat();
 
-  const renderRow = (row: StudentFigures): ReactElement => {
+  const renderRow = (row: StudentFigures, index: number): ReactElement => {
     const { student } = row;
     const name = formatStudentName(student);
     return (
-      <Card style={styles.card}>
+      <CardSegment
+        isFirst={index === 0}
+        isLast={index === evaluation.rows.length - 1}
+        style={styles.row}
+      >
         <Stack direction="row" gap="sm" justify="flex-end" wrap>
           <Text variant="bodyStrong" align="left" style={styles.name}>
             {name}
@@ -85,7 +89,7 @@ export function ConferenceList({
         <Text variant="caption" color="textSecondary">
           {formatAbsences(format, row.absences)}
         </Text>
-      </Card>
+      </CardSegment>
     );
   };
 
@@ -98,7 +102,8 @@ export function ConferenceList({
       data={evaluation.rows}
       keyExtractor={(row) => row.student.id}
       initialNumToRender={6}
-      renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={null}
+      renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={
         <Stack>
           {header}
@@ -112,6 +117,6 @@ export function ConferenceList({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   name: { flexGrow: 1, flexBasis: 100 },
 });
