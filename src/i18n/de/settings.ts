@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const settings: Translation<'settings'> = {
   title: 'Einstellungen',
+  version: 'Kladde {{version}}',
   identity: {
     email: 'Per E-Mail-Link angemeldet',
     sso: 'Über Ihre Schule angemeldet',

@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  version: 'Kladde {{version}}',
   identity: {
     email: 'Signed in by e-mail link',
     sso: 'Signed in through your school',

@@ -1,6 +1,7 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { Row, RowGroup, Screen, Section } from '../../components';
+import { Row, RowGroup, Screen, Section, Text } from '../../components';
 import { HeaderSearchButton } from '../../components/StudentSearchButton';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -61,6 +62,9 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <SchoolSection />
       <AccountSection />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
     </Screen>
   );
 }
