@@ -119,7 +119,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
     outlineOffset: -3,
   },
-  dense: { minHeight: sizes.denseRow, paddingVertical: spacing.xs },
+  dense: { minHeight: sizes.denseRow, paddingVertical: spacing.sm },
   selected: { backgroundColor: colors.tint },
   disabled: { opacity: 0.5 },
   withAccessory: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },

@@ -79,6 +79,7 @@ export const imports: Translation<'imports'> = {
     title: 'Klassenlisten importieren',
     prompt: 'Eine Klasse oder die ganze Schule',
     hint: 'Eine .xlsx-, CSV- oder Textdatei aus WebUntis, SchILD, ASV, IServ, Moodle, Google Classroom, OneRoster oder Untis, oder Ihre eigene Tabelle. Bis 5 MB.',
+    add_zero: 'Schüler/innen hinzufügen',
     add_one: '{{count}} Schüler/in hinzufügen',
     add_other: '{{count}} Schüler/innen hinzufügen',
     added_one: '{{count}} Schüler/in hinzugefügt',

@@ -74,6 +74,7 @@ export const imports = {
     title: 'Import class lists',
     prompt: 'One class or the whole school',
     hint: 'An .xlsx, CSV or text file from WebUntis, SchILD, ASV, IServ, Moodle, Google Classroom, OneRoster or Untis, or your own sheet. Up to 5 MB.',
+    add_zero: 'Add students',
     add_one: 'Add {{count}} student',
     add_other: 'Add {{count}} students',
     added_one: '{{count}} student added',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Row, RowGroup, Section } from '../../components';
+import { useActiveClasses } from '../../hooks/useRecords';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -13,10 +14,12 @@ const ACTIONS = [
 export function SetupActions(): ReactElement {
   const { t } = useTranslation('classes');
   const { navigate } = useAppNavigation();
+  const hasNoClasses = useActiveClasses()?.length === 0;
+  const actions = ACTIONS.filter(({ route }) => !(hasNoClasses && route === 'NewSchoolYear'));
   return (
     <Section title={t('setup.title')}>
       <RowGroup>
-        {ACTIONS.map(({ route, icon }) => (
+        {actions.map(({ route, icon }) => (
           <Row
             key={route}
             icon={icon}
