@@ -85,6 +85,7 @@ export const classes: Translation<'classes'> = {
     importFile: 'Aus Datei importieren',
     copy: 'Aus anderer Klasse übernehmen',
     copyHint: 'Namen und Sitzpläne derselben Lerngruppe',
+    copyUnavailable: 'Möglich, sobald es eine zweite Klasse gibt',
     copied: 'Namen und Sitzpläne übernommen',
     edit: '{{name}} bearbeiten',
     emptyTitle: 'Noch niemand in der Klasse',

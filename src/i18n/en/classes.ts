@@ -83,6 +83,7 @@ export const classes = {
     importFile: 'Import from a file',
     copy: 'Copy from another class',
     copyHint: 'Students and seating of the same group',
+    copyUnavailable: 'Available once you have a second class',
     copied: 'Students and seating copied',
     edit: 'Edit {{name}}',
     emptyTitle: 'No students yet',

@@ -31,7 +31,7 @@ export function CopyRosterRow({ classId }: { classId: string }): ReactElement {
       <Row
         icon="copy-outline"
         title={t('students.copy')}
-        subtitle={t('students.copyHint')}
+        subtitle={t(otherClasses.length > 0 ? 'students.copyHint' : 'students.copyUnavailable')}
         disabled={otherClasses.length === 0}
         onPress={() => setIsPickerOpen(true)}
       />
