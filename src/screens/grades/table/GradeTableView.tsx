@@ -100,7 +100,7 @@ export function GradeTableView({
                 onOpenAverage={onOpenAverage}
               />
             ))}
-            <MeanRowHeader />
+            {rows.length === table.students.length && <MeanRowHeader />}
           </>
         }
       >

@@ -79,7 +79,7 @@ const MeanRow = memo(function MeanRow({ table, assessments }: MeanRowProps): Rea
   );
 });
 
-/** The cells of `rows` in the columns of `assessments`, with a last row of means. */
+/** The cells of `rows` in the columns of `assessments`, and their means once all rows are given. */
 export const TableBody = memo(function TableBody({
   table,
   rows,
@@ -103,7 +103,7 @@ export const TableBody = memo(function TableBody({
           onSelect={onSelect}
         />
       ))}
-      <MeanRow table={table} assessments={assessments} />
+      {rows.length === table.students.length && <MeanRow table={table} assessments={assessments} />}
     </Box>
   );
 });
