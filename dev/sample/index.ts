@@ -131,7 +131,10 @@ export function* generateSample(
     ...buildMaterials(context, options.materialCount),
   ];
   const currentYearName = getSchoolYearName(context.today);
-  for (let yearsAgo = options.yearCount - 1; yearsAgo >= 0; yearsAgo--) {
-    yield* generateYear(context, shiftSchoolYearName(currentYearName, -yearsAgo), options);
+  // A separate generator keeps the current year the same for every `yearCount`.
+  const archiveContext = { ...editContext, random: new SeededRandom(options.seed + 1) };
+  for (let yearsAgo = options.yearCount - 1; yearsAgo > 0; yearsAgo--) {
+    yield* generateYear(archiveContext, shiftSchoolYearName(currentYearName, -yearsAgo), options);
   }
+  yield* generateYear(context, currentYearName, options);
 }

@@ -51,6 +51,16 @@ it('archives the classes of earlier years', () => {
   ]);
 });
 
+it('generates the same current year whatever the number of earlier years', () => {
+  const generateValues = (yearCount) =>
+    listFields(
+      generateChanges('2027-03-10', { ...SAMPLE_SIZES.oneClass, yearCount }),
+      'grades',
+    ).map(({ value }) => value);
+  const currentValues = generateValues(1);
+  expect(generateValues(3).slice(-currentValues.length)).toEqual(currentValues);
+});
+
 it('derives the grades from the seed alone', () => {
   const generateValues = (seed) =>
     listFields(generateChanges('2027-03-10', { ...SAMPLE_SIZES.oneClass, seed }), 'grades').map(
