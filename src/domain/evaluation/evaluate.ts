@@ -34,8 +34,7 @@ function listMissedExams(
   student: Student,
   range: DateRange,
 ): Assessment[] {
-  const grades = records.grades.filter((grade) => grade.studentId === student.id);
-  const { assessments, getCell } = buildGradeTable({ ...records, grades });
+  const { assessments, getCell } = buildGradeTable(records);
   return assessments.filter(
     (exam) => isInRange(exam.date, range) && getCell(student, exam).status === 'stillToWrite',
   );
