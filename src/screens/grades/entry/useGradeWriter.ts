@@ -10,7 +10,7 @@ import {
 import type { Grade } from '../../../domain/records';
 import type { RecordChange } from '../../../domain/records/changes';
 import { useQueuedSave } from '../../../hooks/useQueuedSave';
-import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
+import { useUnsavedEntries } from '../../../hooks/useUnsavedEntries';
 
 export interface GradeWriter {
   writeEdits: (edits: readonly GradeEdit[]) => Promise<boolean>;
@@ -34,9 +34,8 @@ export function useGradeWriter(classId: string): GradeWriter {
   const undoStack = useRef<UndoStep[]>([]);
   const clearedGrades = useRef<readonly Grade[]>([]);
   const [canUndo, setCanUndo] = useState(false);
-  const [pendingEdits, setPendingEdits] = useState<readonly GradeEdit[]>([]);
-  const [failedEdits, setFailedEdits] = useState<readonly GradeEdit[]>([]);
-  useUnloadWarning(pendingEdits.length + failedEdits.length > 0);
+  const { pendingEntries, failedEntries, trackEntries } =
+    useUnsavedEntries<GradeEdit>(isSameGradeKey);
 
   /** As in a spreadsheet, clearing a cell and typing a new value keeps its comment. */
   function preserveComment(edit: GradeEdit, grades: readonly Grade[]): GradeEdit {
@@ -61,20 +60,6 @@ export function useGradeWriter(classId: string): GradeWriter {
     );
   }
 
-  async function writeEdits(edits: readonly GradeEdit[]): Promise<boolean> {
-    setPendingEdits((previousEdits) => [...previousEdits, ...edits]);
-    const isSaved = await saveEdits(edits);
-    setPendingEdits((previousEdits) => previousEdits.filter((edit) => !edits.includes(edit)));
-    setFailedEdits((previousEdits) => {
-      if (isSaved && previousEdits.length === 0) return previousEdits;
-      const otherEdits = previousEdits.filter(
-        (other) => !edits.some((edit) => isSameGradeKey(edit, other)),
-      );
-      return isSaved ? otherEdits : [...otherEdits, ...edits];
-    });
-    return isSaved;
-  }
-
   async function undoLastWrite(): Promise<GradeKey | undefined> {
     let undoneStep: UndoStep | undefined;
     await saveQueued(() => undoStack.current.at(-1)?.changes ?? [], {
@@ -86,5 +71,11 @@ export function useGradeWriter(classId: string): GradeWriter {
     return undoneStep?.key;
   }
 
-  return { writeEdits, undoLastWrite, canUndo, pendingEdits, failedEdits };
+  return {
+    writeEdits: (edits) => trackEntries(edits, () => saveEdits(edits)),
+    undoLastWrite,
+    canUndo,
+    pendingEdits: pendingEntries,
+    failedEdits: failedEntries,
+  };
 }

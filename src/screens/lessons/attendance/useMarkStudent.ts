@@ -1,11 +1,9 @@
-import { useState } from 'react';
-
 import { buildAttendanceChanges, type AttendanceMark } from '../../../domain/absences';
 import type { Student } from '../../../domain/records';
 import { formatStudentName } from '../../../domain/students';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useQueuedSave } from '../../../hooks/useQueuedSave';
-import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
+import { useUnsavedEntries } from '../../../hooks/useUnsavedEntries';
 import type { OpenLesson } from '../useOpenLesson';
 import { useStateLabel } from './useStateLabel';
 
@@ -29,26 +27,20 @@ export function useMarkStudent({ entry, dayPeriods }: OpenLesson): MarkWriter {
   const getStateLabel = useStateLabel();
   const { confirmMark } = useHaptics();
   const save = useQueuedSave(entry.classId, ['absences']);
-  const [queuedMarks, setQueuedMarks] = useState<readonly StudentMark[]>([]);
-  const [failedMarks, setFailedMarks] = useState<readonly StudentMark[]>([]);
-  useUnloadWarning(queuedMarks.length + failedMarks.length > 0);
+  const { pendingEntries, failedEntries, trackEntries } = useUnsavedEntries<StudentMark>(
+    (left, right) => left.student.id === right.student.id,
+  );
 
   const markStudent: MarkStudent = async (student, mark) => {
-    const studentMark = { student, mark };
-    setQueuedMarks((marks) => [...marks, studentMark]);
     const target = { student, date: entry.date, periods: entry.periods, dayPeriods };
-    const isSaved = await save(
-      (context, { absences }) => buildAttendanceChanges(context, { ...target, absences }, mark),
-      { undoMessage: `${formatStudentName(student)}: ${getStateLabel(mark).label}` },
-    );
-    setQueuedMarks((marks) => marks.filter((other) => other !== studentMark));
-    setFailedMarks((marks) => {
-      const otherMarks = marks.filter((other) => other.student.id !== student.id);
-      return isSaved ? otherMarks : [...otherMarks, studentMark];
-    });
-    if (isSaved) confirmMark();
+    const saveMark = (): Promise<boolean> =>
+      save(
+        (context, { absences }) => buildAttendanceChanges(context, { ...target, absences }, mark),
+        { undoMessage: `${formatStudentName(student)}: ${getStateLabel(mark).label}` },
+      );
+    if (await trackEntries([{ student, mark }], saveMark)) confirmMark();
   };
 
-  const pendingMarks = new Map(queuedMarks.map(({ student, mark }) => [student.id, mark]));
-  return { markStudent, pendingMarks, failedMarks };
+  const pendingMarks = new Map(pendingEntries.map(({ student, mark }) => [student.id, mark]));
+  return { markStudent, pendingMarks, failedMarks: failedEntries };
 }
